@@ -1,0 +1,18 @@
+// @date-fns/tz needs these on Hermes. Their order matters, and `systemIntl` must come first.
+import './systemIntl';
+import '@formatjs/intl-getcanonicallocales/polyfill.js';
+import '@formatjs/intl-locale/polyfill.js';
+import '@formatjs/intl-pluralrules/polyfill.js';
+import '@formatjs/intl-pluralrules/locale-data/en.js';
+import '@formatjs/intl-numberformat/polyfill.js';
+import '@formatjs/intl-numberformat/locale-data/en.js';
+import '@formatjs/intl-datetimeformat/polyfill.js';
+import '@formatjs/intl-datetimeformat/locale-data/en.js';
+import '@formatjs/intl-datetimeformat/add-all-tz.js';
+
+import { getDeviceTimeZone } from './dates';
+
+type PolyfilledDateTimeFormat = { __setDefaultTimeZone?: (timeZone: string) => void };
+
+// The polyfill defaults to UTC, which would shift the days that the date picker formats.
+(Intl.DateTimeFormat as PolyfilledDateTimeFormat).__setDefaultTimeZone?.(getDeviceTimeZone());

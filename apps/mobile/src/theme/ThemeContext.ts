@@ -1,0 +1,27 @@
+import { createContext, use } from 'react';
+
+import { type Appearance, DEFAULT_APPEARANCE } from './appearance';
+import { type Colors, type ColorScheme, createColors } from './colors';
+
+export type Theme = {
+  colors: Colors;
+  scheme: ColorScheme;
+  isDark: boolean;
+  appearance: Appearance;
+  setAppearance: (appearance: Appearance) => void;
+};
+
+/** The default value lets the error boundary, which is outside the provider, use the UI kit. */
+export const ThemeContext = createContext<Theme>({
+  colors: createColors('dark', DEFAULT_APPEARANCE.accent),
+  scheme: 'dark',
+  isDark: true,
+  appearance: DEFAULT_APPEARANCE,
+  setAppearance: () => {
+    throw new Error('setAppearance requires a ThemeProvider ancestor');
+  },
+});
+
+export function useTheme(): Theme {
+  return use(ThemeContext);
+}

@@ -1,0 +1,51 @@
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactNode,
+  use,
+  useCallback,
+  useState,
+} from 'react';
+import { Keyboard } from 'react-native';
+import { Portal } from 'react-native-paper';
+
+import { ConfirmDialog, type ConfirmOptions } from './ConfirmDialog';
+
+type Confirm = (options: ConfirmOptions) => Promise<boolean>;
+
+type ConfirmRequest = { options: ConfirmOptions; resolve: (isConfirmed: boolean) => void };
+
+const ConfirmContext = createContext<Confirm | null>(null);
+
+export function ConfirmProvider({ children }: PropsWithChildren): ReactNode {
+  const [request, setRequest] = useState<ConfirmRequest | null>(null);
+
+  const confirm = useCallback<Confirm>((options) => {
+    Keyboard.dismiss();
+    return new Promise((resolve) => setRequest({ options, resolve }));
+  }, []);
+
+  return (
+    <ConfirmContext value={confirm}>
+      {children}
+      {request && (
+        <Portal>
+          <ConfirmDialog
+            {...request.options}
+            onAnswer={(isConfirmed) => {
+              setRequest(null);
+              request.resolve(isConfirmed);
+            }}
+          />
+        </Portal>
+      )}
+    </ConfirmContext>
+  );
+}
+
+/** Returns a function that shows the confirmation dialog and resolves to the user's answer. */
+export function useConfirm(): Confirm {
+  const confirm = use(ConfirmContext);
+  if (!confirm) throw new Error('useConfirm requires a UiProvider ancestor');
+  return confirm;
+}

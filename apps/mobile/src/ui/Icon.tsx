@@ -1,0 +1,15 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactNode } from 'react';
+
+import { type ColorName, useTheme } from '../theme';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+type Props = { name: IconName; size?: number; color?: ColorName };
+
+/** A decorative glyph. The control or text beside it carries the accessible name. */
+export function Icon({ name, size = 20, color = 'textMuted' }: Props): ReactNode {
+  const { colors } = useTheme();
+
+  return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
+}

@@ -1,0 +1,91 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing, type Tone } from '../theme';
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Stack } from './Stack';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export type ListRowProps = {
+  title: string;
+  subtitle?: string;
+  /** Drawn below the subtitle: badges, for example. */
+  children?: ReactNode;
+  icon?: IconName;
+  tone?: Tone;
+  /** Drawn in place of `icon`: an `Avatar`, for example. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** The current value of the setting that the row opens. */
+  value?: string;
+  onPress?: () => void;
+  /** Defaults to true for a pressable row that has no `trailing` and is not destructive. */
+  showChevron?: boolean;
+  destructive?: boolean;
+  disabled?: boolean;
+  accessibilityLabel?: string;
+};
+
+export function ListRow({
+  title,
+  subtitle,
+  children,
+  icon,
+  tone,
+  leading,
+  trailing,
+  value,
+  onPress,
+  destructive = false,
+  showChevron = Boolean(onPress) && !trailing && !destructive,
+  disabled = false,
+  accessibilityLabel,
+}: ListRowProps): ReactNode {
+  const content = (
+    <>
+      {leading ?? (icon && <IconTile icon={icon} tone={destructive ? 'error' : tone} />)}
+      <View style={styles.text}>
+        <Text variant="subheading" color={destructive ? 'error' : 'text'} numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? <Text color="textMuted">{subtitle}</Text> : null}
+        {children}
+      </View>
+      {value ? (
+        <Text color="textMuted" align="right" numberOfLines={2} style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
+      {trailing ? <Stack direction="row">{trailing}</Stack> : null}
+      {showChevron && <Icon name="chevron-forward" size={18} />}
+    </>
+  );
+
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+
+  return (
+    <Touchable
+      onPress={onPress}
+      disabled={disabled}
+      aria-label={accessibilityLabel}
+      style={[styles.row, disabled && styles.disabled]}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 56,
+    paddingVertical: spacing.md,
+  },
+  text: { flex: 1 },
+  value: { maxWidth: '45%' },
+  disabled: { opacity: 0.5 },
+});

@@ -1,0 +1,20 @@
+import { Children, Fragment, isValidElement, type PropsWithChildren, type ReactNode } from 'react';
+
+import { Card } from './Card';
+import { Divider } from './Divider';
+
+/** A card with a divider between its rows. Use `CardList` for a list that can grow. */
+export function RowGroup({ children }: PropsWithChildren): ReactNode {
+  const rows = Children.toArray(children).filter(isValidElement);
+
+  return (
+    <Card style={{ gap: 0, paddingVertical: 0 }}>
+      {rows.map((row, index) => (
+        <Fragment key={row.key}>
+          {index > 0 && <Divider />}
+          {row}
+        </Fragment>
+      ))}
+    </Card>
+  );
+}

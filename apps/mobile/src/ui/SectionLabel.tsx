@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { MIN_TOUCH_TARGET, spacing } from '../theme';
+import { Stack } from './Stack';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import type { Action } from './types';
+
+type Props = { title: string; action?: Action };
+
+export function SectionLabel({ title, action }: Props): ReactNode {
+  return (
+    <Stack direction="row" justify="space-between" style={styles.row}>
+      <Text variant="label" role="heading">
+        {title}
+      </Text>
+      {action && (
+        <Touchable onPress={action.onPress} style={styles.action}>
+          <Text variant="label" color="accent">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The row is as tall as its touch target and overlaps the gaps around it.
+  row: { minHeight: MIN_TOUCH_TARGET, marginTop: -spacing.sm, marginBottom: -spacing.lg },
+  action: { minHeight: MIN_TOUCH_TARGET, justifyContent: 'center', flexShrink: 1 },
+});

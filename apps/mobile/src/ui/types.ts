@@ -1,0 +1,3 @@
+export type Action = { label: string; onPress: () => void };
+
+export type Option<Value> = { value: Value; label: string };
