@@ -1,0 +1,21 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { render } from '@testing-library/react-native';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { UiProvider } from '../UiProvider';
+
+// An icon whose font is not loaded yet updates its state outside `act`.
+beforeAll(() => Ionicons.loadFont());
+
+function Providers({ children }: PropsWithChildren) {
+  return (
+    <GestureHandlerRootView>
+      <UiProvider>{children}</UiProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+export function renderUi(element: ReactElement) {
+  return render(element, { wrapper: Providers });
+}
