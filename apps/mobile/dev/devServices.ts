@@ -1,0 +1,27 @@
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+
+import { createDeviceServices } from '../src/platform/deviceServices';
+import type { Services } from '../src/platform/services';
+import { browserSecureStorage } from './standIns/browserSecureStorage';
+
+declare global {
+  /** Set by the browser tests, so that one export works with a dev server on any port. */
+  var devApiUrl: string | undefined;
+}
+
+/** The dev server runs on the host that serves the bundle. */
+function getDevApiUrl(): string {
+  const bundleHost = Constants.expoConfig?.hostUri?.split(':')[0] ?? '127.0.0.1';
+  return globalThis.devApiUrl ?? `http://${bundleHost}:${process.env.EXPO_PUBLIC_DEV_SERVER_PORT}`;
+}
+
+/** Replace the modules that exist only on iOS and Android. */
+const browserStandIns: Partial<Services> = {
+  secureStorage: browserSecureStorage,
+};
+
+export const devServices: Services = {
+  ...createDeviceServices(getDevApiUrl()),
+  ...(Platform.OS === 'web' && browserStandIns),
+};

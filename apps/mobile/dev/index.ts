@@ -1,0 +1,16 @@
+import '@expo/metro-runtime';
+import '../src/lib/intlPolyfills';
+
+import { registerRootComponent } from 'expo';
+import { createElement, lazy, Suspense } from 'react';
+import { Platform } from 'react-native';
+
+// In a browser, CanvasKit must be loaded before any module that imports Skia.
+const DevApp = lazy(async () => {
+  if (Platform.OS === 'web') {
+    await (await import('./loadCanvasKit')).loadCanvasKit();
+  }
+  return { default: (await import('./DevApp')).DevApp };
+});
+
+registerRootComponent(() => createElement(Suspense, null, createElement(DevApp)));

@@ -1,0 +1,18 @@
+export const API_PORT = Number(process.env.E2E_PORT ?? 8090);
+export const PREVIEW_PORT = API_PORT + 1;
+
+export const API_URL = `http://127.0.0.1:${API_PORT}`;
+// Passkeys need a host name.
+export const PREVIEW_URL = `http://localhost:${PREVIEW_PORT}`;
+
+/** Each run drops this database, so it never defaults to `DATABASE_URL`. */
+export const DATABASE_URL =
+  process.env.E2E_DATABASE_URL ?? 'postgres://postgres@localhost:5432/squadwell_e2e';
+
+export const CHROMIUM_PATH = process.env.CHROMIUM_PATH ?? '/usr/bin/chromium';
+
+/** Reuses the app export of the previous run. */
+export const SKIP_EXPORT = Boolean(process.env.E2E_SKIP_EXPORT);
+
+/** Captures only the dark theme at 360 x 640. */
+export const QUICK_SCREENSHOTS = Boolean(process.env.QUICK_SCREENSHOTS);

@@ -1,0 +1,73 @@
+import path from 'node:path';
+
+import { AxeBuilder } from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+
+import { QUICK_SCREENSHOTS } from './environment';
+import { expect, test as baseTest } from './test';
+
+const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../../../screenshots');
+
+const ALL_VARIANTS = [
+  { colorScheme: 'dark', width: 360, height: 640 },
+  { colorScheme: 'light', width: 360, height: 640 },
+  { colorScheme: 'light', width: 390, height: 844 },
+  { colorScheme: 'dark', width: 390, height: 844 },
+] as const;
+
+/** The app follows the browser's colour scheme in these tests. */
+export const test = baseTest.extend({
+  context: async ({ context }, provide) => {
+    await context.addInitScript(() => {
+      localStorage.setItem('appearance', JSON.stringify({ mode: 'system', accent: 'sky' }));
+    });
+    await provide(context);
+  },
+  colorScheme: 'dark',
+});
+
+export { expect };
+
+/**
+ * Writes `screenshots/<theme>-<width>x<height>/<name>.png` for both themes and both sizes, and
+ * fails the test on a serious axe violation. Wait for the screen's content first.
+ */
+export async function captureScreen(page: Page, name: string): Promise<void> {
+  const variants = QUICK_SCREENSHOTS ? ALL_VARIANTS.slice(0, 1) : ALL_VARIANTS;
+  for (const { colorScheme, width, height } of variants) {
+    await page.emulateMedia({ colorScheme });
+    await page.setViewportSize({ width, height });
+    await waitForStableRendering(page);
+    await page.screenshot({
+      path: path.join(OUTPUT_DIRECTORY, `${colorScheme}-${width}x${height}`, `${name}.png`),
+    });
+    if (width === 360) {
+      expect.soft(await findSeriousViolations(page), `axe: ${name}, ${colorScheme}`).toEqual([]);
+    }
+  }
+}
+
+/** Waits until the DOM is the same in two samples, which ends layout and transitions. */
+async function waitForStableRendering(page: Page): Promise<void> {
+  await page.evaluate(async () => {
+    const SAMPLE_FRAME_COUNT = 6;
+    const MAX_SAMPLE_COUNT = 20;
+    let previousHtml = '';
+    for (let index = 0; index < MAX_SAMPLE_COUNT && previousHtml !== document.body.innerHTML; index++) {
+      previousHtml = document.body.innerHTML;
+      for (let frame = 0; frame < SAMPLE_FRAME_COUNT; frame++) {
+        await new Promise(requestAnimationFrame);
+      }
+    }
+  });
+}
+
+async function findSeriousViolations(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page })
+    // A phone has no keyboard focus to scroll with.
+    .disableRules(['scrollable-region-focusable'])
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
+}

@@ -1,0 +1,46 @@
+import { ApiError, type ApiErrorCode } from './ApiError';
+
+const FALLBACK_MESSAGE = 'Something went wrong. Try again in a moment.';
+
+/** A new server code fails the type check until it has words here. */
+const MESSAGES: Record<ApiErrorCode, string> = {
+  alertChanged: 'This alert has just changed. Check it again first.',
+  alreadyExists: 'That already exists.',
+  alreadyMember: "You're already in this team.",
+  codeNotValid: 'Code not valid',
+  emailUnavailable: "We couldn't send the email. Try again in a moment.",
+  entrySuperseded: 'A newer entry was already saved, so that one was kept.',
+  entryWindowClosed: 'This form had already closed.',
+  forbidden: "Your role in this team doesn't allow that.",
+  internal: FALLBACK_MESSAGE,
+  invalidInput: "Squadwell can't accept this. Check it and try again.",
+  membershipRemoved: "You're no longer in this team.",
+  network: "Can't reach Squadwell. Check your connection and try again.",
+  notFound: 'This no longer exists.',
+  payloadTooLarge: 'That is too large to send.',
+  playerArchived: 'This player is archived.',
+  rateLimited: 'Too many tries. Wait a little and try again.',
+  teamArchived: 'This team is archived.',
+  timeout: 'Squadwell is taking too long to answer. Try again.',
+  unauthenticated: 'Sign in again to carry on.',
+  unavailable: 'Squadwell is unavailable right now. Try again in a moment.',
+  unexpectedResponse: FALLBACK_MESSAGE,
+};
+
+/** Returns the words that a user sees for `error`. */
+export function getErrorMessage(error: unknown): string {
+  if (!(error instanceof ApiError)) {
+    return FALLBACK_MESSAGE;
+  }
+  const retryAfterSeconds = error.details?.retryAfterSeconds;
+  if (error.code === 'rateLimited' && retryAfterSeconds !== undefined) {
+    return `Too many tries. Try again in ${formatDelay(retryAfterSeconds)}.`;
+  }
+  // A newer server can send a code that this version does not know.
+  return MESSAGES[error.code] ?? FALLBACK_MESSAGE;
+}
+
+function formatDelay(seconds: number): string {
+  const minutes = Math.max(1, Math.ceil(seconds / 60));
+  return minutes > 90 ? `${Math.ceil(minutes / 60)} hours` : `${minutes} min`;
+}

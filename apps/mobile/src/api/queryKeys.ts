@@ -1,0 +1,20 @@
+import type { QueryKey } from '@tanstack/react-query';
+
+/** The signed-in user and their memberships. */
+export const meKey: QueryKey = ['me'];
+
+/** The cards of the Team list. */
+export const teamListKey: QueryKey = ['teamList'];
+
+/**
+ * Returns the key of data that belongs to a team. Every such key starts with `teamKey(teamId)`,
+ * so that one prefix invalidates or removes all of the team's queries.
+ */
+export function teamKey(teamId: string, ...segments: readonly unknown[]): QueryKey {
+  return ['teams', teamId, ...segments];
+}
+
+/** Returns the `teamId` of a key from `teamKey`, and undefined for any other key. */
+export function getKeyTeamId([scope, teamId]: QueryKey): string | undefined {
+  return scope === 'teams' && typeof teamId === 'string' ? teamId : undefined;
+}

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+
+import { useApi } from '../../api/ApiContext';
+import { getErrorMessage } from '../../api/errorMessages';
+import { useAuth } from '../../auth/AuthProvider';
+import { formatCount } from '../../lib/format';
+import { usePendingWrites, useRejectedWrites } from '../../sync/useWrites';
+import { ListRow, useConfirm, useSnackbar } from '../../ui';
+
+export function SignOutRow(): ReactElement {
+  const api = useApi();
+  const { signOut } = useAuth();
+  const confirm = useConfirm();
+  const showSnackbar = useSnackbar();
+  const unsentCount = usePendingWrites().length + useRejectedWrites().length;
+
+  async function confirmSignOut(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: 'Sign out?',
+      message:
+        unsentCount > 0
+          ? `${formatCount(unsentCount, 'item')} on this phone ${unsentCount === 1 ? 'has' : 'have'} not been sent. Nobody sees unsent items until you sign in here again.`
+          : 'Your data stays in your account, and is removed from this phone.',
+      confirmLabel: unsentCount > 0 ? 'Sign out anyway' : 'Sign out',
+      destructive: true,
+    });
+    if (!isConfirmed) {
+      return;
+    }
+    try {
+      await signOut('requested');
+      // Signing out also works offline: a token that is not revoked expires on the server.
+      void Promise.allSettled([api.POST('/auth/signout')]);
+    } catch (error) {
+      showSnackbar({ message: getErrorMessage(error) });
+    }
+  }
+
+  return <ListRow icon="log-out-outline" title="Sign out" destructive onPress={confirmSignOut} />;
+}

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+
+import { getErrorMessage } from '../../api/errorMessages';
+import { useOutbox } from '../../sync/OutboxProvider';
+import type { Write } from '../../sync/writeKind';
+import { Banner, Button, Card, Stack, Text, useConfirm, useSnackbar } from '../../ui';
+import { PendingSyncBadge } from './PendingSyncBadge';
+
+/** Shows a pending write, or a rejected one with its reason and actions. */
+export function UnsentWriteCard({ write }: { write: Write }): ReactElement {
+  const outbox = useOutbox();
+  const confirm = useConfirm();
+  const showSnackbar = useSnackbar();
+  const { title, content } = outbox.describeWrite(write);
+  const showError = (error: unknown) => showSnackbar({ message: getErrorMessage(error) });
+
+  async function dismissWrite(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: 'Dismiss this item?',
+      message: 'It was never saved, and will be deleted from this phone.',
+      confirmLabel: 'Delete item',
+      destructive: true,
+    });
+    if (isConfirmed) {
+      await outbox.dismiss(write.id).catch(showError);
+    }
+  }
+
+  return (
+    <Card>
+      <Stack gap="xs" align="flex-start">
+        <Text variant="subheading">{title}</Text>
+        <Text color="textMuted" selectable>
+          {content}
+        </Text>
+        {write.status === 'pending' && <PendingSyncBadge />}
+      </Stack>
+      {write.status === 'rejected' && (
+        <>
+          <Banner tone="error" message={write.reason} />
+          <Stack direction="row" justify="flex-end" gap="sm" wrap>
+            <Button label="Dismiss" variant="text" compact onPress={dismissWrite} />
+            <Button
+              label="Try again"
+              icon="refresh"
+              variant="secondary"
+              compact
+              onPress={() => outbox.retry(write.id).catch(showError)}
+            />
+          </Stack>
+        </>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,56 @@
+import { type ReactElement, useState } from 'react';
+
+import { Button, Screen, TextField } from '../../ui';
+import { codeInputStyle } from '../forms/codeInputStyle';
+import { FormIntro } from '../forms/FormIntro';
+
+const CODE_LENGTH = 8;
+
+interface InviteCodeFormProps {
+  initialCode: string;
+  isSubmitting?: boolean;
+  error?: string;
+  /** Receives the code in upper case, without spaces or hyphens. */
+  onSubmit: (code: string) => void;
+}
+
+export function InviteCodeForm({
+  initialCode,
+  isSubmitting,
+  error,
+  onSubmit,
+}: InviteCodeFormProps): ReactElement {
+  const [text, setText] = useState(initialCode);
+  const [hasLengthError, setHasLengthError] = useState(false);
+
+  function submitCode(): void {
+    const code = text.replace(/[\s-]/g, '').toUpperCase();
+    setHasLengthError(code.length !== CODE_LENGTH);
+    if (code.length === CODE_LENGTH) {
+      onSubmit(code);
+    }
+  }
+
+  return (
+    <Screen footer={<Button label="Continue" loading={isSubmitting} onPress={submitCode} />}>
+      <FormIntro
+        icon="ticket-outline"
+        title="Enter your invite code"
+        message="Your coach has one for you. It works once, for 14 days."
+      />
+      <TextField
+        label="Invite code"
+        value={text}
+        onChangeText={setText}
+        error={hasLengthError ? `A code has ${CODE_LENGTH} letters and digits.` : error}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        autoFocus={initialCode === ''}
+        enterKeyHint="go"
+        onSubmitEditing={submitCode}
+        style={codeInputStyle}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+
+import { useCurrentTeam, useIsOwner } from '../../auth/currentTeam';
+import { Banner } from '../../ui';
+
+/** Renders nothing while the current team accepts writes. */
+export function ReadOnlyBanner(): ReactElement | null {
+  const { name, readOnlyReason } = useCurrentTeam();
+  const isOwner = useIsOwner();
+  if (readOnlyReason === null) {
+    return null;
+  }
+
+  const isArchived = readOnlyReason === 'archived';
+  const cause = isArchived ? 'It has been archived.' : "It's over its plan's team limit.";
+  const ownerAdvice = isArchived ? 'Restore it in Settings.' : 'Upgrade to add to it again.';
+  return (
+    <Banner
+      tone="neutral"
+      icon="lock-closed-outline"
+      title={`${name} is read-only`}
+      message={`${cause} Nothing is deleted. ${isOwner ? ownerAdvice : 'Its owner can reopen it.'}`}
+    />
+  );
+}

@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { useCurrentTeam } from '../../auth/currentTeam';
+import { useToday } from '../../sync/useNow';
+import { Button, Card, Icon, IconTile, ScoreRing, Stack, Text } from '../../ui';
+import { PendingSyncBadge } from '../outbox/PendingSyncBadge';
+import { usePlayerHomeQuery } from '../playerHome/usePlayerHomeQuery';
+import { useRecentWellnessEntries } from './useRecentWellnessEntries';
+
+export function TodayWellnessCard({ playerId }: { playerId: string }): ReactElement {
+  const navigation = useNavigation();
+  const { readOnlyReason, lowWellnessThreshold } = useCurrentTeam();
+  const home = usePlayerHomeQuery(playerId).data;
+  const entry = useRecentWellnessEntries(playerId).get(useToday());
+  const isWritable = readOnlyReason === null && home?.active !== false;
+  const openForm = () => navigation.navigate('WellnessForm', { playerId });
+
+  if (entry === undefined) {
+    return (
+      <Card highlighted={isWritable}>
+        <Stack direction="row">
+          <IconTile icon="sunny-outline" size={48} />
+          <Stack gap="none" flex>
+            <Text variant="subheading">How are you today?</Text>
+            <Text color="textMuted">Five taps tell your staff how you feel.</Text>
+          </Stack>
+        </Stack>
+        <Button label="Submit wellness" disabled={!isWritable} onPress={openForm} />
+      </Card>
+    );
+  }
+
+  return (
+    <Card>
+      <Stack direction="row" gap="lg">
+        <ScoreRing
+          score={entry.score}
+          caption="wellness"
+          tone={entry.score < lowWellnessThreshold ? 'accent' : 'scoreNormal'}
+        />
+        <Stack gap="xs" align="flex-start" flex>
+          <Stack direction="row" gap="sm">
+            <Icon name="checkmark-circle" color={entry.isPending ? 'textMuted' : 'scoreNormal'} />
+            <Text variant="subheading">{entry.isPending ? 'Saved' : 'Submitted'}</Text>
+          </Stack>
+          {entry.isPending && <PendingSyncBadge />}
+          <Text color="textMuted">
+            {describeScore(entry.score, home?.wellness.baseline?.score)}
+            {isWritable && ' You can edit it until midnight.'}
+          </Text>
+          {isWritable && (
+            <Button
+              label="Edit"
+              accessibilityLabel="Edit today's wellness"
+              icon="create-outline"
+              variant="secondary"
+              compact
+              onPress={openForm}
+            />
+          )}
+        </Stack>
+      </Stack>
+    </Card>
+  );
+}
+
+function describeScore(score: number, baseline: number | undefined): string {
+  if (baseline === undefined) {
+    return 'Your usual score shows after 7 days.';
+  }
+  const difference = score - Math.round(baseline);
+  if (difference === 0) {
+    return 'Right on your usual.';
+  }
+  return `${Math.abs(difference)} ${difference > 0 ? 'above' : 'below'} your usual.`;
+}

@@ -1,0 +1,30 @@
+import { createNavigationContainerRef, createStaticNavigation } from '@react-navigation/native';
+import { createURL } from 'expo-linking';
+import * as SplashScreen from 'expo-splash-screen';
+import { type ReactElement, useMemo } from 'react';
+
+import { useNavigationTheme } from '../theme';
+import { rootStack } from './rootStack';
+
+const Navigation = createStaticNavigation(rootStack);
+
+/** Navigates from outside the React tree. Components use `useNavigation`. */
+export const navigationRef = createNavigationContainerRef();
+
+export function AppNavigation(): ReactElement {
+  // Only routes with a `linking` entry open from a link. `Tabs` goes beneath them, for Back.
+  const linking = useMemo(
+    () => ({ prefixes: [createURL('/')], config: { initialRouteName: 'Tabs' } }),
+    [],
+  );
+
+  return (
+    <Navigation
+      ref={navigationRef}
+      theme={useNavigationTheme()}
+      linking={linking}
+      documentTitle={{ formatter: () => 'Squadwell' }}
+      onReady={SplashScreen.hide}
+    />
+  );
+}

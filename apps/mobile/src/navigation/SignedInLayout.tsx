@@ -1,0 +1,13 @@
+import type { ReactNode } from 'react';
+
+import { useAccessErrorHandler } from '../auth/useAccessErrorHandler';
+import { useRejectedWriteNotice } from '../features/outbox/useRejectedWriteNotice';
+import { useResumeInvite } from '../features/teams/pendingInvite';
+
+/** Runs the effects that last from sign-in to sign-out. They can navigate. */
+export function SignedInLayout({ children }: { children: ReactNode }): ReactNode {
+  useAccessErrorHandler();
+  useRejectedWriteNotice();
+  useResumeInvite();
+  return children;
+}

@@ -1,0 +1,55 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { useIsSignedIn, useIsSignedOut } from '../auth/AuthProvider';
+import { useHasTeam, useIsStaff } from '../auth/currentTeam';
+import { accountRoutes } from './routes/accountRoutes';
+import { joinRoutes } from './routes/joinRoutes';
+import { signInRoutes } from './routes/signInRoutes';
+import { teamRoutes } from './routes/teamRoutes';
+import { wellnessRoutes } from './routes/wellnessRoutes';
+import { headerOptions } from './screenOptions';
+import { SignedInLayout } from './SignedInLayout';
+import { tabs } from './tabs';
+
+/** A route exists only while its group's condition holds, and closes when it stops holding. */
+export const rootStack = createNativeStackNavigator({
+  screenOptions: headerOptions,
+  groups: {
+    SignedOut: {
+      if: useIsSignedOut,
+      screens: signInRoutes,
+    },
+    SignedIn: {
+      if: useIsSignedIn,
+      screens: {
+        Tabs: {
+          screen: tabs,
+          layout: ({ children }) => <SignedInLayout>{children}</SignedInLayout>,
+          options: { headerShown: false },
+        },
+        ...accountRoutes,
+        ...teamRoutes,
+      },
+    },
+    TeamMember: {
+      if: useHasTeam,
+      screens: {
+        ...wellnessRoutes,
+      },
+    },
+    Staff: {
+      if: useIsStaff,
+      screens: {},
+    },
+    Anyone: {
+      screens: joinRoutes,
+    },
+  },
+});
+
+type RootStack = typeof rootStack;
+
+declare module '@react-navigation/core' {
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging
+  interface RootNavigator extends RootStack {}
+}

@@ -1,0 +1,10 @@
+import { secureStorage } from './secureStorage';
+import type { Services } from './services';
+
+/** Returns the implementations that run on iOS and Android. */
+export function createDeviceServices(apiUrl: string): Services {
+  return {
+    apiUrl,
+    secureStorage,
+  };
+}

@@ -1,0 +1,22 @@
+import { createContext } from 'react';
+
+import { useRequiredContext } from '../lib/useRequiredContext';
+
+export interface SecureStorage {
+  getItem: (key: string) => Promise<string | null>;
+  setItem: (key: string, value: string) => Promise<void>;
+  removeItem: (key: string) => Promise<void>;
+}
+
+/** The dependencies that an entry point passes to `<App>`. */
+export interface Services {
+  /** Base URL of the API server. */
+  apiUrl: string;
+  secureStorage: SecureStorage;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  return useRequiredContext(ServicesContext, 'ServicesContext');
+}

@@ -1,0 +1,49 @@
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { type ReactElement, useEffect } from 'react';
+
+import { getErrorMessage } from '../api/errorMessages';
+import { useIsSignedIn } from '../auth/AuthProvider';
+import { InviteCodeForm } from '../features/teams/InviteCodeForm';
+import { InviteConfirmation } from '../features/teams/InviteConfirmation';
+import { setPendingInviteCode } from '../features/teams/pendingInvite';
+import { usePreviewInviteMutation } from '../features/teams/teamQueries';
+
+export function JoinTeamScreen({ route }: StaticScreenProps<{ code?: string } | undefined>): ReactElement {
+  const initialCode = route.params?.code ?? '';
+  const JoinFlow = useIsSignedIn() ? SignedInJoinFlow : SignedOutJoinFlow;
+  return <JoinFlow key={initialCode} initialCode={initialCode} />;
+}
+
+function SignedOutJoinFlow({ initialCode }: { initialCode: string }): ReactElement {
+  const navigation = useNavigation();
+
+  function continueToSignIn(code: string): void {
+    setPendingInviteCode(code);
+    navigation.navigate('SignIn', { purpose: 'join' });
+  }
+
+  return <InviteCodeForm initialCode={initialCode} onSubmit={continueToSignIn} />;
+}
+
+function SignedInJoinFlow({ initialCode }: { initialCode: string }): ReactElement {
+  const preview = usePreviewInviteMutation();
+  const { mutate: previewInvite } = preview;
+
+  useEffect(() => {
+    if (initialCode !== '') {
+      previewInvite(initialCode);
+    }
+  }, [initialCode, previewInvite]);
+
+  if (preview.isSuccess) {
+    return <InviteConfirmation code={preview.variables} invite={preview.data} onCancel={preview.reset} />;
+  }
+  return (
+    <InviteCodeForm
+      initialCode={initialCode}
+      isSubmitting={preview.isPending}
+      error={preview.error ? getErrorMessage(preview.error) : undefined}
+      onSubmit={previewInvite}
+    />
+  );
+}

@@ -1,0 +1,77 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { randomUUID } from 'expo-crypto';
+import { type ReactElement, useState } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { applyServerError } from '../api/formErrors';
+import { FormError } from '../features/forms/FormError';
+import { FormIntro } from '../features/forms/FormIntro';
+import { teamNameSchema } from '../features/teams/teamNameSchema';
+import { useCreateTeamMutation } from '../features/teams/teamQueries';
+import { useOpenTeam } from '../features/teams/useOpenTeam';
+import { getDeviceTimeZone } from '../lib/dates';
+import { listTimeZoneOptions } from '../lib/timeZones';
+import { Button, FormTextField, OptionPickerField, Screen, useUnsavedChangesGuard } from '../ui';
+
+const newTeamSchema = z.object({ name: teamNameSchema, timeZone: z.string() });
+
+export function NewTeamScreen(): ReactElement {
+  const openTeam = useOpenTeam();
+  const createTeam = useCreateTeamMutation();
+  // One id for all attempts, so that a retry after a lost response creates no second team.
+  const [teamId] = useState(() => randomUUID());
+  const form = useForm({
+    resolver: zodResolver(newTeamSchema),
+    defaultValues: { name: '', timeZone: getDeviceTimeZone() },
+  });
+  const { allowLeave } = useUnsavedChangesGuard(form.formState.isDirty);
+
+  const submitForm = form.handleSubmit((values) =>
+    createTeam.mutate(
+      { id: teamId, ...values },
+      {
+        onSuccess: () => {
+          allowLeave();
+          openTeam(teamId);
+        },
+        onError: (error) => applyServerError(form, error),
+      },
+    ),
+  );
+
+  return (
+    <Screen footer={<Button label="Create team" loading={createTeam.isPending} onPress={submitForm} />}>
+      <FormIntro
+        icon="shield-outline"
+        title="Name your team"
+        message="Your players see this name when they join. You can change it later."
+      />
+      <FormTextField
+        control={form.control}
+        name="name"
+        label="Team name"
+        placeholder="For example, U18"
+        autoCapitalize="words"
+        autoFocus
+        enterKeyHint="done"
+        onSubmitEditing={submitForm}
+      />
+      <Controller
+        control={form.control}
+        name="timeZone"
+        render={({ field, fieldState }) => (
+          <OptionPickerField
+            label="Time zone"
+            hint="Days, reminders and session times follow it."
+            options={listTimeZoneOptions(field.value)}
+            value={field.value}
+            onChange={field.onChange}
+            error={fieldState.error?.message}
+          />
+        )}
+      />
+      <FormError errors={form.formState.errors} />
+    </Screen>
+  );
+}

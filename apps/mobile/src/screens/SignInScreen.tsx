@@ -1,0 +1,62 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { applyServerError } from '../api/formErrors';
+import { FormError } from '../features/forms/FormError';
+import { FormIntro } from '../features/forms/FormIntro';
+import { useRequestCodeMutation } from '../features/signIn/signInMutations';
+import { Button, FormTextField, Screen } from '../ui';
+
+const TITLES = { coach: "Let's get you set up", join: 'One step to join', return: 'Welcome back' };
+
+const emailFormSchema = z.object({
+  email: z
+    .string()
+    .trim()
+    .pipe(z.email({ pattern: z.regexes.unicodeEmail, error: 'Enter a valid email address.' })),
+});
+
+/** `purpose` only changes the wording. */
+type Props = StaticScreenProps<{ purpose: keyof typeof TITLES }>;
+
+export function SignInScreen({ route }: Props): ReactElement {
+  const navigation = useNavigation();
+  const requestCode = useRequestCodeMutation();
+  const form = useForm({ resolver: zodResolver(emailFormSchema), defaultValues: { email: '' } });
+
+  const submitForm = form.handleSubmit(({ email }) =>
+    requestCode.mutate(email, {
+      onSuccess: () => navigation.navigate('SignInCode', { email }),
+      onError: (error) => applyServerError(form, error),
+    }),
+  );
+
+  return (
+    <Screen
+      footer={<Button label="Email me a code" loading={requestCode.isPending} onPress={submitForm} />}
+    >
+      <FormIntro
+        icon="mail-outline"
+        title={TITLES[route.params.purpose]}
+        message="We'll email you a 6-digit code. There is no password to remember."
+      />
+      <FormTextField
+        control={form.control}
+        name="email"
+        label="Email address"
+        placeholder="you@example.com"
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoFocus
+        enterKeyHint="send"
+        onSubmitEditing={submitForm}
+      />
+      <FormError errors={form.formState.errors} />
+    </Screen>
+  );
+}

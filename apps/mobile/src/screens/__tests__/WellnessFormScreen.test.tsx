@@ -1,0 +1,156 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { createErrorResponse, server } from '../../../testSupport/fakeServer';
+import {
+  buildMembership,
+  buildPlayerHome,
+  buildWellnessEntry,
+  buildWellnessTrend,
+} from '../../../testSupport/fixtures';
+import {
+  advanceTime,
+  answerWellnessItems,
+  fillField,
+  pressButton,
+  setOnline,
+} from '../../../testSupport/interactions';
+import { navigateTo, renderApp } from '../../../testSupport/renderApp';
+import * as sliderModule from '../../ui/FiveStopSlider';
+
+const HOME_ROUTE = 'GET /players/{id}/home';
+const WRITE_ROUTE = 'PUT /players/{id}/wellness/{date}';
+const ANSWERS = { Sleep: 4, Pain: 3, Fatigue: 2, Stress: 3, Mood: 4 };
+
+// Counts the renders of each slider, and renders the real component.
+jest.mock('../../ui/FiveStopSlider', () => ({
+  FiveStopSlider: jest.fn(
+    jest.requireActual<typeof sliderModule>('../../ui/FiveStopSlider').FiveStopSlider,
+  ),
+}));
+
+beforeEach(() => {
+  server.on(HOME_ROUTE, buildPlayerHome());
+  server.on(WRITE_ROUTE, buildWellnessEntry());
+});
+
+async function openNewForm() {
+  await renderApp({ membership: buildMembership('player') });
+  await pressButton('Submit wellness');
+}
+
+async function submitAnswers() {
+  await answerWellnessItems(ANSWERS);
+  await pressButton('Submit');
+}
+
+test('the form cannot be submitted until all five items are set', async () => {
+  await openNewForm();
+
+  await answerWellnessItems({ Sleep: 4, Pain: 3, Fatigue: 2, Stress: 3 });
+
+  expect(screen.getByRole('button', { name: '1 answer to go' })).toBeDisabled();
+});
+
+test("submitting sends the answers for today's date", async () => {
+  await openNewForm();
+
+  await submitAnswers();
+
+  await waitFor(() => expect(server.getRequests(WRITE_ROUTE)).toHaveLength(1));
+  const [request] = server.getRequests(WRITE_ROUTE);
+  expect(request?.url.pathname).toBe('/players/player-1/wellness/2027-03-11');
+  expect(request?.body).toEqual({ sleep: 4, pain: 3, fatigue: 2, stress: 3, mood: 4, comment: null });
+});
+
+test('a slider change renders no other slider', async () => {
+  await openNewForm();
+  await screen.findByTestId('Pain 3');
+  const slider = jest.mocked(sliderModule.FiveStopSlider).mockClear();
+
+  await answerWellnessItems({ Pain: 3 });
+  await advanceTime(100);
+
+  expect(new Set(slider.mock.calls.map(([{ label }]) => label))).toEqual(new Set(['Pain']));
+});
+
+test('edit mode shows the stored values', async () => {
+  const entries = [buildWellnessEntry({ pain: 2, comment: 'Sore calf' })];
+  server.on(HOME_ROUTE, buildPlayerHome({ wellness: buildWellnessTrend({ entries }) }));
+  await renderApp({ membership: buildMembership('player') });
+
+  await pressButton("Edit today's wellness");
+
+  expect(screen.getByLabelText('Pain')).toHaveAccessibilityValue({ now: 2 });
+  expect(screen.getByLabelText('Comment')).toHaveDisplayValue('Sore calf');
+});
+
+test('a comment of 280 emoji is accepted', async () => {
+  await openNewForm();
+  await fillField('Comment', '😀'.repeat(280));
+
+  await submitAnswers();
+
+  expect(await screen.findByText('Submitted')).toBeOnTheScreen();
+});
+
+test('a comment of 281 emoji is refused and kept', async () => {
+  await openNewForm();
+  await fillField('Comment', '😀'.repeat(281));
+
+  await submitAnswers();
+
+  expect(await screen.findByText('Use 280 characters or fewer.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Comment')).toHaveDisplayValue('😀'.repeat(281));
+});
+
+test('closing a started form asks first', async () => {
+  await openNewForm();
+  await answerWellnessItems({ Sleep: 4 });
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('an entry made offline shows its score as pending sync', async () => {
+  await openNewForm();
+  setOnline(false);
+
+  await submitAnswers();
+
+  expect(await screen.findByText('Pending sync')).toBeOnTheScreen();
+  expect(screen.getByLabelText('wellness: 55 out of 100')).toBeOnTheScreen();
+});
+
+test('a synced entry stays on screen while the refetch fails', async () => {
+  await openNewForm();
+  server.on(HOME_ROUTE, createErrorResponse(500, 'internal'));
+
+  await submitAnswers();
+  await advanceTime(10_000);
+
+  expect(screen.getByLabelText('wellness: 55 out of 100')).toBeOnTheScreen();
+  expect(screen.queryByText('Pending sync')).not.toBeOnTheScreen();
+});
+
+test('the form stays open when the device cannot store the entry', async () => {
+  await openNewForm();
+  await advanceTime(5_000);
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('disk full'));
+
+  await submitAnswers();
+
+  expect(await screen.findByText(/Couldn't save this on your phone/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Fatigue')).toHaveAccessibilityValue({ now: 2 });
+});
+
+test("staff enter the form on a player's behalf", async () => {
+  await renderApp({ membership: buildMembership('staff') });
+  navigateTo('WellnessForm', { playerId: 'player-7', playerName: 'Tomás Reyes' });
+
+  await submitAnswers();
+
+  expect(await screen.findByText('Wellness entered for Tomás Reyes')).toBeOnTheScreen();
+  expect(server.getRequests(WRITE_ROUTE)[0]?.url.pathname).toBe('/players/player-7/wellness/2027-03-11');
+});

@@ -1,0 +1,44 @@
+import { useIsRestoring } from '@tanstack/react-query';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import Constants from 'expo-constants';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+
+import { useSignOutListener } from '../auth/AuthProvider';
+import { createCachePersister } from './cachePersister';
+import { createQueryClient } from './queryClient';
+
+interface QueryCacheProviderProps {
+  userId: string;
+  children: ReactNode;
+}
+
+/** Renders `children` once the user's stored queries are restored. Key it by `userId`. */
+export function QueryCacheProvider({ userId, children }: QueryCacheProviderProps): ReactElement {
+  const [queryClient] = useState(createQueryClient);
+  const [persister] = useState(() => createCachePersister(userId));
+  useSignOutListener(persister.destroy);
+  useEffect(() => () => queryClient.clear(), [queryClient]);
+
+  return (
+    <PersistQueryClientProvider
+      client={queryClient}
+      persistOptions={{
+        persister,
+        maxAge: Infinity,
+        // Another app version can expect other response shapes.
+        buster: Constants.expoConfig?.version,
+        dehydrateOptions: {
+          // The default would drop a query's data after a failed refetch.
+          shouldDehydrateQuery: ({ state }) => state.data !== undefined,
+          shouldDehydrateMutation: () => false,
+        },
+      }}
+    >
+      <AfterRestore>{children}</AfterRestore>
+    </PersistQueryClientProvider>
+  );
+}
+
+function AfterRestore({ children }: { children: ReactNode }): ReactNode {
+  return useIsRestoring() ? null : children;
+}

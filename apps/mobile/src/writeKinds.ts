@@ -1,0 +1,5 @@
+import { wellnessWrite } from './features/wellness/wellnessWrite';
+import type { WriteKind } from './sync/writeKind';
+
+/** Every type of write that the outbox can send. Keep a kind while devices can hold its writes. */
+export const writeKinds: readonly WriteKind[] = [wellnessWrite];

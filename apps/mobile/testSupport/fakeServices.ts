@@ -1,0 +1,17 @@
+import type { SecureStorage, Services } from '../src/platform/services';
+
+export function createFakeServices(): Services {
+  return {
+    apiUrl: 'https://api.squadwell.test',
+    secureStorage: createMemoryStorage(),
+  };
+}
+
+function createMemoryStorage(): SecureStorage {
+  const values = new Map<string, string>();
+  return {
+    getItem: (key) => Promise.resolve(values.get(key) ?? null),
+    setItem: (key, value) => Promise.resolve(void values.set(key, value)),
+    removeItem: (key) => Promise.resolve(void values.delete(key)),
+  };
+}

@@ -1,0 +1,38 @@
+import { onlineManager } from '@tanstack/react-query';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { server } from './fakeServer';
+
+/** Waits for the button, and presses it. */
+export async function pressButton(name: string | RegExp): Promise<void> {
+  const button = await screen.findByRole('button', { name, disabled: false });
+  await act(async () => {
+    await fireEvent.press(button);
+  });
+}
+
+export async function openTab(name: string): Promise<void> {
+  fireEvent.press(await screen.findByRole('tab', { name }));
+}
+
+/** Waits for the field with `label`, and replaces its text. */
+export async function fillField(label: string, text: string): Promise<void> {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Taps the stops of the wellness sliders, for example `{ Sleep: 4 }`. */
+export async function answerWellnessItems(answers: Record<string, number>): Promise<void> {
+  for (const [label, value] of Object.entries(answers)) {
+    fireEvent.press(await screen.findByTestId(`${label} ${value}`));
+  }
+}
+
+/** Connects or disconnects the device. */
+export function setOnline(isOnline: boolean): void {
+  server.isReachable = isOnline;
+  act(() => onlineManager.setOnline(isOnline));
+}
+
+export async function advanceTime(durationMs: number): Promise<void> {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}

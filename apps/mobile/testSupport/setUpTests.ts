@@ -1,0 +1,25 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { notifyManager, onlineManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
+
+import { serverClockStore } from '../src/api/serverClock';
+import { server } from './fakeServer';
+import { NOW } from './fixtures';
+
+configure({ asyncUtilTimeout: 5_000 });
+notifyManager.setNotifyFunction((notify) => act(notify));
+
+beforeEach(async () => {
+  jest.useFakeTimers({ now: new Date(NOW), doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
+  // Node's implementation ignores fake timers.
+  jest.spyOn(AbortSignal, 'timeout').mockImplementation((delayMs) => {
+    const controller = new AbortController();
+    setTimeout(() => controller.abort(), delayMs);
+    return controller.signal;
+  });
+  serverClockStore.setState({ offsetMs: 0 });
+  await AsyncStorage.clear();
+  onlineManager.setOnline(true);
+  server.reset();
+  globalThis.fetch = server.fetch;
+});
