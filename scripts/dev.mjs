@@ -13,20 +13,30 @@ const { values: options } = parseArgs({
     'no-demo-data': { type: 'boolean' },
   },
 });
-const serverFlags = ['reset', 'no-demo-data'].filter((flag) => options[flag]).map((flag) => `--${flag}`);
+const serverFlags = ['reset', 'no-demo-data']
+  .filter((flag) => options[flag])
+  .map((flag) => `--${flag}`);
 const serverPort = process.env.PORT ?? '8080';
 const appPort = process.env.APP_PORT ?? '8081';
 const serverUrl = `http://127.0.0.1:${serverPort}`;
 const previewUrl = `http://localhost:${appPort}`;
 
 async function waitUntilReachable(url) {
-  while (!(await fetch(url).then(({ ok }) => ok, () => false))) {
+  while (
+    !(await fetch(url).then(
+      ({ ok }) => ok,
+      () => false,
+    ))
+  ) {
     await setTimeout(POLL_INTERVAL_MS);
   }
 }
 
 async function printInstructions() {
-  await Promise.all([waitUntilReachable(`${serverUrl}/ready`), waitUntilReachable(`${previewUrl}/status`)]);
+  await Promise.all([
+    waitUntilReachable(`${serverUrl}/ready`),
+    waitUntilReachable(`${previewUrl}/status`),
+  ]);
   const logins = await (await fetch(`${serverUrl}/dev/logins`)).json();
   const phoneInstruction = options.lan
     ? `open the development build and enter http://<this computer's address>:${appPort}`
@@ -67,4 +77,9 @@ const { result } = concurrently(
 );
 
 void printInstructions();
-process.exit(await result.then(() => 0, () => 1));
+process.exit(
+  await result.then(
+    () => 0,
+    () => 1,
+  ),
+);

@@ -7,7 +7,9 @@ export default function validateConfig({ config }: ConfigContext): ConfigContext
   const profile = process.env.EAS_BUILD_PROFILE ?? '';
   const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
   if (RELEASE_PROFILES.includes(profile) && !apiUrl.startsWith('https://')) {
-    throw new Error(`The ${profile} profile needs an https:// EXPO_PUBLIC_API_URL, not "${apiUrl}"`);
+    throw new Error(
+      `The ${profile} profile needs an https:// EXPO_PUBLIC_API_URL, not "${apiUrl}"`,
+    );
   }
   return config;
 }

@@ -33,7 +33,12 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e/tests' },
-    { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 300_000, use: { deviceScaleFactor: 2 } },
+    {
+      name: 'screenshots',
+      testDir: 'e2e/screenshots',
+      timeout: 300_000,
+      use: { deviceScaleFactor: 2 },
+    },
   ],
   webServer: [
     {

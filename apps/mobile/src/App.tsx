@@ -27,7 +27,9 @@ export function App({ services }: { services: Services }): ReactElement {
             <ErrorBoundary FallbackComponent={CrashScreen}>
               <AuthProvider>
                 <UserScope>
-                  <UiProvider><AppNavigation /></UiProvider>
+                  <UiProvider>
+                    <AppNavigation />
+                  </UiProvider>
                 </UserScope>
               </AuthProvider>
             </ErrorBoundary>

@@ -93,7 +93,12 @@ export function createErrorResponse(
 async function recordRequest(request: Request): Promise<RecordedRequest> {
   const { method, headers } = request;
   const isJson = headers.get('Content-Type') === 'application/json';
-  return { method, headers, url: new URL(request.url), body: isJson ? await request.json() : undefined };
+  return {
+    method,
+    headers,
+    url: new URL(request.url),
+    body: isJson ? await request.json() : undefined,
+  };
 }
 
 function matchesRoute({ method, url }: RecordedRequest, route: string): boolean {

@@ -67,7 +67,14 @@ export function buildWellnessEntry(
 export function buildWellnessTrend(
   overrides: Partial<Schemas['WellnessTrend']> = {},
 ): Schemas['WellnessTrend'] {
-  return { from: '2027-02-12', to: TODAY, threshold: 60, baseline: null, entries: [], ...overrides };
+  return {
+    from: '2027-02-12',
+    to: TODAY,
+    threshold: 60,
+    baseline: null,
+    entries: [],
+    ...overrides,
+  };
 }
 
 export function buildPlayerHome(

@@ -10,7 +10,10 @@ configure({ asyncUtilTimeout: 5_000 });
 notifyManager.setNotifyFunction((notify) => act(notify));
 
 beforeEach(async () => {
-  jest.useFakeTimers({ now: new Date(NOW), doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
+  jest.useFakeTimers({
+    now: new Date(NOW),
+    doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
+  });
   // Node's implementation ignores fake timers.
   jest.spyOn(AbortSignal, 'timeout').mockImplementation((delayMs) => {
     const controller = new AbortController();

@@ -19,7 +19,10 @@ export async function openApp(
   // Any file of the export gives access to the app's storage, without starting the app.
   await page.goto('/metadata.json');
   await page.evaluate(
-    (items) => Object.entries(items).forEach(([key, value]) => localStorage.setItem(key, JSON.stringify(value))),
+    (items) =>
+      Object.entries(items).forEach(([key, value]) =>
+        localStorage.setItem(key, JSON.stringify(value)),
+      ),
     {
       'secure/credentials': { token: user.token, userId: user.id },
       selectedTeam: { state: { teamId: teamId ?? null }, version: 0 },
@@ -41,7 +44,10 @@ export async function openTab(page: Page, name: string): Promise<void> {
   await page.getByRole('tab', { name }).click();
 }
 
-export async function answerWellnessItems(page: Page, values: Partial<WellnessValues>): Promise<void> {
+export async function answerWellnessItems(
+  page: Page,
+  values: Partial<WellnessValues>,
+): Promise<void> {
   const labels = ['Sleep', 'Pain', 'Fatigue', 'Stress', 'Mood'];
   for (const [index, value] of values.entries()) {
     await page.getByTestId(`${labels[index]} ${value}`).click();
@@ -60,6 +66,11 @@ export async function unblockApi(page: Page): Promise<void> {
 /** Waits until the throttled save of the query cache contains `text`. */
 export async function waitForCachedText(page: Page, text: string): Promise<void> {
   const readCache = () =>
-    page.evaluate(() => Object.entries<string>({ ...localStorage }).find(([key]) => key.startsWith('queryCache/'))?.[1] ?? '');
+    page.evaluate(
+      () =>
+        Object.entries<string>({ ...localStorage }).find(([key]) =>
+          key.startsWith('queryCache/'),
+        )?.[1] ?? '',
+    );
   await expect.poll(readCache).toContain(text);
 }

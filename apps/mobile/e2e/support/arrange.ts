@@ -21,12 +21,13 @@ export function createEmail(): string {
 
 /** Signs in without a code: as a demo user by `email`, or by default as a new user. */
 export async function signInUser(email = createEmail()): Promise<TestUser> {
-  const { token, user } = await callDevRoute<Schemas['SignInResponse']>(
-    'POST',
-    '/dev/sign-in',
-    { email },
-  );
-  const api = createClient<paths>({ baseUrl: API_URL, headers: { Authorization: `Bearer ${token}` } });
+  const { token, user } = await callDevRoute<Schemas['SignInResponse']>('POST', '/dev/sign-in', {
+    email,
+  });
+  const api = createClient<paths>({
+    baseUrl: API_URL,
+    headers: { Authorization: `Bearer ${token}` },
+  });
   api.use({
     onResponse: async ({ request, response }) => {
       if (!response.ok) {

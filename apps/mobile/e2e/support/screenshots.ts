@@ -53,7 +53,11 @@ async function waitForStableRendering(page: Page): Promise<void> {
     const SAMPLE_FRAME_COUNT = 6;
     const MAX_SAMPLE_COUNT = 20;
     let previousHtml = '';
-    for (let index = 0; index < MAX_SAMPLE_COUNT && previousHtml !== document.body.innerHTML; index++) {
+    for (
+      let index = 0;
+      index < MAX_SAMPLE_COUNT && previousHtml !== document.body.innerHTML;
+      index++
+    ) {
       previousHtml = document.body.innerHTML;
       for (let frame = 0; frame < SAMPLE_FRAME_COUNT; frame++) {
         await new Promise(requestAnimationFrame);

@@ -12,7 +12,9 @@ import { Icon, type IconName, Text, Touchable } from '../ui';
 const ICON_SIZE = 22;
 
 /** An icon that has an outline variant. */
-type TabIconName = { [Name in IconName]: `${Name}-outline` extends IconName ? Name : never }[IconName];
+type TabIconName = {
+  [Name in IconName]: `${Name}-outline` extends IconName ? Name : never;
+}[IconName];
 
 export function createTabOptions(title: string, icon: TabIconName): BottomTabNavigationOptions {
   return {
@@ -31,7 +33,12 @@ export function createTabOptions(title: string, icon: TabIconName): BottomTabNav
 }
 
 /** Unlike the default tab bar, it tints the active tab and grows with the text size. */
-export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
+export function TabBar({
+  state,
+  descriptors,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactElement {
   const { colors } = useTheme();
   const reportHeight = use(BottomTabBarHeightCallbackContext);
 

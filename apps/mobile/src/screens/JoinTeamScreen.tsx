@@ -8,7 +8,9 @@ import { InviteConfirmation } from '../features/teams/InviteConfirmation';
 import { setPendingInviteCode } from '../features/teams/pendingInvite';
 import { usePreviewInviteMutation } from '../features/teams/teamQueries';
 
-export function JoinTeamScreen({ route }: StaticScreenProps<{ code?: string } | undefined>): ReactElement {
+export function JoinTeamScreen({
+  route,
+}: StaticScreenProps<{ code?: string } | undefined>): ReactElement {
   const initialCode = route.params?.code ?? '';
   const JoinFlow = useIsSignedIn() ? SignedInJoinFlow : SignedOutJoinFlow;
   return <JoinFlow key={initialCode} initialCode={initialCode} />;
@@ -36,7 +38,9 @@ function SignedInJoinFlow({ initialCode }: { initialCode: string }): ReactElemen
   }, [initialCode, previewInvite]);
 
   if (preview.isSuccess) {
-    return <InviteConfirmation code={preview.variables} invite={preview.data} onCancel={preview.reset} />;
+    return (
+      <InviteConfirmation code={preview.variables} invite={preview.data} onCancel={preview.reset} />
+    );
   }
   return (
     <InviteCodeForm

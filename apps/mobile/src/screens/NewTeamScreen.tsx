@@ -41,7 +41,9 @@ export function NewTeamScreen(): ReactElement {
   );
 
   return (
-    <Screen footer={<Button label="Create team" loading={createTeam.isPending} onPress={submitForm} />}>
+    <Screen
+      footer={<Button label="Create team" loading={createTeam.isPending} onPress={submitForm} />}
+    >
       <FormIntro
         icon="shield-outline"
         title="Name your team"

@@ -36,7 +36,9 @@ export function SignInScreen({ route }: Props): ReactElement {
 
   return (
     <Screen
-      footer={<Button label="Email me a code" loading={requestCode.isPending} onPress={submitForm} />}
+      footer={
+        <Button label="Email me a code" loading={requestCode.isPending} onPress={submitForm} />
+      }
     >
       <FormIntro
         icon="mail-outline"

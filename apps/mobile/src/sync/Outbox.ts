@@ -162,7 +162,10 @@ export class Outbox {
     if (!this.isRunning) {
       return;
     }
-    const maxDelayMs = Math.min(INITIAL_RETRY_DELAY_MS * 2 ** this.failureCount, MAX_RETRY_DELAY_MS);
+    const maxDelayMs = Math.min(
+      INITIAL_RETRY_DELAY_MS * 2 ** this.failureCount,
+      MAX_RETRY_DELAY_MS,
+    );
     this.failureCount += 1;
     // Jitter keeps a team's devices from retrying together after an outage.
     this.retryTimer = setTimeout(() => this.flush(), maxDelayMs * (0.5 + Math.random() / 2));

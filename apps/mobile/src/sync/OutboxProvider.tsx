@@ -1,4 +1,9 @@
-import { focusManager, onlineManager, type QueryClient, useQueryClient } from '@tanstack/react-query';
+import {
+  focusManager,
+  onlineManager,
+  type QueryClient,
+  useQueryClient,
+} from '@tanstack/react-query';
 import {
   createContext,
   type ReactElement,
@@ -26,7 +31,11 @@ interface OutboxProviderProps {
 }
 
 /** Renders `children` once the user's stored writes are loaded. */
-export function OutboxProvider({ userId, kinds, children }: OutboxProviderProps): ReactElement | null {
+export function OutboxProvider({
+  userId,
+  kinds,
+  children,
+}: OutboxProviderProps): ReactElement | null {
   const api = useApi();
   const queryClient = useQueryClient();
   const { showBoundary } = useErrorBoundary();

@@ -9,7 +9,8 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
 /** Feeds connectivity and foreground changes to TanStack Query, which the outbox also observes. */
 export function useDeviceStateListeners(): void {
   useEffect(
-    () => NetInfo.addEventListener(({ isConnected }) => onlineManager.setOnline(isConnected !== false)),
+    () =>
+      NetInfo.addEventListener(({ isConnected }) => onlineManager.setOnline(isConnected !== false)),
     [],
   );
 

@@ -22,7 +22,11 @@ test('a request times out after 15 s', async () => {
 test('an error response keeps its status, code and request id', async () => {
   server.on('GET /me', createErrorResponse(403, 'forbidden'));
 
-  expect(await requestMe()).toMatchObject({ status: 403, code: 'forbidden', requestId: 'request-1' });
+  expect(await requestMe()).toMatchObject({
+    status: 403,
+    code: 'forbidden',
+    requestId: 'request-1',
+  });
 });
 
 test("a proxy's error page becomes unexpectedResponse", async () => {
@@ -32,13 +36,19 @@ test("a proxy's error page becomes unexpectedResponse", async () => {
 });
 
 test('a rate limit message names the delay', async () => {
-  server.on('GET /me', createErrorResponse(429, 'rateLimited', { details: { retryAfterSeconds: 610 } }));
+  server.on(
+    'GET /me',
+    createErrorResponse(429, 'rateLimited', { details: { retryAfterSeconds: 610 } }),
+  );
 
   expect(getErrorMessage(await requestMe())).toBe('Too many tries. Try again in 11 min.');
 });
 
 test('X-Server-Time corrects the device clock', async () => {
-  server.on('GET /me', Response.json({}, { headers: { 'X-Server-Time': '2027-03-12T10:00:00.123456Z' } }));
+  server.on(
+    'GET /me',
+    Response.json({}, { headers: { 'X-Server-Time': '2027-03-12T10:00:00.123456Z' } }),
+  );
   await requestMe();
 
   await jest.advanceTimersByTimeAsync(60_000);

@@ -29,5 +29,7 @@ export function SyncStatusBanner(): ReactElement | null {
     pendingCount > 0
       ? `${formatCount(pendingCount, 'item')} will be sent when you reconnect.`
       : 'Forms still work, and are sent when you reconnect.';
-  return <Banner tone="neutral" icon="cloud-offline-outline" message={`You're offline. ${detail}`} />;
+  return (
+    <Banner tone="neutral" icon="cloud-offline-outline" message={`You're offline. ${detail}`} />
+  );
 }

@@ -13,7 +13,11 @@ interface InviteConfirmationProps {
   onCancel: () => void;
 }
 
-export function InviteConfirmation({ code, invite, onCancel }: InviteConfirmationProps): ReactElement {
+export function InviteConfirmation({
+  code,
+  invite,
+  onCancel,
+}: InviteConfirmationProps): ReactElement {
   const openTeam = useOpenTeam();
   const redeemInvite = useRedeemInviteMutation();
   const joinTeam = () => redeemInvite.mutate(code, { onSuccess: ({ team }) => openTeam(team.id) });
@@ -22,7 +26,9 @@ export function InviteConfirmation({ code, invite, onCancel }: InviteConfirmatio
     <Screen
       footer={
         <>
-          {redeemInvite.isError && <Banner tone="error" message={getErrorMessage(redeemInvite.error)} />}
+          {redeemInvite.isError && (
+            <Banner tone="error" message={getErrorMessage(redeemInvite.error)} />
+          )}
           <Button label="Join team" loading={redeemInvite.isPending} onPress={joinTeam} />
         </>
       }

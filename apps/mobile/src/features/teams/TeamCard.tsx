@@ -47,7 +47,11 @@ export function TeamCard({ membership, summary }: TeamCardProps): ReactElement {
         <Stack direction="row" gap="sm" wrap>
           {attentionCount > 0 && (
             <Badge
-              label={formatCount(attentionCount, 'player needs attention', 'players need attention')}
+              label={formatCount(
+                attentionCount,
+                'player needs attention',
+                'players need attention',
+              )}
               tone="earlyWarning"
               icon="alert-circle"
             />

@@ -13,7 +13,9 @@ export function TeamSwitchRow(): ReactElement {
     <ListRow
       icon="swap-horizontal"
       title="Switch or add a team"
-      subtitle={membership ? `${membership.team.name} · ${ROLE_LABELS[membership.role]}` : undefined}
+      subtitle={
+        membership ? `${membership.team.name} · ${ROLE_LABELS[membership.role]}` : undefined
+      }
       onPress={() => navigation.navigate('TeamList')}
     />
   );

@@ -33,7 +33,11 @@ export function useCreateTeamMutation(): UseMutationResult<
   });
 }
 
-export function usePreviewInviteMutation(): UseMutationResult<Schemas['InvitePreview'], Error, string> {
+export function usePreviewInviteMutation(): UseMutationResult<
+  Schemas['InvitePreview'],
+  Error,
+  string
+> {
   const api = useApi();
   return useMutation({
     mutationFn: (code) => unwrap(api.POST('/invites/preview', { body: { code } })),

@@ -19,7 +19,11 @@ interface WellnessSubmitBarProps {
   onSave: (body: WellnessPayload['body']) => Promise<void>;
 }
 
-export function WellnessSubmitBar({ form, isEditing, onSave }: WellnessSubmitBarProps): ReactElement {
+export function WellnessSubmitBar({
+  form,
+  isEditing,
+  onSave,
+}: WellnessSubmitBarProps): ReactElement {
   const navigation = useNavigation();
   const isReadOnly = useCurrentTeam().readOnlyReason !== null;
   const { control } = form;
@@ -44,7 +48,9 @@ export function WellnessSubmitBar({ form, isEditing, onSave }: WellnessSubmitBar
     <>
       <FormError errors={errors} />
       <Button
-        label={unansweredCount > 0 ? `${formatCount(unansweredCount, 'answer')} to go` : submitLabel}
+        label={
+          unansweredCount > 0 ? `${formatCount(unansweredCount, 'answer')} to go` : submitLabel
+        }
         disabled={unansweredCount > 0 || isReadOnly}
         loading={isSubmitting}
         onPress={submitForm}

@@ -27,7 +27,12 @@ export function WellnessWeekCard({ playerId }: { playerId: string }): ReactEleme
       </Stack>
       <Stack direction="row" gap="xs">
         {dates.map((date) => (
-          <DayBar key={date} date={date} score={entries.get(date)?.score} isToday={date === today} />
+          <DayBar
+            key={date}
+            date={date}
+            score={entries.get(date)?.score}
+            isToday={date === today}
+          />
         ))}
       </Stack>
     </Card>

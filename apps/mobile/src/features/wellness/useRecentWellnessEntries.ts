@@ -5,7 +5,10 @@ import { type LocalWellnessEntry, usePendingWellnessEntries } from './usePending
 /** Returns the player's entries of the last 28 days by date, with this device's writes applied. */
 export function useRecentWellnessEntries(playerId: string): Map<CalendarDate, LocalWellnessEntry> {
   const { data, dataUpdatedAt } = usePlayerHomeQuery(playerId);
-  const storedEntries = (data?.wellness.entries ?? []).map((entry) => ({ ...entry, isPending: false }));
+  const storedEntries = (data?.wellness.entries ?? []).map((entry) => ({
+    ...entry,
+    isPending: false,
+  }));
   const localEntries = usePendingWellnessEntries(dataUpdatedAt).filter(
     (entry) => entry.playerId === playerId,
   );

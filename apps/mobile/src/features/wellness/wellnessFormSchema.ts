@@ -28,7 +28,9 @@ type WellnessFormValues = z.input<typeof wellnessFormSchema>;
 
 export type WellnessFormState = UseFormReturn<WellnessFormValues, unknown, WellnessPayload['body']>;
 
-export function toWellnessFormValues(entry: WellnessPayload['body'] | undefined): WellnessFormValues {
+export function toWellnessFormValues(
+  entry: WellnessPayload['body'] | undefined,
+): WellnessFormValues {
   return {
     sleep: entry?.sleep ?? null,
     pain: entry?.pain ?? null,

@@ -148,7 +148,13 @@ test('enqueue rejects when the device cannot store the write', async () => {
 });
 
 test('every write is stored once and in order, under any faults and restarts', async () => {
-  const fault = fc.constantFrom('none', 'status500', 'lostResponse', 'timeout', 'timeoutAfterCommit');
+  const fault = fc.constantFrom(
+    'none',
+    'status500',
+    'lostResponse',
+    'timeout',
+    'timeoutAfterCommit',
+  );
   const step = fc.constantFrom('enqueue', 'restart', 'wait', 'flush');
   const scenario = fc.asyncProperty(
     fc.array(fault, { maxLength: 20, size: 'max' }),
