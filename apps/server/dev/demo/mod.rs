@@ -1,0 +1,24 @@
+//! Demo data, created through the real services. Each start extends it up to today.
+
+pub mod logins;
+mod roster;
+mod teams;
+mod wellness;
+
+use squadwell_server::state::AppState;
+use uuid::Uuid;
+
+const HISTORY_DAY_COUNT: i16 = 56;
+
+pub async fn seed_demo_data(state: &AppState) -> anyhow::Result<()> {
+    let now = state.clock.now();
+    let connection = &mut *state.pool.get().await?;
+    let team = teams::seed_teams(connection, now).await?;
+    wellness::seed_wellness(connection, &team, now).await?;
+    Ok(())
+}
+
+/// Returns the same id for the same `name` on every start.
+fn derive_id(name: &str) -> Uuid {
+    Uuid::new_v5(&Uuid::NAMESPACE_OID, name.as_bytes())
+}

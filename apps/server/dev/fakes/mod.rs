@@ -1,0 +1,4 @@
+//! Stand-ins for the adapters. The integration tests include these files too.
+
+pub mod clock;
+pub mod mailer;

@@ -1,0 +1,89 @@
+//! Routes that inspect and control the fakes.
+
+use actix_web::web::{Data, Json, ServiceConfig};
+use actix_web::{HttpResponse, get, put};
+use serde::{Deserialize, Serialize};
+use squadwell_server::db::subscriptions::Subscription;
+use squadwell_server::domain::calendar::BoundedTimestamp;
+use squadwell_server::domain::email_address::EmailAddress;
+use squadwell_server::domain::plan::{Plan, SubscriptionStatus};
+use squadwell_server::error::{AppError, AppResult};
+use squadwell_server::routes::http::input::{JsonBody, QueryParams};
+use squadwell_server::state::AppState;
+use squadwell_server::{db, jobs};
+
+use crate::demo::logins::{TEST_LOGINS, TestLogin};
+use crate::fakes::clock::AdjustableClock;
+use crate::fakes::mailer::RecordingMailer;
+
+pub fn configure_routes(config: &mut ServiceConfig) {
+    config.service(list_emails).service(list_logins).service(set_clock).service(set_subscription);
+}
+
+#[derive(Deserialize)]
+struct EmailQuery {
+    to: EmailAddress,
+}
+
+#[derive(Serialize)]
+struct EmailResponse {
+    to: String,
+    subject: String,
+    text: String,
+}
+
+#[get("/dev/emails")]
+async fn list_emails(
+    mailer: Data<RecordingMailer>,
+    QueryParams(query): QueryParams<EmailQuery>,
+) -> Json<Vec<EmailResponse>> {
+    let emails = mailer.list_emails_to(query.to.as_str()).await.into_iter().map(|email| {
+        EmailResponse { to: email.to.as_str().to_owned(), subject: email.subject, text: email.text }
+    });
+    Json(emails.collect())
+}
+
+#[get("/dev/logins")]
+async fn list_logins() -> Json<&'static [TestLogin]> {
+    Json(TEST_LOGINS)
+}
+
+#[derive(Deserialize)]
+struct ClockRequest {
+    now: BoundedTimestamp,
+}
+
+#[put("/dev/clock")]
+async fn set_clock(
+    state: Data<AppState>,
+    clock: Data<AdjustableClock>,
+    JsonBody(body): JsonBody<ClockRequest>,
+) -> AppResult<HttpResponse> {
+    clock.set_time(body.now.get());
+    jobs::run_due_jobs(&state).await?;
+    Ok(HttpResponse::NoContent().finish())
+}
+
+#[derive(Deserialize)]
+struct SubscriptionRequest {
+    email: EmailAddress,
+    plan: Plan,
+    status: Option<SubscriptionStatus>,
+}
+
+#[put("/dev/subscriptions")]
+async fn set_subscription(
+    state: Data<AppState>,
+    JsonBody(body): JsonBody<SubscriptionRequest>,
+) -> AppResult<HttpResponse> {
+    let connection = &mut *state.pool.get().await?;
+    let user = db::users::find_user_by_email(connection, &body.email).await?;
+    let subscription = Subscription {
+        user_id: user.ok_or(AppError::NotFound)?.id,
+        plan: body.plan,
+        status: body.status.unwrap_or(SubscriptionStatus::Active),
+        renews_at: None,
+    };
+    db::subscriptions::upsert_subscription(connection, &subscription).await?;
+    Ok(HttpResponse::NoContent().finish())
+}

@@ -1,0 +1,53 @@
+//! Change events for live updates. They name what changed and hold no values.
+
+use serde::{Deserialize, Serialize};
+use utoipa::ToSchema;
+
+use super::prelude::*;
+use crate::error::AppResult;
+
+pub const TEAM_EVENT_CHANNEL: &str = "team_events";
+
+#[derive(Debug, Clone, Copy, PartialEq, Serialize, Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub enum Topic {
+    Alerts,
+    Load,
+    Memberships,
+    Players,
+    Sessions,
+    Team,
+    Wellness,
+}
+
+/// The members who may learn of a change.
+#[derive(Debug, Clone, PartialEq, Serialize, Deserialize)]
+pub enum Audience {
+    Staff,
+    /// At most 150 ids, because a NOTIFY payload is limited to 8,000 bytes.
+    StaffAndPlayers(Vec<Uuid>),
+    WholeTeam,
+}
+
+#[derive(Debug, Clone, PartialEq, Serialize, Deserialize)]
+pub struct TeamEvent {
+    pub team_id: Uuid,
+    pub topic: Topic,
+    pub audience: Audience,
+}
+
+/// Sends the event to every server process when the transaction commits. NOTIFY serializes
+/// commits, so call this only after a visible change.
+pub async fn publish_event(
+    connection: &mut Connection,
+    team_id: Uuid,
+    topic: Topic,
+    audience: Audience,
+) -> AppResult<()> {
+    prepare_sql("SELECT pg_notify($1, $2)")
+        .bind::<sql_types::Text, _>(TEAM_EVENT_CHANNEL)
+        .bind::<sql_types::Text, _>(serde_json::to_string(&TeamEvent { team_id, topic, audience })?)
+        .execute(connection)
+        .await?;
+    Ok(())
+}

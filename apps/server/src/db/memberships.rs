@@ -1,0 +1,171 @@
+use super::players::Player;
+use super::prelude::*;
+use super::schema::{memberships, players, teams, users};
+use super::teams::Team;
+use crate::domain::membership::{MembershipStatus, Role};
+
+/// A user's role in a team, or an invite to take that role.
+#[derive(Debug, Clone, HasQuery, QueryableByName, Insertable)]
+#[diesel(table_name = memberships)]
+pub struct Membership {
+    pub id: Uuid,
+    pub team_id: Uuid,
+    pub user_id: Option<Uuid>,
+    pub role: Role,
+    pub player_id: Option<Uuid>,
+    pub status: MembershipStatus,
+    pub invite_code: Option<String>,
+    pub invite_expires_at: Option<Timestamp>,
+    pub invited_email: Option<String>,
+    pub created_at: Timestamp,
+}
+
+pub async fn insert_membership(
+    connection: &mut Connection,
+    membership: &Membership,
+) -> QueryResult<usize> {
+    diesel::insert_into(memberships::table).values(membership).execute(connection).await
+}
+
+/// Returns the user's active membership of the team or, without one, a removed membership.
+pub async fn find_team_membership(
+    connection: &mut Connection,
+    user_id: Uuid,
+    team_id: Uuid,
+) -> QueryResult<Option<(Membership, Team)>> {
+    memberships::table
+        .inner_join(teams::table)
+        .filter(memberships::user_id.eq(user_id).and(memberships::team_id.eq(team_id)))
+        .order(memberships::status.eq(MembershipStatus::Removed))
+        .select((Membership::as_select(), Team::as_select()))
+        .first(connection)
+        .await
+        .optional()
+}
+
+/// Like `find_team_membership`, for the team of `player_id`.
+pub async fn find_membership_of_player_team(
+    connection: &mut Connection,
+    user_id: Uuid,
+    player_id: Uuid,
+) -> QueryResult<Option<(Membership, Team, Player)>> {
+    memberships::table
+        .inner_join(teams::table)
+        .inner_join(players::table.on(players::team_id.eq(memberships::team_id)))
+        .filter(memberships::user_id.eq(user_id).and(players::id.eq(player_id)))
+        .order(memberships::status.eq(MembershipStatus::Removed))
+        .select((Membership::as_select(), Team::as_select(), Player::as_select()))
+        .first(connection)
+        .await
+        .optional()
+}
+
+/// Oldest team first.
+pub async fn list_active_memberships(
+    connection: &mut Connection,
+    user_id: Uuid,
+) -> QueryResult<Vec<(Membership, Team)>> {
+    memberships::table
+        .inner_join(teams::table)
+        .filter(memberships::user_id.eq(user_id))
+        .filter(memberships::status.eq(MembershipStatus::Active))
+        .order((teams::created_at, teams::id))
+        .select((Membership::as_select(), Team::as_select()))
+        .load(connection)
+        .await
+}
+
+/// Returns the player's active membership or pending invite.
+pub async fn find_current_player_membership(
+    connection: &mut Connection,
+    player_id: Uuid,
+) -> QueryResult<Option<Membership>> {
+    // The literal status lets the cached plan use the partial index.
+    prepare_sql("SELECT * FROM memberships WHERE player_id = $1 AND status <> 'removed'")
+        .bind::<sql_types::Uuid, _>(player_id)
+        .get_result(connection)
+        .await
+        .optional()
+}
+
+pub async fn list_staff_display_names(
+    connection: &mut Connection,
+    team_id: Uuid,
+) -> QueryResult<Vec<String>> {
+    memberships::table
+        .inner_join(users::table)
+        .filter(memberships::team_id.eq(team_id).and(memberships::role.ne(Role::Player)))
+        .filter(memberships::status.eq(MembershipStatus::Active))
+        .order(memberships::created_at)
+        .select(users::display_name)
+        .load(connection)
+        .await
+}
+
+pub async fn find_invite_for_update(
+    connection: &mut Connection,
+    invite_code: &str,
+    now: Timestamp,
+) -> QueryResult<Option<Membership>> {
+    Membership::query()
+        .filter(memberships::invite_code.eq(invite_code))
+        .filter(memberships::invite_expires_at.gt(now))
+        .for_update()
+        .get_result(connection)
+        .await
+        .optional()
+}
+
+pub async fn activate_membership(
+    connection: &mut Connection,
+    membership_id: Uuid,
+    user_id: Uuid,
+) -> QueryResult<usize> {
+    diesel::update(memberships::table.find(membership_id))
+        .set((
+            memberships::user_id.eq(user_id),
+            memberships::status.eq(MembershipStatus::Active),
+            memberships::invite_code.eq(None::<String>),
+            memberships::invite_expires_at.eq(None::<Timestamp>),
+            memberships::invited_email.eq(None::<String>),
+        ))
+        .execute(connection)
+        .await
+}
+
+pub async fn delete_player_invite(
+    connection: &mut Connection,
+    player_id: Uuid,
+) -> QueryResult<usize> {
+    diesel::delete(memberships::table)
+        .filter(memberships::player_id.eq(player_id))
+        .filter(memberships::status.eq(MembershipStatus::Invited))
+        .execute(connection)
+        .await
+}
+
+pub async fn delete_staff_invite(
+    connection: &mut Connection,
+    team_id: Uuid,
+    email: &str,
+) -> QueryResult<usize> {
+    diesel::delete(memberships::table)
+        .filter(memberships::team_id.eq(team_id).and(memberships::role.eq(Role::Staff)))
+        .filter(memberships::status.eq(MembershipStatus::Invited))
+        .filter(memberships::invited_email.eq(email))
+        .execute(connection)
+        .await
+}
+
+pub async fn set_invited_email(
+    connection: &mut Connection,
+    player_id: Uuid,
+    email: Option<&str>,
+) -> QueryResult<usize> {
+    diesel::update(memberships::table)
+        .filter(memberships::player_id.eq(player_id))
+        .filter(memberships::status.eq(MembershipStatus::Invited))
+        .set(memberships::invited_email.eq(email))
+        .execute(connection)
+        .await
+}

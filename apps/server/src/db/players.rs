@@ -1,0 +1,111 @@
+use super::prelude::*;
+use super::schema::{player_active_periods, players};
+
+#[derive(Debug, Clone, HasQuery, QueryableByName, Insertable)]
+#[diesel(table_name = players)]
+pub struct Player {
+    pub id: Uuid,
+    pub team_id: Uuid,
+    pub name: String,
+    pub position: Option<String>,
+    pub photo_url: Option<String>,
+    pub birth_date: Option<Date>,
+    pub created_at: Timestamp,
+    pub archived_at: Option<Timestamp>,
+    pub removed_at: Option<Timestamp>,
+}
+
+impl Player {
+    pub fn is_active(&self) -> bool {
+        self.archived_at.is_none()
+    }
+}
+
+pub async fn find_player(
+    connection: &mut Connection,
+    player_id: Uuid,
+) -> QueryResult<Option<Player>> {
+    Player::query().find(player_id).get_result(connection).await.optional()
+}
+
+pub async fn list_players_by_id(
+    connection: &mut Connection,
+    player_ids: &[Uuid],
+) -> QueryResult<Vec<Player>> {
+    Player::query().filter(players::id.eq_any(player_ids)).load(connection).await
+}
+
+/// Serializes changes to the player's entries and alerts until the transaction ends.
+pub async fn lock_player(connection: &mut Connection, player_id: Uuid) -> QueryResult<Player> {
+    Player::query().find(player_id).for_no_key_update().get_result(connection).await
+}
+
+/// Inserts an active player.
+pub async fn insert_player(connection: &mut Connection, player: &Player) -> QueryResult<()> {
+    diesel::insert_into(players::table).values(player).execute(connection).await?;
+    open_active_period(connection, player.id, player.created_at).await
+}
+
+pub async fn update_player_details(
+    connection: &mut Connection,
+    player_id: Uuid,
+    name: &str,
+    position: Option<&str>,
+    birth_date: Option<Date>,
+) -> QueryResult<Player> {
+    diesel::update(players::table.find(player_id))
+        .set((
+            players::name.eq(name),
+            players::position.eq(position),
+            players::birth_date.eq(birth_date),
+        ))
+        .returning(Player::as_returning())
+        .get_result(connection)
+        .await
+}
+
+pub async fn archive_player(
+    connection: &mut Connection,
+    player_id: Uuid,
+    now: Timestamp,
+) -> QueryResult<()> {
+    diesel::update(players::table.find(player_id))
+        .set(players::archived_at.eq(now))
+        .execute(connection)
+        .await?;
+    diesel::update(player_active_periods::table)
+        .filter(player_active_periods::player_id.eq(player_id))
+        .filter(player_active_periods::ends_at.is_null())
+        .set(player_active_periods::ends_at.eq(now))
+        .execute(connection)
+        .await?;
+    Ok(())
+}
+
+pub async fn restore_player(
+    connection: &mut Connection,
+    player_id: Uuid,
+    now: Timestamp,
+) -> QueryResult<()> {
+    diesel::update(players::table.find(player_id))
+        .set(players::archived_at.eq(None::<Timestamp>))
+        .execute(connection)
+        .await?;
+    open_active_period(connection, player_id, now).await
+}
+
+async fn open_active_period(
+    connection: &mut Connection,
+    player_id: Uuid,
+    starts_at: Timestamp,
+) -> QueryResult<()> {
+    diesel::insert_into(player_active_periods::table)
+        .values((
+            player_active_periods::id.eq(Uuid::now_v7()),
+            player_active_periods::player_id.eq(player_id),
+            player_active_periods::starts_at.eq(starts_at),
+        ))
+        .execute(connection)
+        .await?;
+    Ok(())
+}

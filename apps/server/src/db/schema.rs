@@ -1,0 +1,198 @@
+// @generated automatically by Diesel CLI.
+
+diesel::table! {
+    alerts (id) {
+        id -> Uuid,
+        team_id -> Uuid,
+        player_id -> Uuid,
+        kind -> Text,
+        date -> Date,
+        value -> Float8,
+        trigger -> Jsonb,
+        state -> Text,
+        revision -> Int4,
+        opened_at -> Timestamptz,
+        edited_at -> Nullable<Timestamptz>,
+        seen_at -> Nullable<Timestamptz>,
+        resolved_at -> Nullable<Timestamptz>,
+        resolution -> Nullable<Text>,
+    }
+}
+
+diesel::table! {
+    auth_tokens (id) {
+        id -> Uuid,
+        user_id -> Uuid,
+        token_hash -> Bytea,
+        created_at -> Timestamptz,
+        last_used_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    idempotency_records (user_id, key) {
+        user_id -> Uuid,
+        key -> Uuid,
+        team_id -> Uuid,
+        request_target -> Text,
+        response -> Jsonb,
+        created_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    memberships (id) {
+        id -> Uuid,
+        team_id -> Uuid,
+        user_id -> Nullable<Uuid>,
+        role -> Text,
+        player_id -> Nullable<Uuid>,
+        status -> Text,
+        invite_code -> Nullable<Text>,
+        invite_expires_at -> Nullable<Timestamptz>,
+        invited_email -> Nullable<Text>,
+        created_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    player_active_periods (id) {
+        id -> Uuid,
+        player_id -> Uuid,
+        starts_at -> Timestamptz,
+        ends_at -> Nullable<Timestamptz>,
+    }
+}
+
+diesel::table! {
+    player_tags (player_id, tag_id) {
+        player_id -> Uuid,
+        tag_id -> Uuid,
+    }
+}
+
+diesel::table! {
+    players (id) {
+        id -> Uuid,
+        team_id -> Uuid,
+        name -> Text,
+        position -> Nullable<Text>,
+        photo_url -> Nullable<Text>,
+        birth_date -> Nullable<Date>,
+        created_at -> Timestamptz,
+        archived_at -> Nullable<Timestamptz>,
+        removed_at -> Nullable<Timestamptz>,
+    }
+}
+
+diesel::table! {
+    rate_limit_events (id) {
+        id -> Uuid,
+        subject_hash -> Bytea,
+        expires_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    sign_in_codes (email) {
+        email -> Text,
+        code_hmac -> Bytea,
+        failure_count -> Int2,
+        expires_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    subscriptions (user_id) {
+        user_id -> Uuid,
+        plan -> Text,
+        status -> Text,
+        renews_at -> Nullable<Timestamptz>,
+    }
+}
+
+diesel::table! {
+    tags (id) {
+        id -> Uuid,
+        team_id -> Uuid,
+        label -> Text,
+        color -> Text,
+    }
+}
+
+diesel::table! {
+    teams (id) {
+        id -> Uuid,
+        owner_id -> Uuid,
+        name -> Text,
+        sport -> Nullable<Text>,
+        logo_url -> Nullable<Text>,
+        time_zone -> Text,
+        season_start -> Nullable<Date>,
+        low_wellness_threshold -> Int2,
+        created_at -> Timestamptz,
+        archived_at -> Nullable<Timestamptz>,
+    }
+}
+
+diesel::table! {
+    users (id) {
+        id -> Uuid,
+        email -> Text,
+        display_name -> Text,
+        created_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    wellness_entries (player_id, date) {
+        id -> Uuid,
+        team_id -> Uuid,
+        player_id -> Uuid,
+        date -> Date,
+        sleep -> Int2,
+        pain -> Int2,
+        fatigue -> Int2,
+        stress -> Int2,
+        mood -> Int2,
+        score -> Int2,
+        comment -> Nullable<Text>,
+        source -> Text,
+        entered_by -> Nullable<Uuid>,
+        captured_at -> Timestamptz,
+        created_at -> Timestamptz,
+        updated_at -> Timestamptz,
+        read_at -> Nullable<Timestamptz>,
+    }
+}
+
+diesel::joinable!(auth_tokens -> users (user_id));
+diesel::joinable!(idempotency_records -> teams (team_id));
+diesel::joinable!(idempotency_records -> users (user_id));
+diesel::joinable!(memberships -> teams (team_id));
+diesel::joinable!(memberships -> users (user_id));
+diesel::joinable!(player_active_periods -> players (player_id));
+diesel::joinable!(player_tags -> players (player_id));
+diesel::joinable!(player_tags -> tags (tag_id));
+diesel::joinable!(players -> teams (team_id));
+diesel::joinable!(subscriptions -> users (user_id));
+diesel::joinable!(tags -> teams (team_id));
+diesel::joinable!(teams -> users (owner_id));
+diesel::joinable!(wellness_entries -> users (entered_by));
+
+diesel::allow_tables_to_appear_in_same_query!(
+    alerts,
+    auth_tokens,
+    idempotency_records,
+    memberships,
+    player_active_periods,
+    player_tags,
+    players,
+    rate_limit_events,
+    sign_in_codes,
+    subscriptions,
+    tags,
+    teams,
+    users,
+    wellness_entries,
+);

@@ -1,0 +1,46 @@
+use super::prelude::*;
+use super::schema::{player_tags, tags};
+
+#[derive(Debug, Clone, HasQuery, Insertable)]
+#[diesel(table_name = tags)]
+pub struct Tag {
+    pub id: Uuid,
+    pub team_id: Uuid,
+    pub label: String,
+    pub color: String,
+}
+
+pub async fn insert_tag(connection: &mut Connection, tag: &Tag) -> QueryResult<usize> {
+    diesel::insert_into(tags::table).values(tag).execute(connection).await
+}
+
+pub async fn list_team_tags(connection: &mut Connection, team_id: Uuid) -> QueryResult<Vec<Tag>> {
+    Tag::query().filter(tags::team_id.eq(team_id)).order(tags::label).load(connection).await
+}
+
+pub async fn list_player_tags(
+    connection: &mut Connection,
+    player_id: Uuid,
+) -> QueryResult<Vec<Tag>> {
+    Tag::query()
+        .inner_join(player_tags::table)
+        .filter(player_tags::player_id.eq(player_id))
+        .order(tags::label)
+        .load(connection)
+        .await
+}
+
+pub async fn replace_player_tags(
+    connection: &mut Connection,
+    player_id: Uuid,
+    tag_ids: &[Uuid],
+) -> QueryResult<usize> {
+    diesel::delete(player_tags::table.filter(player_tags::player_id.eq(player_id)))
+        .execute(connection)
+        .await?;
+    prepare_sql("INSERT INTO player_tags (player_id, tag_id) SELECT DISTINCT $1, unnest($2)")
+        .bind::<sql_types::Uuid, _>(player_id)
+        .bind::<sql_types::Array<sql_types::Uuid>, _>(tag_ids)
+        .execute(connection)
+        .await
+}

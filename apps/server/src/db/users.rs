@@ -1,0 +1,48 @@
+use super::prelude::*;
+use super::schema::users;
+use crate::domain::email_address::EmailAddress;
+
+const MAX_DISPLAY_NAME_LENGTH: usize = 60;
+
+#[derive(Debug, Clone, HasQuery, Insertable)]
+#[diesel(table_name = users)]
+pub struct User {
+    pub id: Uuid,
+    pub email: String,
+    pub display_name: String,
+    pub created_at: Timestamp,
+}
+
+pub async fn get_user(connection: &mut Connection, user_id: Uuid) -> QueryResult<User> {
+    User::query().find(user_id).first(connection).await
+}
+
+pub async fn find_user_by_email(
+    connection: &mut Connection,
+    email: &EmailAddress,
+) -> QueryResult<Option<User>> {
+    User::query().filter(users::email.eq(email.as_str())).first(connection).await.optional()
+}
+
+/// A new user's display name is the local part of `email`.
+pub async fn find_or_insert_user(
+    connection: &mut Connection,
+    email: &EmailAddress,
+    now: Timestamp,
+) -> QueryResult<User> {
+    let local_part = email.as_str().chars().take_while(|character| *character != '@');
+    let user = User {
+        id: Uuid::now_v7(),
+        email: email.as_str().to_owned(),
+        display_name: local_part.take(MAX_DISPLAY_NAME_LENGTH).collect(),
+        created_at: now,
+    };
+    diesel::insert_into(users::table)
+        .values(&user)
+        .on_conflict(users::email)
+        .do_update()
+        .set(users::email.eq(&user.email))
+        .returning(User::as_returning())
+        .get_result(connection)
+        .await
+}

@@ -1,0 +1,29 @@
+use jiff::SignedDuration;
+use rand::seq::IndexedRandom;
+
+pub const INVITE_LIFETIME: SignedDuration = SignedDuration::from_hours(14 * 24);
+const CODE_LENGTH: usize = 8;
+/// Omits the look-alikes 0, O, 1, I and L.
+const ALPHABET: &[u8] = b"23456789ABCDEFGHJKMNPQRSTUVWXYZ";
+
+pub fn generate_invite_code() -> String {
+    let mut rng = rand::rng();
+    (0..CODE_LENGTH).filter_map(|_| ALPHABET.choose(&mut rng)).copied().map(char::from).collect()
+}
+
+/// Returns the stored form of a code that was typed in any case, with spaces or hyphens.
+pub fn normalize_invite_code(text: &str) -> String {
+    text.chars().filter(char::is_ascii_alphanumeric).map(|c| c.to_ascii_uppercase()).collect()
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    #[test]
+    fn generated_codes_have_no_look_alike_characters() {
+        let characters: String = (0..200).map(|_| generate_invite_code()).collect();
+
+        assert!(!characters.contains(['0', 'O', '1', 'I', 'L']));
+    }
+}

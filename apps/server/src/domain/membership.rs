@@ -1,0 +1,27 @@
+use diesel::sql_types::Text;
+use serde::Serialize;
+use utoipa::ToSchema;
+
+#[derive(Debug, Clone, Copy, PartialEq, Serialize, ToSchema, diesel::types::Enum)]
+#[serde(rename_all = "camelCase")]
+#[diesel(sql_type = Text, rename_all = "camelCase")]
+pub enum Role {
+    Owner,
+    Staff,
+    Player,
+}
+
+impl Role {
+    pub fn is_staff(self) -> bool {
+        self != Self::Player
+    }
+}
+
+#[derive(Debug, Clone, Copy, PartialEq, Serialize, ToSchema, diesel::types::Enum)]
+#[serde(rename_all = "camelCase")]
+#[diesel(sql_type = Text, rename_all = "camelCase")]
+pub enum MembershipStatus {
+    Invited,
+    Active,
+    Removed,
+}

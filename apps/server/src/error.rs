@@ -1,0 +1,102 @@
+use diesel::result::{DatabaseErrorKind, Error as DieselError};
+use diesel_async::pooled_connection::deadpool::PoolError;
+use serde::Serialize;
+use utoipa::ToSchema;
+
+pub type AppResult<T> = Result<T, AppError>;
+
+/// Every way in which a request or a job fails. `routes::http::error_response` maps it to HTTP.
+#[derive(Debug, thiserror::Error)]
+pub enum AppError {
+    #[error("{field}: {reason}")]
+    InvalidInput { field: String, reason: String },
+    #[error("the request body exceeds the limit of {max_bytes} bytes")]
+    PayloadTooLarge { max_bytes: usize },
+    #[error("the bearer token is missing, unknown or expired")]
+    Unauthenticated,
+    #[error("the sign-in code is wrong, used or expired")]
+    SignInCodeNotValid,
+    #[error("the invite code is unknown, used, expired or bound to another email address")]
+    InviteCodeNotValid,
+    #[error("the caller's role does not allow this operation")]
+    Forbidden,
+    #[error("the caller's membership of this team was removed")]
+    MembershipRemoved,
+    #[error("the resource does not exist")]
+    NotFound,
+    #[error(transparent)]
+    Conflict(#[from] Conflict),
+    #[error("rate limit exceeded; retry in {retry_after_seconds} s")]
+    RateLimited { retry_after_seconds: u64 },
+    #[error("the email could not be sent")]
+    EmailUnavailable(#[source] anyhow::Error),
+    #[error("the database is unavailable")]
+    DatabaseUnavailable(#[source] anyhow::Error),
+    #[error("internal error")]
+    Internal(#[from] anyhow::Error),
+}
+
+/// A valid request that the current state does not allow. The variant is the API's error code.
+#[derive(Debug, Clone, Copy, thiserror::Error, Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub enum Conflict {
+    #[error("the alert was reopened after asOf")]
+    AlertChanged,
+    #[error("a resource with this id or unique value exists")]
+    AlreadyExists,
+    #[error("the user is already a member of this team")]
+    AlreadyMember,
+    #[error("the capture time is outside the entry window")]
+    EntryWindowClosed,
+    #[error("an entry with a later capture time is stored")]
+    EntrySuperseded,
+    #[error("the player is archived")]
+    PlayerArchived,
+    #[error("the team is archived")]
+    TeamArchived,
+}
+
+impl AppError {
+    pub fn invalid_input(field: impl Into<String>, reason: impl ToString) -> Self {
+        Self::InvalidInput { field: field.into(), reason: reason.to_string() }
+    }
+}
+
+impl From<DieselError> for AppError {
+    fn from(error: DieselError) -> Self {
+        use DatabaseErrorKind::{
+            ClosedConnection, ForeignKeyViolation, SerializationFailure, UnableToSendCommand,
+            UniqueViolation,
+        };
+        match error {
+            // Services check references first, so a violation means a concurrent deletion.
+            DieselError::NotFound | DieselError::DatabaseError(ForeignKeyViolation, _) => {
+                Self::NotFound
+            }
+            DieselError::DatabaseError(UniqueViolation, _) => Conflict::AlreadyExists.into(),
+            DieselError::DatabaseError(
+                ClosedConnection | UnableToSendCommand | SerializationFailure,
+                _,
+            ) => Self::DatabaseUnavailable(error.into()),
+            _ => Self::Internal(error.into()),
+        }
+    }
+}
+
+impl From<PoolError> for AppError {
+    fn from(error: PoolError) -> Self {
+        Self::DatabaseUnavailable(error.into())
+    }
+}
+
+impl From<serde_json::Error> for AppError {
+    fn from(error: serde_json::Error) -> Self {
+        Self::Internal(error.into())
+    }
+}
+
+impl From<jiff::Error> for AppError {
+    fn from(error: jiff::Error) -> Self {
+        Self::Internal(error.into())
+    }
+}

@@ -1,0 +1,57 @@
+use std::net::TcpListener;
+use std::sync::Arc;
+
+use anyhow::Context;
+use clap::Parser;
+use squadwell_server::adapters::clock::SystemClock;
+use squadwell_server::adapters::smtp_mailer::SmtpMailer;
+use squadwell_server::config::{DatabaseConfig, ServerConfig};
+use squadwell_server::db::connection::Connector;
+use squadwell_server::db::migrations::run_migrations;
+use squadwell_server::state::AppState;
+use squadwell_server::{jobs, routes, server};
+use tracing_subscriber::EnvFilter;
+
+#[derive(Parser)]
+#[command(version, about = "The Squadwell API server")]
+enum Command {
+    /// Applies pending migrations, then serves the API.
+    Serve(Box<ServerConfig>),
+    /// Applies pending migrations.
+    Migrate(DatabaseConfig),
+    /// Prints the OpenAPI document.
+    ExportOpenapi,
+}
+
+#[actix_web::main]
+async fn main() -> anyhow::Result<()> {
+    match Command::parse() {
+        Command::Serve(config) => serve_api(*config).await,
+        Command::Migrate(config) => run_migrations(&Connector::new(&config.database_url)?).await,
+        Command::ExportOpenapi => {
+            println!("{}", routes::openapi::build_document().to_pretty_json()?);
+            Ok(())
+        }
+    }
+}
+
+async fn serve_api(config: ServerConfig) -> anyhow::Result<()> {
+    let log_filter = EnvFilter::try_new(&config.log_filter).context("LOG_FILTER is invalid")?;
+    tracing_subscriber::fmt().json().with_env_filter(log_filter).init();
+
+    let connector = Connector::new(&config.database.database_url)?;
+    let state = AppState {
+        pool: connector.create_pool(config.database_pool_size)?,
+        clock: Arc::new(SystemClock),
+        mailer: Arc::new(SmtpMailer::new(&config.smtp_url, config.mail_from)?),
+        auth_secret: config.auth_secret,
+    };
+    run_migrations(&connector).await?;
+
+    let listener = TcpListener::bind((config.host, config.port))
+        .with_context(|| format!("cannot listen on {}:{}", config.host, config.port))?;
+    let mut scheduler = jobs::start_scheduler(state.clone()).await?;
+    tracing::info!(address = %listener.local_addr()?, "listening");
+    server::start_server(listener, state)?.await?;
+    Ok(scheduler.shutdown().await?)
+}

@@ -1,0 +1,135 @@
+use std::cmp::Reverse;
+
+use itertools::Itertools;
+
+use super::alerts::AlertResponse;
+use super::players::PlayerSummary;
+use super::prelude::*;
+use super::teams::TeamResponse;
+use crate::db::alerts::Alert;
+use crate::db::dashboard::PlayerDay;
+use crate::db::wellness_entries::WellnessEntry;
+use crate::domain::alert::AlertKind;
+use crate::domain::completion::Completion;
+use crate::domain::wellness::calculate_mean;
+
+pub fn configure_routes(config: &mut ServiceConfig) {
+    config.service(get_dashboard);
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+struct Dashboard {
+    generated_at: Timestamp,
+    /// Today in the team's time zone.
+    date: Date,
+    team: TeamResponse,
+    /// Active players.
+    player_count: usize,
+    /// Active players with an account.
+    joined_player_count: usize,
+    /// The unrounded mean of today's scores.
+    #[schema(required)]
+    average_score: Option<f64>,
+    wellness_completion: Completion,
+    /// Each player with an unresolved alert, once, most urgent first.
+    attention: Vec<PlayerAttention>,
+    /// Each player's newest comment that no staff member has read, newest first.
+    unread_comments: Vec<UnreadComment>,
+    /// Active players without an entry today, by name.
+    missing_players: Vec<PlayerSummary>,
+}
+
+#[derive(Serialize, ToSchema)]
+struct PlayerAttention {
+    player: PlayerSummary,
+    /// The newest unresolved alert of each kind, most urgent first.
+    alerts: Vec<AlertResponse>,
+}
+
+#[derive(Serialize, ToSchema)]
+struct UnreadComment {
+    player: PlayerSummary,
+    date: Date,
+    score: i16,
+    comment: String,
+}
+
+#[utoipa::path(responses(
+    (status = 200, description = "Everything that the dashboard shows", body = Dashboard)
+))]
+#[get("/teams/{id}/dashboard")]
+async fn get_dashboard(
+    state: Data<AppState>,
+    caller: Caller,
+    id: Path<Uuid>,
+) -> AppResult<Json<Dashboard>> {
+    let connection = &mut *state.pool.get().await?;
+    let access = authorize_team(connection, caller, *id, Permission::Read(Role::Staff)).await?;
+
+    let player_days = db::dashboard::list_player_days(connection, *id, access.today).await?;
+    let alerts = db::alerts::list_current_team_alerts(connection, *id).await?;
+    let commented_entries =
+        db::wellness_entries::list_latest_unread_comments(connection, *id).await?;
+
+    let active_days: Vec<_> = player_days.iter().filter(|day| day.player.is_active()).collect();
+    let scores: Vec<_> = active_days.iter().filter_map(|day| day.score).collect();
+    let missing_days = active_days.iter().filter(|day| day.score.is_none());
+    Ok(Json(Dashboard {
+        generated_at: caller.now,
+        date: access.today,
+        team: (&access).into(),
+        player_count: active_days.len(),
+        joined_player_count: active_days.iter().filter(|day| day.has_account).count(),
+        wellness_completion: Completion::new(scores.len(), active_days.len()),
+        average_score: calculate_mean(scores),
+        attention: group_alerts_by_player(alerts, &player_days),
+        unread_comments: list_unread_comments(commented_entries, &player_days),
+        missing_players: missing_days.map(|day| (&day.player).into()).collect(),
+    }))
+}
+
+fn group_alerts_by_player(alerts: Vec<Alert>, player_days: &[PlayerDay]) -> Vec<PlayerAttention> {
+    let mut alerts_by_player = alerts
+        .into_iter()
+        .sorted_by_key(|alert| alert.kind)
+        .into_group_map_by(|alert| alert.player_id);
+    let attention = player_days.iter().filter_map(|PlayerDay { player, .. }| {
+        let alerts = alerts_by_player.remove(&player.id)?.into_iter();
+        Some(PlayerAttention {
+            player: player.into(),
+            alerts: alerts.map(|alert| AlertResponse::new(alert, player)).collect(),
+        })
+    });
+    // Within a kind, the lowest score or the highest ratio comes first.
+    let get_urgency = |attention: &PlayerAttention| {
+        attention.alerts.first().map(|alert| match alert.kind {
+            AlertKind::HighLoad => (alert.kind, -alert.value),
+            _ => (alert.kind, alert.value),
+        })
+    };
+    attention
+        .sorted_by(|a, b| {
+            get_urgency(a).partial_cmp(&get_urgency(b)).unwrap_or(std::cmp::Ordering::Equal)
+        })
+        .collect()
+}
+
+fn list_unread_comments(
+    entries: Vec<WellnessEntry>,
+    player_days: &[PlayerDay],
+) -> Vec<UnreadComment> {
+    entries
+        .into_iter()
+        .sorted_by_key(|entry| Reverse(entry.captured_at))
+        .filter_map(|entry| {
+            let day = player_days.iter().find(|day| day.player.id == entry.player_id)?;
+            Some(UnreadComment {
+                player: (&day.player).into(),
+                date: entry.date,
+                score: entry.score,
+                comment: entry.comment?,
+            })
+        })
+        .collect()
+}

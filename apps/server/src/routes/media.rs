@@ -1,0 +1,3 @@
+use super::prelude::*;
+
+pub fn configure_routes(_config: &mut ServiceConfig) {}

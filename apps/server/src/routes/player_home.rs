@@ -1,0 +1,44 @@
+use super::players::PlayerSummary;
+use super::prelude::*;
+use super::teams::TeamResponse;
+use super::wellness::WellnessTrend;
+
+pub fn configure_routes(config: &mut ServiceConfig) {
+    config.service(get_player_home);
+}
+
+/// Holds only what the player may see: no tags, alerts or teammates.
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+struct PlayerHome {
+    generated_at: Timestamp,
+    /// Today in the team's time zone.
+    date: Date,
+    team: TeamResponse,
+    player: PlayerSummary,
+    /// False while the player is archived.
+    active: bool,
+    wellness: WellnessTrend,
+}
+
+#[utoipa::path(responses(
+    (status = 200, description = "Everything that Player home shows", body = PlayerHome)
+))]
+#[get("/players/{id}/home")]
+async fn get_player_home(
+    state: Data<AppState>,
+    caller: Caller,
+    id: Path<Uuid>,
+) -> AppResult<Json<PlayerHome>> {
+    let connection = &mut *state.pool.get().await?;
+    let (access, player) =
+        authorize_player(connection, caller, *id, Permission::Read(Role::Player)).await?;
+    Ok(Json(PlayerHome {
+        generated_at: caller.now,
+        date: access.today,
+        team: (&access).into(),
+        player: (&player).into(),
+        active: player.is_active(),
+        wellness: WellnessTrend::load(connection, &access, player.id).await?,
+    }))
+}

@@ -1,0 +1,178 @@
+use super::prelude::*;
+use super::tags::TagResponse;
+use crate::db::connection::Connection;
+use crate::db::players::Player;
+use crate::domain::calendar::BoundedDate;
+use crate::domain::email_address::EmailAddress;
+use crate::domain::membership::MembershipStatus;
+use crate::domain::player::{PlayerName, PlayerPosition};
+use crate::services::players::PlayerDetails;
+
+pub fn configure_routes(config: &mut ServiceConfig) {
+    config
+        .service(add_player)
+        .service(update_player)
+        .service(archive_player)
+        .service(restore_player);
+}
+
+/// What a list needs to name a player.
+#[derive(Clone, Serialize, Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct PlayerSummary {
+    pub id: Uuid,
+    name: String,
+    #[schema(required)]
+    photo_url: Option<String>,
+}
+
+impl From<&Player> for PlayerSummary {
+    fn from(player: &Player) -> Self {
+        Self { id: player.id, name: player.name.clone(), photo_url: player.photo_url.clone() }
+    }
+}
+
+/// A player as staff see them.
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+#[schema(as = Player)]
+pub struct PlayerResponse {
+    id: Uuid,
+    team_id: Uuid,
+    name: String,
+    #[schema(required)]
+    position: Option<String>,
+    #[schema(required)]
+    photo_url: Option<String>,
+    #[schema(required)]
+    birth_date: Option<Date>,
+    active: bool,
+    /// Removed from the team; only the player's past entries remain.
+    removed: bool,
+    tags: Vec<TagResponse>,
+    has_account: bool,
+    /// Null once the player has joined.
+    #[schema(required)]
+    invite_code: Option<String>,
+    #[schema(required)]
+    invite_expires_at: Option<Timestamp>,
+    #[schema(required)]
+    invited_email: Option<String>,
+    created_at: Timestamp,
+}
+
+impl PlayerResponse {
+    pub async fn load(connection: &mut Connection, player: Player) -> AppResult<Self> {
+        let tags = db::tags::list_player_tags(connection, player.id).await?;
+        let membership =
+            db::memberships::find_current_player_membership(connection, player.id).await?;
+        let membership = membership.as_ref();
+        Ok(Self {
+            id: player.id,
+            team_id: player.team_id,
+            active: player.is_active(),
+            removed: player.removed_at.is_some(),
+            name: player.name,
+            position: player.position,
+            photo_url: player.photo_url,
+            birth_date: player.birth_date,
+            tags: tags.into_iter().map(Into::into).collect(),
+            has_account: membership.is_some_and(|m| m.status == MembershipStatus::Active),
+            invite_code: membership.and_then(|m| m.invite_code.clone()),
+            invite_expires_at: membership.and_then(|m| m.invite_expires_at),
+            invited_email: membership.and_then(|m| m.invited_email.clone()),
+            created_at: player.created_at,
+        })
+    }
+}
+
+// Not `#[serde(flatten)]` over `UpdatePlayerRequest`: flattening loses the path of an invalid field.
+#[derive(Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+struct AddPlayerRequest {
+    id: Uuid,
+    name: PlayerName,
+    position: Option<PlayerPosition>,
+    birth_date: Option<BoundedDate>,
+    email: Option<EmailAddress>,
+    tag_ids: Option<Vec<Uuid>>,
+}
+
+/// Replaces all details: an omitted field is cleared.
+#[derive(Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+struct UpdatePlayerRequest {
+    name: PlayerName,
+    position: Option<PlayerPosition>,
+    birth_date: Option<BoundedDate>,
+    email: Option<EmailAddress>,
+    tag_ids: Vec<Uuid>,
+}
+
+#[utoipa::path(
+    request_body = AddPlayerRequest,
+    responses((status = 200, description = "The player, with an invite code", body = PlayerResponse))
+)]
+#[post("/teams/{id}/players")]
+async fn add_player(
+    state: Data<AppState>,
+    caller: Caller,
+    id: Path<Uuid>,
+    JsonBody(body): JsonBody<AddPlayerRequest>,
+) -> AppResult<Json<PlayerResponse>> {
+    let connection = &mut *state.pool.get().await?;
+    let details = PlayerDetails {
+        name: body.name,
+        position: body.position,
+        birth_date: body.birth_date.map(BoundedDate::get),
+        email: body.email,
+        tag_ids: body.tag_ids.unwrap_or_default(),
+    };
+    let player = services::players::add_player(connection, caller, *id, body.id, details).await?;
+    Ok(Json(PlayerResponse::load(connection, player).await?))
+}
+
+#[utoipa::path(
+    request_body = UpdatePlayerRequest,
+    responses((status = 200, description = "The player", body = PlayerResponse))
+)]
+#[put("/players/{id}")]
+async fn update_player(
+    state: Data<AppState>,
+    caller: Caller,
+    id: Path<Uuid>,
+    JsonBody(body): JsonBody<UpdatePlayerRequest>,
+) -> AppResult<Json<PlayerResponse>> {
+    let connection = &mut *state.pool.get().await?;
+    let details = PlayerDetails {
+        name: body.name,
+        position: body.position,
+        birth_date: body.birth_date.map(BoundedDate::get),
+        email: body.email,
+        tag_ids: body.tag_ids,
+    };
+    let player = services::players::update_player(connection, caller, *id, details).await?;
+    Ok(Json(PlayerResponse::load(connection, player).await?))
+}
+
+#[utoipa::path(responses((status = 204, description = "The player is archived")))]
+#[post("/players/{id}/archive")]
+async fn archive_player(
+    state: Data<AppState>,
+    caller: Caller,
+    id: Path<Uuid>,
+) -> AppResult<HttpResponse> {
+    services::players::archive_player(&mut *state.pool.get().await?, caller, *id).await?;
+    Ok(HttpResponse::NoContent().finish())
+}
+
+#[utoipa::path(responses((status = 204, description = "The player is active")))]
+#[post("/players/{id}/restore")]
+async fn restore_player(
+    state: Data<AppState>,
+    caller: Caller,
+    id: Path<Uuid>,
+) -> AppResult<HttpResponse> {
+    services::players::restore_player(&mut *state.pool.get().await?, caller, *id).await?;
+    Ok(HttpResponse::NoContent().finish())
+}

@@ -1,0 +1,138 @@
+//! All authorization. A resource outside the caller's reach is `NotFound`; an operation that the
+//! caller's role does not allow is `Forbidden`.
+
+use jiff::Timestamp;
+use jiff::civil::Date;
+use uuid::Uuid;
+
+use crate::db;
+use crate::db::connection::Connection;
+use crate::db::memberships::Membership;
+use crate::db::players::Player;
+use crate::db::teams::Team;
+use crate::domain::membership::{MembershipStatus, Role};
+use crate::domain::team::ReadOnlyReason;
+use crate::error::{AppError, AppResult, Conflict};
+
+/// The signed-in user behind a request, and the time at which it arrived.
+#[derive(Debug, Clone, Copy)]
+pub struct Caller {
+    pub user_id: Uuid,
+    pub now: Timestamp,
+}
+
+/// The lowest role that an operation requires, and whether it works in a read-only team.
+#[derive(Debug, Clone, Copy)]
+pub enum Permission {
+    Read(Role),
+    /// Refused in a read-only team.
+    Write(Role),
+    /// A write that a read-only team still allows, such as removal, transfer and deletion.
+    Administer(Role),
+}
+
+/// Proof that the caller is an active member of `team`.
+pub struct TeamAccess {
+    pub team: Team,
+    pub membership: Membership,
+    pub read_only_reason: Option<ReadOnlyReason>,
+    /// The current date in the team's time zone.
+    pub today: Date,
+}
+
+impl TeamAccess {
+    fn new(membership: Membership, team: Team, now: Timestamp) -> AppResult<Self> {
+        if membership.status != MembershipStatus::Active {
+            return Err(AppError::MembershipRemoved);
+        }
+        Ok(Self {
+            read_only_reason: team.archived_at.map(|_| ReadOnlyReason::Archived),
+            today: team.time_zone.get_local_date(now),
+            team,
+            membership,
+        })
+    }
+
+    pub fn is_staff(&self) -> bool {
+        self.membership.role.is_staff()
+    }
+
+    pub fn require_permission(&self, permission: Permission) -> AppResult<()> {
+        let (Permission::Read(role) | Permission::Write(role) | Permission::Administer(role)) =
+            permission;
+        let has_role = match role {
+            Role::Owner => self.membership.role == Role::Owner,
+            Role::Staff => self.is_staff(),
+            Role::Player => true,
+        };
+        if !has_role {
+            return Err(AppError::Forbidden);
+        }
+        match (permission, self.read_only_reason) {
+            (Permission::Write(_), Some(_)) => Err(Conflict::TeamArchived.into()),
+            _ => Ok(()),
+        }
+    }
+}
+
+pub async fn authorize_team(
+    connection: &mut Connection,
+    caller: Caller,
+    team_id: Uuid,
+    permission: Permission,
+) -> AppResult<TeamAccess> {
+    let (membership, team) =
+        db::memberships::find_team_membership(connection, caller.user_id, team_id)
+            .await?
+            .ok_or(AppError::NotFound)?;
+    let access = TeamAccess::new(membership, team, caller.now)?;
+    access.require_permission(permission)?;
+    Ok(access)
+}
+
+/// For a resource of `team_id` that only staff may know of, such as an alert or a tag.
+pub async fn authorize_staff_resource(
+    connection: &mut Connection,
+    caller: Caller,
+    team_id: Uuid,
+    permission: Permission,
+) -> AppResult<TeamAccess> {
+    let access =
+        authorize_team(connection, caller, team_id, Permission::Read(Role::Player)).await?;
+    if !access.is_staff() {
+        return Err(AppError::NotFound);
+    }
+    access.require_permission(permission)?;
+    Ok(access)
+}
+
+/// Staff reach every player of their team; a player reaches only their own record.
+pub async fn authorize_player(
+    connection: &mut Connection,
+    caller: Caller,
+    player_id: Uuid,
+    permission: Permission,
+) -> AppResult<(TeamAccess, Player)> {
+    let (membership, team, player) =
+        db::memberships::find_membership_of_player_team(connection, caller.user_id, player_id)
+            .await?
+            .ok_or(AppError::NotFound)?;
+    let access = TeamAccess::new(membership, team, caller.now)?;
+    if !access.is_staff() && access.membership.player_id != Some(player_id) {
+        return Err(AppError::NotFound);
+    }
+    access.require_permission(permission)?;
+    Ok((access, player))
+}
+
+/// Lists the caller's teams, oldest first.
+pub async fn list_accessible_teams(
+    connection: &mut Connection,
+    caller: Caller,
+) -> AppResult<Vec<TeamAccess>> {
+    db::memberships::list_active_memberships(connection, caller.user_id)
+        .await?
+        .into_iter()
+        .map(|(membership, team)| TeamAccess::new(membership, team, caller.now))
+        .collect()
+}

@@ -1,0 +1,155 @@
+use diesel_async::AsyncConnection;
+use jiff::{SignedDuration, Timestamp};
+use uuid::Uuid;
+
+use super::access::{Caller, Permission, TeamAccess, authorize_player, authorize_team};
+use super::players::lock_roster_player;
+use super::rate_limit::RateLimit;
+use crate::db;
+use crate::db::connection::Connection;
+use crate::db::events::{Audience, Topic, publish_event};
+use crate::db::memberships::Membership;
+use crate::domain::email_address::EmailAddress;
+use crate::domain::invite_code::{INVITE_LIFETIME, generate_invite_code, normalize_invite_code};
+use crate::domain::membership::{MembershipStatus, Role};
+use crate::error::{AppError, AppResult, Conflict};
+
+const INVITE_FAILURE_LIMIT: RateLimit =
+    RateLimit { name: "inviteFailure", max_event_count: 10, window: SignedDuration::from_hours(1) };
+
+/// Inserts a player invite, or a staff invite when `player_id` is `None`.
+pub async fn insert_invite(
+    connection: &mut Connection,
+    team_id: Uuid,
+    player_id: Option<Uuid>,
+    email: Option<&str>,
+    now: Timestamp,
+) -> AppResult<Membership> {
+    let invite = Membership {
+        id: Uuid::now_v7(),
+        team_id,
+        user_id: None,
+        role: if player_id.is_some() { Role::Player } else { Role::Staff },
+        player_id,
+        status: MembershipStatus::Invited,
+        invite_code: Some(generate_invite_code()),
+        invite_expires_at: Some(now + INVITE_LIFETIME),
+        invited_email: email.map(str::to_owned),
+        created_at: now,
+    };
+    db::memberships::insert_membership(connection, &invite).await?;
+    Ok(invite)
+}
+
+/// Revokes the player's pending code and issues a new one.
+pub async fn reissue_player_invite(
+    connection: &mut Connection,
+    caller: Caller,
+    player_id: Uuid,
+) -> AppResult<Membership> {
+    connection
+        .transaction(async |connection| {
+            authorize_player(connection, caller, player_id, Permission::Write(Role::Staff)).await?;
+            let player = lock_roster_player(connection, player_id).await?;
+            let current =
+                db::memberships::find_current_player_membership(connection, player_id).await?;
+            if current.as_ref().is_some_and(|current| current.status == MembershipStatus::Active) {
+                return Err(Conflict::AlreadyMember.into());
+            }
+            db::memberships::delete_player_invite(connection, player_id).await?;
+            let email = current.and_then(|current| current.invited_email);
+            insert_invite(connection, player.team_id, Some(player_id), email.as_deref(), caller.now)
+                .await
+        })
+        .await
+}
+
+/// Issues a code that only `email` can redeem, and revokes an earlier code for that address.
+pub async fn invite_staff_member(
+    connection: &mut Connection,
+    caller: Caller,
+    team_id: Uuid,
+    email: &EmailAddress,
+) -> AppResult<Membership> {
+    connection
+        .transaction(async |connection| {
+            authorize_team(connection, caller, team_id, Permission::Write(Role::Owner)).await?;
+            db::teams::lock_team(connection, team_id).await?;
+            if let Some(user) = db::users::find_user_by_email(connection, email).await? {
+                refuse_active_member(connection, user.id, team_id).await?;
+            }
+            db::memberships::delete_staff_invite(connection, team_id, email.as_str()).await?;
+            insert_invite(connection, team_id, None, Some(email.as_str()), caller.now).await
+        })
+        .await
+}
+
+/// Returns the invite that `code` would redeem for the caller.
+pub async fn preview_invite(
+    connection: &mut Connection,
+    caller: Caller,
+    code: &str,
+) -> AppResult<Membership> {
+    connection
+        .transaction(async |connection| find_redeemable_invite(connection, caller, code).await)
+        .await?
+        .ok_or(AppError::InviteCodeNotValid)
+}
+
+pub async fn redeem_invite(
+    connection: &mut Connection,
+    caller: Caller,
+    code: &str,
+) -> AppResult<TeamAccess> {
+    connection
+        .transaction(async |connection| {
+            let Some(invite) = find_redeemable_invite(connection, caller, code).await? else {
+                return Ok(None);
+            };
+            db::memberships::activate_membership(connection, invite.id, caller.user_id).await?;
+            let audience = Audience::StaffAndPlayers(invite.player_id.into_iter().collect());
+            publish_event(connection, invite.team_id, Topic::Memberships, audience).await?;
+            let permission = Permission::Read(Role::Player);
+            authorize_team(connection, caller, invite.team_id, permission).await.map(Some)
+        })
+        .await?
+        .ok_or(AppError::InviteCodeNotValid)
+}
+
+/// Locks the invite. An invalid code is `Ok(None)`, because its failure count must commit.
+async fn find_redeemable_invite(
+    connection: &mut Connection,
+    caller: Caller,
+    code: &str,
+) -> AppResult<Option<Membership>> {
+    let subject = caller.user_id.to_string();
+    INVITE_FAILURE_LIMIT.check_limit(connection, &subject, caller.now).await?;
+    let user = db::users::get_user(connection, caller.user_id).await?;
+    let invite = db::memberships::find_invite_for_update(
+        connection,
+        &normalize_invite_code(code),
+        caller.now,
+    )
+    .await?
+    .filter(|invite| invite.role == Role::Player || invite.invited_email == Some(user.email));
+    match &invite {
+        Some(invite) => refuse_active_member(connection, caller.user_id, invite.team_id).await?,
+        None => {
+            INVITE_FAILURE_LIMIT.record_event(connection, &subject, caller.now).await?;
+        }
+    }
+    Ok(invite)
+}
+
+async fn refuse_active_member(
+    connection: &mut Connection,
+    user_id: Uuid,
+    team_id: Uuid,
+) -> AppResult<()> {
+    match db::memberships::find_team_membership(connection, user_id, team_id).await? {
+        Some((membership, _)) if membership.status == MembershipStatus::Active => {
+            Err(Conflict::AlreadyMember.into())
+        }
+        _ => Ok(()),
+    }
+}

@@ -1,0 +1,188 @@
+use diesel_async::AsyncConnection;
+use jiff::Timestamp;
+use jiff::civil::Date;
+use uuid::Uuid;
+
+use super::access::{Caller, Permission, authorize_player, authorize_team};
+use super::invites::insert_invite;
+use super::tags::assign_tags;
+use crate::db;
+use crate::db::alerts::AlertRange;
+use crate::db::connection::Connection;
+use crate::db::events::{Audience, Topic, publish_event};
+use crate::db::players::Player;
+use crate::domain::alert::{AlertKind, AlertResolution};
+use crate::domain::email_address::EmailAddress;
+use crate::domain::membership::Role;
+use crate::domain::player::{PlayerName, PlayerPosition};
+use crate::error::{AppError, AppResult, Conflict};
+
+pub struct PlayerDetails {
+    pub name: PlayerName,
+    pub position: Option<PlayerPosition>,
+    pub birth_date: Option<Date>,
+    /// The address of the invite; ignored once the player has joined.
+    pub email: Option<EmailAddress>,
+    pub tag_ids: Vec<Uuid>,
+}
+
+/// Adds a player with an invite. A retry with the same id returns the existing player.
+pub async fn add_player(
+    connection: &mut Connection,
+    caller: Caller,
+    team_id: Uuid,
+    player_id: Uuid,
+    details: PlayerDetails,
+) -> AppResult<Player> {
+    connection
+        .transaction(async |connection| {
+            let access =
+                authorize_team(connection, caller, team_id, Permission::Write(Role::Staff)).await?;
+            check_birth_date(details.birth_date, access.today)?;
+            db::teams::lock_team(connection, team_id).await?;
+            match db::players::find_player(connection, player_id).await? {
+                Some(player) if player.team_id == team_id => return Ok(player),
+                Some(_) => return Err(Conflict::AlreadyExists.into()),
+                None => {}
+            }
+            let player =
+                insert_invited_player(connection, team_id, player_id, details, caller.now).await?;
+            publish_event(connection, team_id, Topic::Players, Audience::Staff).await?;
+            Ok(player)
+        })
+        .await
+}
+
+/// The caller must have authorized the write and locked the team.
+pub async fn insert_invited_player(
+    connection: &mut Connection,
+    team_id: Uuid,
+    player_id: Uuid,
+    details: PlayerDetails,
+    now: Timestamp,
+) -> AppResult<Player> {
+    let player = Player {
+        id: player_id,
+        team_id,
+        name: details.name.into_string(),
+        position: details.position.and_then(PlayerPosition::into_non_empty),
+        photo_url: None,
+        birth_date: details.birth_date,
+        created_at: now,
+        archived_at: None,
+        removed_at: None,
+    };
+    db::players::insert_player(connection, &player).await?;
+    assign_tags(connection, team_id, player_id, &details.tag_ids).await?;
+    let email = details.email.as_ref().map(EmailAddress::as_str);
+    insert_invite(connection, team_id, Some(player_id), email, now).await?;
+    Ok(player)
+}
+
+pub async fn update_player(
+    connection: &mut Connection,
+    caller: Caller,
+    player_id: Uuid,
+    details: PlayerDetails,
+) -> AppResult<Player> {
+    connection
+        .transaction(async |connection| {
+            let (access, _) =
+                authorize_player(connection, caller, player_id, Permission::Write(Role::Staff))
+                    .await?;
+            check_birth_date(details.birth_date, access.today)?;
+            lock_roster_player(connection, player_id).await?;
+            let position = details.position.and_then(PlayerPosition::into_non_empty);
+            let player = db::players::update_player_details(
+                connection,
+                player_id,
+                details.name.as_str(),
+                position.as_deref(),
+                details.birth_date,
+            )
+            .await?;
+            assign_tags(connection, player.team_id, player_id, &details.tag_ids).await?;
+            let email = details.email.as_ref().map(EmailAddress::as_str);
+            db::memberships::set_invited_email(connection, player_id, email).await?;
+            publish_player_change(connection, &player).await?;
+            Ok(player)
+        })
+        .await
+}
+
+pub async fn archive_player(
+    connection: &mut Connection,
+    caller: Caller,
+    player_id: Uuid,
+) -> AppResult<()> {
+    connection
+        .transaction(async |connection| {
+            authorize_player(connection, caller, player_id, Permission::Administer(Role::Staff))
+                .await?;
+            let player = lock_roster_player(connection, player_id).await?;
+            deactivate_player(connection, &player, caller.now).await
+        })
+        .await
+}
+
+/// Archives a locked player and resolves their alerts, which no later entry would clear.
+pub async fn deactivate_player(
+    connection: &mut Connection,
+    player: &Player,
+    now: Timestamp,
+) -> AppResult<()> {
+    if !player.is_active() {
+        return Ok(());
+    }
+    db::players::archive_player(connection, player.id, now).await?;
+    let range = AlertRange {
+        team_id: player.team_id,
+        player_id: player.id,
+        kinds: &AlertKind::ALL,
+        last_date: Date::MAX,
+    };
+    db::alerts::resolve_alerts(connection, range, AlertResolution::Manual, now).await?;
+    publish_player_change(connection, player).await
+}
+
+pub async fn restore_player(
+    connection: &mut Connection,
+    caller: Caller,
+    player_id: Uuid,
+) -> AppResult<()> {
+    connection
+        .transaction(async |connection| {
+            let (access, _) =
+                authorize_player(connection, caller, player_id, Permission::Write(Role::Staff))
+                    .await?;
+            db::teams::lock_team(connection, access.team.id).await?;
+            let player = lock_roster_player(connection, player_id).await?;
+            if player.is_active() {
+                return Ok(());
+            }
+            db::players::restore_player(connection, player_id, caller.now).await?;
+            publish_player_change(connection, &player).await
+        })
+        .await
+}
+
+/// Locks the player. A removed player is `NotFound`, because only reports still show them.
+pub async fn lock_roster_player(connection: &mut Connection, player_id: Uuid) -> AppResult<Player> {
+    let player = db::players::lock_player(connection, player_id).await?;
+    if player.removed_at.is_some() {
+        return Err(AppError::NotFound);
+    }
+    Ok(player)
+}
+
+fn check_birth_date(birth_date: Option<Date>, today: Date) -> AppResult<()> {
+    if birth_date.is_some_and(|birth_date| birth_date > today) {
+        return Err(AppError::invalid_input("birthDate", "must not be in the future"));
+    }
+    Ok(())
+}
+
+async fn publish_player_change(connection: &mut Connection, player: &Player) -> AppResult<()> {
+    let audience = Audience::StaffAndPlayers(vec![player.id]);
+    publish_event(connection, player.team_id, Topic::Players, audience).await
+}

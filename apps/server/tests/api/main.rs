@@ -1,0 +1,30 @@
+//! Integration tests. Each test has a real HTTP server and its own PostgreSQL database.
+
+#![allow(clippy::expect_used, clippy::indexing_slicing, clippy::unwrap_used)]
+
+mod account;
+mod alerts;
+mod authorization;
+mod dashboard;
+mod imports;
+mod input_validation;
+mod invites;
+mod live;
+mod load;
+mod media;
+mod notifications;
+mod passkeys;
+mod plans;
+mod players;
+mod queued_writes;
+mod reports;
+mod rpe;
+mod sessions;
+mod sign_in;
+mod smtp;
+mod staff;
+mod startup;
+mod support;
+mod team_settings;
+mod teams;
+mod wellness;

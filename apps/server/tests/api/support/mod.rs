@@ -1,0 +1,22 @@
+pub mod app;
+pub mod client;
+pub mod database;
+#[path = "../../../dev/fakes/mailer.rs"]
+pub mod mailer;
+pub mod team;
+
+pub use serde_json::{Value, json};
+pub use uuid::Uuid;
+
+pub use self::app::{TestApp, spawn_app};
+pub use self::client::Client;
+pub use self::team::{TestPlayer, TestTeam};
+
+/// Returns the values of `field` in an array of objects, as a JSON array.
+pub fn pluck_field(objects: &Value, field: &str) -> Value {
+    objects.as_array().unwrap().iter().map(|object| object[field].clone()).collect()
+}
+
+pub fn get_string(object: &Value, field: &str) -> String {
+    object[field].as_str().unwrap_or_else(|| panic!("no string {field} in {object}")).to_owned()
+}
