@@ -3,12 +3,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { server } from './fakeServer';
 
-/** Waits for the button, and presses it. */
+/** Waits for the button, presses it, and lets the promises that it starts settle. */
 export async function pressButton(name: string | RegExp): Promise<void> {
-  const button = await screen.findByRole('button', { name, disabled: false });
-  await act(async () => {
-    await fireEvent.press(button);
-  });
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+  await advanceTime(0);
 }
 
 export async function openTab(name: string): Promise<void> {

@@ -1,6 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { TestUser, WellnessValues } from './arrange';
+import { listEmails } from './devServer';
 import { API_URL } from './environment';
 
 interface OpenAppOptions {
@@ -73,4 +74,14 @@ export async function waitForCachedText(page: Page, text: string): Promise<void>
         )?.[1] ?? '',
     );
   await expect.poll(readCache).toContain(text);
+}
+
+/** Completes the two sign-in screens with the code that the dev server emails. */
+export async function signInByEmail(page: Page, email: string): Promise<void> {
+  await page.getByLabel('Email address').fill(email);
+  await getButton(page, 'Email me a code').click();
+  const codeField = page.getByLabel('6-digit code');
+  await codeField.waitFor();
+  const emails = await listEmails(email);
+  await codeField.fill(emails.at(-1)?.text.match(/\b\d{6}\b/)?.[0] ?? '');
 }

@@ -3,7 +3,10 @@ import type { ReactElement } from 'react';
 import { useCurrentPlayerId } from '../auth/currentTeam';
 import { SyncStatusBanner } from '../features/outbox/SyncStatusBanner';
 import { Greeting } from '../features/playerHome/Greeting';
-import { usePlayerHomeQuery } from '../features/playerHome/usePlayerHomeQuery';
+import {
+  isAwaitingFirstResponse,
+  usePlayerHomeQuery,
+} from '../features/playerHome/usePlayerHomeQuery';
 import { ReadOnlyBanner } from '../features/teams/ReadOnlyBanner';
 import { TodayWellnessCard } from '../features/wellness/TodayWellnessCard';
 import { WellnessWeekCard } from '../features/wellness/WellnessWeekCard';
@@ -26,7 +29,11 @@ export function PlayerHomeScreen(): ReactElement {
       )}
       <SyncStatusBanner />
       {/* The form needs no server data, so its card also shows when the query fails. */}
-      {homeQuery.isLoading ? <Skeleton height={140} /> : <TodayWellnessCard playerId={playerId} />}
+      {isAwaitingFirstResponse(homeQuery) ? (
+        <Skeleton height={140} />
+      ) : (
+        <TodayWellnessCard playerId={playerId} />
+      )}
       <QueryContent query={homeQuery} skeleton={<Skeleton height={160} />}>
         {() => (
           <>

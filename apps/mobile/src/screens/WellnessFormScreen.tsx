@@ -1,7 +1,10 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useLayoutEffect } from 'react';
 
-import { usePlayerHomeQuery } from '../features/playerHome/usePlayerHomeQuery';
+import {
+  isAwaitingFirstResponse,
+  usePlayerHomeQuery,
+} from '../features/playerHome/usePlayerHomeQuery';
 import { WellnessForm } from '../features/wellness/WellnessForm';
 import { WELLNESS_ITEMS } from '../features/wellness/wellnessItems';
 import { getFirstName } from '../lib/text';
@@ -13,7 +16,7 @@ type Props = StaticScreenProps<{ playerId: string; playerName?: string }>;
 export function WellnessFormScreen({ route }: Props): ReactElement {
   const { playerId, playerName } = route.params;
   const navigation = useNavigation();
-  const { isLoading, failureCount, isFetched } = usePlayerHomeQuery(playerId);
+  const homeQuery = usePlayerHomeQuery(playerId);
 
   useLayoutEffect(() => {
     if (playerName !== undefined) {
@@ -22,7 +25,7 @@ export function WellnessFormScreen({ route }: Props): ReactElement {
   }, [navigation, playerName]);
 
   // Only the first request is awaited, to learn of a stored entry: the form also works offline.
-  if (isLoading && failureCount === 0 && !isFetched) {
+  if (isAwaitingFirstResponse(homeQuery)) {
     return (
       <Screen>
         {WELLNESS_ITEMS.map(({ key }) => (

@@ -1,7 +1,7 @@
 import { useIsRestoring } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { useSignOutListener } from '../auth/AuthProvider';
 import { createCachePersister } from './cachePersister';
@@ -16,8 +16,10 @@ interface QueryCacheProviderProps {
 export function QueryCacheProvider({ userId, children }: QueryCacheProviderProps): ReactElement {
   const [queryClient] = useState(createQueryClient);
   const [persister] = useState(() => createCachePersister(userId));
-  useSignOutListener(persister.destroy);
-  useEffect(() => () => queryClient.clear(), [queryClient]);
+  useSignOutListener(async () => {
+    await persister.destroy();
+    queryClient.clear();
+  });
 
   return (
     <PersistQueryClientProvider

@@ -6,7 +6,7 @@ import { teamKey } from '../../api/queryKeys';
 import type { Schemas } from '../../api/types';
 import { useCurrentTeamId } from '../../auth/currentTeam';
 
-export type PlayerHomeQuery = UseQueryResult<Schemas['PlayerHome']>;
+type PlayerHomeQuery = UseQueryResult<Schemas['PlayerHome']>;
 
 /** The key has no date, so the cached response still serves the next day while offline. */
 export function usePlayerHomeQuery(playerId: string): PlayerHomeQuery {
@@ -16,4 +16,9 @@ export function usePlayerHomeQuery(playerId: string): PlayerHomeQuery {
     queryFn: ({ signal }) =>
       unwrap(api.GET('/players/{id}/home', { params: { path: { id: playerId } }, signal })),
   });
+}
+
+/** Returns false while offline, and from the first failure on, although retries continue. */
+export function isAwaitingFirstResponse(query: PlayerHomeQuery): boolean {
+  return query.isLoading && query.failureCount === 0 && !query.isFetched;
 }
