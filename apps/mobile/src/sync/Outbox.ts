@@ -132,7 +132,7 @@ export class Outbox {
     try {
       await this.getKind(write.kindName).send(this.options.api, write.payload, {
         'Idempotency-Key': write.id,
-        'X-Queue-Age-Ms': String(Math.max(0, Date.now() - write.capturedAt)),
+        'X-Queue-Age-Ms': Math.max(0, Date.now() - write.capturedAt),
       });
       return { status: 'synced', syncedAt: Date.now() };
     } catch (error) {

@@ -1,7 +1,10 @@
 import type { ApiClient } from '../api/client';
 
 /** The headers that make a write idempotent and date it. */
-export type WriteHeaders = Record<'Idempotency-Key' | 'X-Queue-Age-Ms', string>;
+export interface WriteHeaders {
+  'Idempotency-Key': string;
+  'X-Queue-Age-Ms': number;
+}
 
 export interface WriteDescription {
   title: string;
