@@ -32,3 +32,7 @@ export function matchesSearch(text: string, query: string): boolean {
   const normalizedText = normalizeForSearch(text);
   return splitWords(normalizeForSearch(query)).every((word) => normalizedText.includes(word));
 }
+
+export function capitalize(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

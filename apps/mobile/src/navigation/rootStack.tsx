@@ -3,7 +3,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useIsSignedIn, useIsSignedOut } from '../auth/AuthProvider';
 import { useHasTeam, useIsStaff } from '../auth/currentTeam';
 import { accountRoutes } from './routes/accountRoutes';
+import { alertRoutes } from './routes/alertRoutes';
 import { joinRoutes } from './routes/joinRoutes';
+import { playerRoutes } from './routes/playerRoutes';
 import { signInRoutes } from './routes/signInRoutes';
 import { teamRoutes } from './routes/teamRoutes';
 import { wellnessRoutes } from './routes/wellnessRoutes';
@@ -39,7 +41,10 @@ export const rootStack = createNativeStackNavigator({
     },
     Staff: {
       if: useIsStaff,
-      screens: {},
+      screens: {
+        ...alertRoutes,
+        ...playerRoutes,
+      },
     },
     Anyone: {
       screens: joinRoutes,

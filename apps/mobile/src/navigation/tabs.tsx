@@ -1,9 +1,14 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 
-import { useHasNoTeam, useIsPlayer, useOptionalMembership } from '../auth/currentTeam';
+import { useHasNoTeam, useIsPlayer, useIsStaff, useOptionalMembership } from '../auth/currentTeam';
+import { AddPlayerButton } from '../features/players/AddPlayerButton';
+import { TeamTitleButton } from '../features/teams/TeamTitleButton';
+import { HistoryScreen } from '../screens/HistoryScreen';
 import { PlayerHomeScreen } from '../screens/PlayerHomeScreen';
+import { PlayersScreen } from '../screens/PlayersScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
+import { TeamDashboardScreen } from '../screens/TeamDashboardScreen';
 import { TeamListScreen } from '../screens/TeamListScreen';
 import { headerOptions } from './screenOptions';
 import { createTabOptions, TabBar } from './TabBar';
@@ -19,11 +24,32 @@ export const tabs = createBottomTabNavigator({
       screen: TeamListScreen,
       options: createTabOptions('Teams', 'shield'),
     },
+    Dashboard: {
+      if: useIsStaff,
+      screen: TeamDashboardScreen,
+      options: {
+        ...createTabOptions('Dashboard', 'pulse'),
+        headerTitle: () => <TeamTitleButton />,
+      },
+      linking: 'dashboard',
+    },
     Today: {
       if: useIsPlayer,
       screen: PlayerHomeScreen,
       options: createTabOptions('Today', 'sunny'),
       linking: 'today',
+    },
+    Players: {
+      if: useIsStaff,
+      screen: PlayersScreen,
+      options: { ...createTabOptions('Players', 'people'), headerRight: () => <AddPlayerButton /> },
+      linking: 'players',
+    },
+    History: {
+      if: useIsPlayer,
+      screen: HistoryScreen,
+      options: createTabOptions('History', 'stats-chart'),
+      linking: 'history',
     },
     Settings: {
       screen: SettingsScreen,

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { AccountCard } from '../features/account/AccountCard';
 import { SignOutRow } from '../features/account/SignOutRow';
+import { AppearanceRow } from '../features/appearance/AppearanceRow';
 import { SyncSettingsRow } from '../features/outbox/SyncSettingsRow';
 import { TeamSwitchRow } from '../features/teams/TeamSwitchRow';
 import { RowGroup, Screen, SectionLabel, Text } from '../ui';
@@ -20,6 +21,7 @@ export function SettingsScreen(): ReactElement {
 
       <SectionLabel title="This phone" />
       <RowGroup>
+        <AppearanceRow />
         <SyncSettingsRow />
       </RowGroup>
 

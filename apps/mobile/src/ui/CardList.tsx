@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { radius, spacing, useTheme } from '../theme';
 import { Divider } from './Divider';
+import { NextPageFooter, type PagingState } from './NextPageFooter';
 import { useBottomInset } from './useBottomInset';
 import { useRefreshControl } from './useRefreshControl';
 
@@ -15,6 +16,8 @@ type Props<Item> = Pick<
   getKey: (item: Item) => string;
   renderRow: (item: Item) => ReactNode;
   onRefresh?: () => Promise<unknown>;
+  /** An infinite query, whose next page loads as the end of the list comes into view. */
+  paging?: PagingState;
 };
 
 /** A virtualized list that looks like a `RowGroup`. Its `Screen` needs `scrollable={false}`. */
@@ -23,6 +26,7 @@ export function CardList<Item>({
   getKey,
   renderRow,
   onRefresh,
+  paging,
   ...listProps
 }: Props<Item>): ReactNode {
   const { colors } = useTheme();
@@ -31,6 +35,10 @@ export function CardList<Item>({
 
   return (
     <FlashList
+      onEndReached={() => {
+        if (paging?.hasNextPage && !paging.isFetching) void paging.fetchNextPage();
+      }}
+      ListFooterComponent={paging && <NextPageFooter paging={paging} />}
       {...listProps}
       data={items}
       keyExtractor={getKey}

@@ -1,6 +1,7 @@
 export * from './ActionSheet';
 export * from './Avatar';
 export * from './Badge';
+export * from './BadgeRow';
 export * from './Banner';
 export * from './BottomSheet';
 export * from './Button';
@@ -23,6 +24,7 @@ export * from './LastSyncedLabel';
 export * from './ListRow';
 export * from './LogoMark';
 export * from './NavigationCard';
+export * from './NextPageFooter';
 export * from './OptionPickerField';
 export * from './OptionRow';
 export * from './PickerField';

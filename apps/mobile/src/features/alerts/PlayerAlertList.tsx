@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import type { Schemas } from '../../api/types';
+import { useToday } from '../../sync/useNow';
+import { ListRow, RowGroup } from '../../ui';
+import { ALERT_KINDS } from './AlertBadge';
+import { describeCurrentAlert } from './alertText';
+
+export function PlayerAlertList({ alerts }: { alerts: readonly Schemas['Alert'][] }): ReactNode {
+  const navigation = useNavigation();
+  const today = useToday();
+  if (alerts.length === 0) return null;
+
+  return (
+    <RowGroup>
+      {alerts.map((alert) => (
+        <ListRow
+          key={alert.id}
+          title={ALERT_KINDS[alert.kind].label}
+          subtitle={describeCurrentAlert(alert, today)}
+          icon={ALERT_KINDS[alert.kind].icon}
+          tone={alert.kind}
+          onPress={() => navigation.navigate('AlertDetail', { alertId: alert.id }, { pop: true })}
+        />
+      ))}
+    </RowGroup>
+  );
+}

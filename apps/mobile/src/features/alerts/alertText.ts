@@ -1,0 +1,58 @@
+import type { Schemas } from '../../api/types';
+import type { CalendarDate } from '../../lib/dates';
+import { formatNumber, formatRelativeDate } from '../../lib/format';
+import { describeDifference, describeWorstAnswers } from '../wellnessHistory/wellnessText';
+
+type Alert = Schemas['Alert'];
+
+const HIGH_LOAD_RATIO = 1.5;
+const FRACTION_DIGIT_COUNTS = [1, 2, 3, 4];
+
+/** Uses one decimal, or as many as it takes to show that `ratio` is above the limit. */
+export function formatHighLoadRatio(ratio: number): string {
+  const digitCount = FRACTION_DIGIT_COUNTS.find(
+    (count) => Number(ratio.toFixed(count)) > HIGH_LOAD_RATIO,
+  );
+  return formatNumber(ratio, digitCount ?? FRACTION_DIGIT_COUNTS.length);
+}
+
+/** Returns the reason in one line: "Score 65 · 17 below usual, slept badly". */
+export function describeAlert({ kind, value, trigger }: Alert): string {
+  if (trigger.type === 'load') {
+    return `Load ratio ${formatHighLoadRatio(value)} · ${formatNumber(trigger.acuteLoad)} AU in 7 days`;
+  }
+  const { items, baseline } = trigger;
+  const answers = describeWorstAnswers(items, baseline);
+  const details =
+    kind === 'earlyWarning' && baseline
+      ? [describeDifference(value, baseline.score), ...answers.slice(0, 1)]
+      : answers;
+  return [`Score ${value}`, details.join(', ')].filter(Boolean).join(' · ');
+}
+
+/** Returns `describeAlert`, with the alert's day unless that is `today`, and any edit. */
+export function describeCurrentAlert(alert: Alert, today: CalendarDate): string {
+  const dayText = alert.date !== today && formatRelativeDate(alert.date, today);
+  return [dayText, describeAlert(alert), alert.editedAt && 'edited'].filter(Boolean).join(' · ');
+}
+
+/** Returns the rule that opened the alert, as a sentence. */
+export function explainAlert({ kind, value, trigger }: Alert): string {
+  if (trigger.type === 'load') {
+    const acuteLoad = formatNumber(trigger.acuteLoad);
+    const chronicLoad = formatNumber(trigger.chronicLoad);
+    return `${acuteLoad} AU in 7 days, against ${chronicLoad} AU in an average week of the last four.`;
+  }
+  if (kind === 'earlyWarning' && trigger.baseline) {
+    const usualScore = Math.round(trigger.baseline.score);
+    return `${usualScore - value} below their usual score of ${usualScore}.`;
+  }
+  return value < trigger.threshold
+    ? `Below the team's threshold of ${trigger.threshold}.`
+    : 'At least one answer is the lowest possible.';
+}
+
+export function describeAlertState({ state, seenAt }: Alert): string {
+  if (state === 'resolved') return seenAt === null ? 'Resolved, never seen' : 'Resolved';
+  return state === 'open' ? 'New' : 'Seen';
+}

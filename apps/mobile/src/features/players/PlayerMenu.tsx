@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useLayoutEffect, useState } from 'react';
+
+import type { Schemas } from '../../api/types';
+import { ActionSheet, HeaderIconButton, type SheetAction, useConfirm, useSnackbar } from '../../ui';
+import { useErrorSnackbar } from '../forms/useErrorSnackbar';
+import { useIsTeamWritable } from '../teams/useIsTeamWritable';
+import { useArchivePlayerMutation } from './playerQueries';
+
+/** Adds a button to the screen's header, and renders the sheet that it opens. */
+export function PlayerMenu({ player }: { player: Schemas['Player'] }): ReactNode {
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const showSnackbar = useSnackbar();
+  const showError = useErrorSnackbar();
+  const isWritable = useIsTeamWritable();
+  const archivePlayer = useArchivePlayerMutation(player.id);
+  const [isOpen, setIsOpen] = useState(false);
+
+  async function confirmAndArchive(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: `Archive ${player.name}?`,
+      message:
+        'They stop getting forms and reminders, and their open alerts are resolved. Their history is kept, and you can restore them.',
+      confirmLabel: 'Archive',
+      destructive: true,
+    });
+    if (!isConfirmed) return;
+    archivePlayer.mutate(undefined, {
+      onSuccess: () => showSnackbar({ message: `${player.name} archived` }),
+      onError: showError,
+    });
+  }
+
+  const actions: SheetAction[] = [];
+  if (isWritable && !player.removed) {
+    actions.push({
+      label: 'Edit player',
+      icon: 'create-outline',
+      onPress: () => navigation.navigate('EditPlayer', { playerId: player.id }),
+    });
+  }
+  if (player.active) {
+    actions.push({
+      label: 'Archive player',
+      icon: 'archive-outline',
+      destructive: true,
+      onPress: () => void confirmAndArchive(),
+    });
+  }
+  const hasActions = actions.length > 0;
+
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      headerRight: () =>
+        hasActions && (
+          <HeaderIconButton
+            icon="ellipsis-horizontal"
+            label="Player options"
+            onPress={() => setIsOpen(true)}
+          />
+        ),
+    });
+  }, [hasActions, navigation]);
+
+  return (
+    <ActionSheet
+      visible={isOpen}
+      onClose={() => setIsOpen(false)}
+      title={player.name}
+      actions={actions}
+    />
+  );
+}

@@ -1,0 +1,84 @@
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { useApi } from '../../api/ApiContext';
+import { unwrap } from '../../api/client';
+import { teamKey } from '../../api/queryKeys';
+import type { Schemas } from '../../api/types';
+import { useCurrentTeamId } from '../../auth/currentTeam';
+import { useInvalidateTeam } from '../teams/useInvalidateTeam';
+
+/** The team's active and archived players, by name, and its tags. */
+export function useRosterQuery(): UseQueryResult<Schemas['Roster']> {
+  const api = useApi();
+  const id = useCurrentTeamId();
+  return useQuery({
+    queryKey: teamKey(id, 'players', 'roster'),
+    queryFn: ({ signal }) =>
+      unwrap(api.GET('/teams/{id}/roster', { params: { path: { id } }, signal })),
+  });
+}
+
+export function usePlayerProfileQuery(id: string): UseQueryResult<Schemas['PlayerProfile']> {
+  const api = useApi();
+  return useQuery({
+    queryKey: teamKey(useCurrentTeamId(), 'players', id, 'profile'),
+    queryFn: ({ signal }) =>
+      unwrap(api.GET('/players/{id}/profile', { params: { path: { id } }, signal })),
+  });
+}
+
+export function useAddPlayerMutation(): UseMutationResult<
+  Schemas['Player'],
+  Error,
+  Schemas['AddPlayerRequest']
+> {
+  const api = useApi();
+  const id = useCurrentTeamId();
+  return useMutation({
+    mutationFn: (body) =>
+      unwrap(api.POST('/teams/{id}/players', { params: { path: { id } }, body })),
+    onSuccess: useInvalidateTeam(),
+  });
+}
+
+export function useUpdatePlayerMutation(
+  id: string,
+): UseMutationResult<Schemas['Player'], Error, Schemas['UpdatePlayerRequest']> {
+  const api = useApi();
+  return useMutation({
+    mutationFn: (body) => unwrap(api.PUT('/players/{id}', { params: { path: { id } }, body })),
+    onSuccess: useInvalidateTeam(),
+  });
+}
+
+export function useArchivePlayerMutation(id: string): UseMutationResult<unknown, Error, void> {
+  const api = useApi();
+  return useMutation({
+    mutationFn: () => unwrap(api.POST('/players/{id}/archive', { params: { path: { id } } })),
+    onSuccess: useInvalidateTeam(),
+  });
+}
+
+export function useRestorePlayerMutation(id: string): UseMutationResult<unknown, Error, void> {
+  const api = useApi();
+  return useMutation({
+    mutationFn: () => unwrap(api.POST('/players/{id}/restore', { params: { path: { id } } })),
+    onSuccess: useInvalidateTeam(),
+  });
+}
+
+/** Revokes the player's invite code and creates another. */
+export function useReissueInviteMutation(
+  id: string,
+): UseMutationResult<Schemas['Invite'], Error, void> {
+  const api = useApi();
+  return useMutation({
+    mutationFn: () => unwrap(api.POST('/players/{id}/invite', { params: { path: { id } } })),
+    onSuccess: useInvalidateTeam(),
+  });
+}

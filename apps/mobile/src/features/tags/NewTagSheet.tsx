@@ -1,0 +1,69 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { randomUUID } from 'expo-crypto';
+import { type ReactNode, useState } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+
+import { applyServerError } from '../../api/formErrors';
+import type { Schemas } from '../../api/types';
+import { BottomSheet, Button, FormTextField } from '../../ui';
+import { FormError } from '../forms/FormError';
+import { TagColorField } from './TagColorField';
+import { suggestTagColor } from './tagColors';
+import { useCreateTagMutation } from './tagQueries';
+import { MAX_TAG_LABEL_LENGTH, tagSchema } from './tagSchema';
+
+type Props = {
+  existingTags: readonly Schemas['Tag'][];
+  /** Receives the new tag, or the existing one with the same label. */
+  onDone: (tag: Schemas['Tag']) => void;
+  onClose: () => void;
+};
+
+export function NewTagSheet({ existingTags, onDone, onClose }: Props): ReactNode {
+  const createTag = useCreateTagMutation();
+  const [id] = useState(() => randomUUID());
+  const form = useForm({
+    resolver: zodResolver(tagSchema),
+    defaultValues: { label: '', color: suggestTagColor(existingTags) },
+  });
+
+  const submitForm = form.handleSubmit((values) => {
+    const existingTag = existingTags.find(
+      ({ label }) => label.toLowerCase() === values.label.toLowerCase(),
+    );
+    if (existingTag) {
+      onDone(existingTag);
+      return;
+    }
+    createTag.mutate(
+      { id, ...values },
+      { onSuccess: (tag) => onDone(tag), onError: (error) => applyServerError(form, error) },
+    );
+  });
+
+  return (
+    <BottomSheet
+      visible
+      onClose={onClose}
+      title="New tag"
+      footer={<Button label="Create tag" loading={createTag.isPending} onPress={submitForm} />}
+    >
+      <FormTextField
+        control={form.control}
+        name="label"
+        label="Tag name"
+        placeholder="For example, Starters"
+        maxCodePoints={MAX_TAG_LABEL_LENGTH}
+        autoFocus
+        enterKeyHint="done"
+        onSubmitEditing={submitForm}
+      />
+      <Controller
+        control={form.control}
+        name="color"
+        render={({ field }) => <TagColorField value={field.value} onChange={field.onChange} />}
+      />
+      <FormError errors={form.formState.errors} />
+    </BottomSheet>
+  );
+}

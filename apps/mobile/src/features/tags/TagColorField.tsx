@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MIN_TOUCH_TARGET, radius, spacing, useTheme } from '../../theme';
+import { Field, Stack, Touchable } from '../../ui';
+import { TAG_COLORS } from './tagColors';
+
+type Props = { value: string; onChange: (color: string) => void };
+
+export function TagColorField({ value, onChange }: Props): ReactNode {
+  const { colors } = useTheme();
+
+  return (
+    <Field label="Colour">
+      <Stack direction="row" gap="sm" wrap role="radiogroup" aria-label="Colour">
+        {TAG_COLORS.map((color) => (
+          <Touchable
+            key={color.value}
+            role="radio"
+            aria-label={color.label}
+            aria-checked={color.value === value}
+            onPress={() => onChange(color.value)}
+            style={[
+              styles.ring,
+              { borderColor: color.value === value ? colors.text : 'transparent' },
+            ]}
+          >
+            <View style={[styles.swatch, { backgroundColor: color.value }]} />
+          </Touchable>
+        ))}
+      </Stack>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  ring: {
+    width: MIN_TOUCH_TARGET,
+    height: MIN_TOUCH_TARGET,
+    padding: spacing.xs,
+    borderRadius: radius.full,
+    borderWidth: 2,
+  },
+  swatch: { flex: 1, borderRadius: radius.full },
+});

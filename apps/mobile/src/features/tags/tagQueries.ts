@@ -1,0 +1,37 @@
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { useApi } from '../../api/ApiContext';
+import { unwrap } from '../../api/client';
+import { teamKey } from '../../api/queryKeys';
+import type { Schemas } from '../../api/types';
+import { useCurrentTeamId } from '../../auth/currentTeam';
+import { useInvalidateTeam } from '../teams/useInvalidateTeam';
+
+export function useTagsQuery(): UseQueryResult<Schemas['Tag'][]> {
+  const api = useApi();
+  const id = useCurrentTeamId();
+  return useQuery({
+    queryKey: teamKey(id, 'tags'),
+    queryFn: ({ signal }) =>
+      unwrap(api.GET('/teams/{id}/tags', { params: { path: { id } }, signal })),
+    select: (page) => page.items,
+  });
+}
+
+export function useCreateTagMutation(): UseMutationResult<
+  Schemas['Tag'],
+  Error,
+  Schemas['CreateTagRequest']
+> {
+  const api = useApi();
+  const id = useCurrentTeamId();
+  return useMutation({
+    mutationFn: (body) => unwrap(api.POST('/teams/{id}/tags', { params: { path: { id } }, body })),
+    onSuccess: useInvalidateTeam(),
+  });
+}

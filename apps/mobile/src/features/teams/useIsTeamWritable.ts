@@ -1,0 +1,5 @@
+import { useCurrentTeam } from '../../auth/currentTeam';
+
+export function useIsTeamWritable(): boolean {
+  return useCurrentTeam().readOnlyReason === null;
+}

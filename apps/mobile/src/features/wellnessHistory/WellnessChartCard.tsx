@@ -1,0 +1,94 @@
+import { type ReactNode, useState } from 'react';
+
+import { listDates } from '../../lib/dates';
+import { formatDate, formatNumber, formatRelativeDate } from '../../lib/format';
+import { useToday } from '../../sync/useNow';
+import { useTheme } from '../../theme';
+import { Card, Divider, EmptyState, LastSyncedLabel, Stack, Text } from '../../ui';
+import { LineChart } from '../../ui/charts';
+import { WELLNESS_ITEMS, type WellnessItem } from '../wellness/wellnessItems';
+import { useHistoryEntries, type WellnessTrendProps } from './historyEntries';
+import { WellnessItemTrend } from './WellnessItemTrend';
+import { summarizeValues } from './wellnessText';
+
+const SCORE_TICKS = [0, 25, 50, 75, 100];
+const ITEM_TICKS = [1, 2, 3, 4, 5];
+const ITEM_TREND_DAY_COUNT = 7;
+
+/** The score over 28 days, above the five items. Selecting an item charts it instead. */
+export function WellnessChartCard({ playerId, trend, updatedAt }: WellnessTrendProps): ReactNode {
+  const { colors } = useTheme();
+  const today = useToday();
+  const entries = useHistoryEntries(playerId, trend.entries, updatedAt);
+  const [selectedItem, setSelectedItem] = useState<WellnessItem | null>(null);
+
+  const [latestEntry] = entries;
+  if (!latestEntry) {
+    return (
+      <Card>
+        <EmptyState
+          icon="pulse-outline"
+          title="No wellness yet"
+          message="The last 28 days show here once a wellness form is in."
+        />
+      </Card>
+    );
+  }
+
+  // Offline, a local entry can be later than the cached trend.
+  const dates = listDates(trend.from, latestEntry.date > trend.to ? latestEntry.date : trend.to);
+  const dailyEntries = dates.map((date) => entries.find((entry) => entry.date === date));
+  const key = selectedItem?.key ?? 'score';
+  const name = selectedItem?.label ?? 'Wellness';
+  const values = dailyEntries.map((entry) => entry?.[key] ?? null);
+  const usualText =
+    trend.baseline && `usual ${formatNumber(trend.baseline[key], selectedItem ? 1 : 0)}`;
+  const dayText = latestEntry.date !== today && formatRelativeDate(latestEntry.date, today);
+
+  function getMarkerColor(index: number): string | undefined {
+    const isLow = selectedItem ? values[index] === 1 : dailyEntries[index]?.isLow;
+    return isLow ? colors.lowWellness : undefined;
+  }
+
+  return (
+    <Card>
+      <Stack direction="row" justify="space-between" align="baseline" gap="xs" wrap>
+        <Text variant="label" role="heading">
+          {name} · 28 days
+        </Text>
+        <Text color="textMuted">
+          <Text variant="heading">{latestEntry[key]}</Text>{' '}
+          {[dayText, usualText].filter(Boolean).join(' · ')}
+        </Text>
+      </Stack>
+      <LineChart
+        labels={dates.map((date) => (date === today ? 'Today' : formatDate(date, 'short')))}
+        series={[{ name, values, getColor: getMarkerColor }]}
+        ticks={selectedItem ? ITEM_TICKS : SCORE_TICKS}
+        threshold={selectedItem ? undefined : { value: trend.threshold, tone: 'lowWellness' }}
+        summary={summarizeValues(name, values)}
+      />
+      <Divider />
+      <Stack direction="row" gap="none" align="stretch">
+        {WELLNESS_ITEMS.map((item) => (
+          <WellnessItemTrend
+            key={item.key}
+            label={item.label}
+            latestValue={latestEntry[item.key]}
+            values={dailyEntries
+              .slice(-ITEM_TREND_DAY_COUNT)
+              .map((entry) => entry?.[item.key] ?? null)}
+            selected={item === selectedItem}
+            onPress={() => setSelectedItem(item === selectedItem ? null : item)}
+          />
+        ))}
+      </Stack>
+      <Stack direction="row" justify="space-between" gap="xs" wrap>
+        <Text variant="caption" color="textMuted">
+          {selectedItem ? '5 is best' : 'Tap an item to chart it'}
+        </Text>
+        <LastSyncedLabel updatedAt={updatedAt} />
+      </Stack>
+    </Card>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+
+import { formatRelativeDate } from '../../lib/format';
+import { capitalize } from '../../lib/text';
+import { useToday } from '../../sync/useNow';
+import { getToneColorName } from '../../theme';
+import { BadgeRow, ListRow, Text } from '../../ui';
+import { PendingSyncBadge } from '../outbox/PendingSyncBadge';
+import { getEntryTone, type HistoryEntry } from './historyEntries';
+import { describeWorstAnswers } from './wellnessText';
+
+type Props = { entry: HistoryEntry; onPress: () => void };
+
+export function WellnessEntryRow({ entry, onPress }: Props): ReactNode {
+  const today = useToday();
+  const tone = getEntryTone(entry);
+  const answersText = describeWorstAnswers(entry).join(', ') || 'feeling good';
+
+  return (
+    <ListRow
+      title={formatRelativeDate(entry.date, today)}
+      subtitle={entry.isLow ? `Low · ${answersText}` : capitalize(answersText)}
+      icon={entry.isLow ? 'alert-circle-outline' : 'sunny-outline'}
+      tone={entry.isLow ? tone : 'accent'}
+      trailing={
+        <Text variant="heading" color={getToneColorName(tone)} tabular>
+          {entry.score}
+        </Text>
+      }
+      showChevron
+      onPress={onPress}
+    >
+      {entry.comment ? <Text numberOfLines={2}>“{entry.comment}”</Text> : null}
+      {entry.isPending && (
+        <BadgeRow>
+          <PendingSyncBadge />
+        </BadgeRow>
+      )}
+    </ListRow>
+  );
+}

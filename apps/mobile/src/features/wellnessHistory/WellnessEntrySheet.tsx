@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+
+import { useCurrentTeam } from '../../auth/currentTeam';
+import { formatDate, formatTime } from '../../lib/format';
+import { Badge, BottomSheet, ScoreRing, Stack, Text } from '../../ui';
+import { PendingSyncBadge } from '../outbox/PendingSyncBadge';
+import { CommentCard } from './CommentCard';
+import { getEntryTone, type HistoryEntry } from './historyEntries';
+import { WellnessAnswerRows } from './WellnessAnswerRows';
+
+type Props = { entry: HistoryEntry; onClose: () => void };
+
+function describeSource({ source, capturedAt }: HistoryEntry, timeZone: string): string {
+  if (source === 'import') return 'Imported from a file';
+  if (capturedAt === undefined) return 'Saved on this phone';
+  const time = formatTime(capturedAt, timeZone);
+  return source === 'staff' ? `Entered by staff at ${time}` : `Submitted at ${time}`;
+}
+
+export function WellnessEntrySheet({ entry, onClose }: Props): ReactNode {
+  const { timeZone } = useCurrentTeam();
+
+  return (
+    <BottomSheet visible onClose={onClose} title={formatDate(entry.date, 'long')}>
+      <Stack direction="row" gap="lg">
+        <ScoreRing score={entry.score} caption="wellness" tone={getEntryTone(entry)} size={96} />
+        <Stack gap="sm" align="flex-start" flex>
+          <Text variant="subheading">{describeSource(entry, timeZone)}</Text>
+          {entry.isLow && <Badge label="Low wellness" tone="lowWellness" icon="alert-circle" />}
+          {entry.isPending && <PendingSyncBadge />}
+          {entry.readAt ? <Badge label="Read by staff" icon="checkmark-done" /> : null}
+        </Stack>
+      </Stack>
+      {entry.comment ? <CommentCard label="Comment" comment={entry.comment} /> : null}
+      <WellnessAnswerRows answers={entry} />
+    </BottomSheet>
+  );
+}
