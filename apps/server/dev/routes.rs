@@ -1,14 +1,17 @@
 //! Routes that inspect and control the fakes.
 
 use actix_web::web::{Data, Json, ServiceConfig};
-use actix_web::{HttpResponse, get, put};
+use actix_web::{HttpResponse, get, post, put};
 use serde::{Deserialize, Serialize};
 use squadwell_server::db::subscriptions::Subscription;
 use squadwell_server::domain::calendar::BoundedTimestamp;
 use squadwell_server::domain::email_address::EmailAddress;
 use squadwell_server::domain::plan::{Plan, SubscriptionStatus};
 use squadwell_server::error::{AppError, AppResult};
+use squadwell_server::routes::auth::SignInResponse;
 use squadwell_server::routes::http::input::{JsonBody, QueryParams};
+use squadwell_server::services::auth_tokens::issue_token;
+use squadwell_server::services::sign_in::SignIn;
 use squadwell_server::state::AppState;
 use squadwell_server::{db, jobs};
 
@@ -17,7 +20,12 @@ use crate::fakes::clock::AdjustableClock;
 use crate::fakes::mailer::RecordingMailer;
 
 pub fn configure_routes(config: &mut ServiceConfig) {
-    config.service(list_emails).service(list_logins).service(set_clock).service(set_subscription);
+    config
+        .service(list_emails)
+        .service(list_logins)
+        .service(sign_in)
+        .service(set_clock)
+        .service(set_subscription);
 }
 
 #[derive(Deserialize)]
@@ -46,6 +54,23 @@ async fn list_emails(
 #[get("/dev/logins")]
 async fn list_logins() -> Json<&'static [TestLogin]> {
     Json(TEST_LOGINS)
+}
+
+#[derive(Deserialize)]
+struct SignInRequest {
+    email: EmailAddress,
+}
+
+/// Signs in without a code, for the test logins and the browser tests.
+#[post("/dev/sign-in")]
+async fn sign_in(
+    state: Data<AppState>,
+    JsonBody(body): JsonBody<SignInRequest>,
+) -> AppResult<Json<SignInResponse>> {
+    let connection = &mut *state.pool.get().await?;
+    let user = db::users::find_or_insert_user(connection, &body.email, state.clock.now()).await?;
+    let token = issue_token(connection, user.id, state.clock.now()).await?;
+    Ok(Json(SignIn { token, user }.into()))
 }
 
 #[derive(Deserialize)]

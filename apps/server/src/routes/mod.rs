@@ -2,7 +2,7 @@
 
 mod account;
 mod alerts;
-mod auth;
+pub mod auth;
 mod dashboard;
 pub mod http;
 mod imports;
