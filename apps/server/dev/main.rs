@@ -7,15 +7,20 @@ mod routes;
 
 use std::net::IpAddr;
 use std::num::NonZeroUsize;
+use std::path::PathBuf;
 use std::sync::Arc;
 
 use actix_cors::Cors;
 use actix_web::{HttpServer, web};
 use anyhow::Context;
 use clap::Parser;
+use squadwell_server::adapters::media_store::DiskMediaStore;
 use squadwell_server::db::connection::Connector;
 use squadwell_server::db::migrations::run_migrations;
+use squadwell_server::domain::app_identity::AppIdentity;
 use squadwell_server::domain::host::is_loopback_host;
+use squadwell_server::domain::public_url::PublicUrl;
+use squadwell_server::services::passkeys::configure_webauthn;
 use squadwell_server::state::AppState;
 use squadwell_server::{jobs, server};
 use tracing_subscriber::EnvFilter;
@@ -34,6 +39,13 @@ struct DevConfig {
     host: IpAddr,
     #[arg(long, env, default_value_t = 8080)]
     port: u16,
+    /// Defaults to http://localhost:PORT. Passkeys on a phone need an HTTPS address.
+    #[arg(long, env)]
+    public_url: Option<PublicUrl>,
+    #[command(flatten)]
+    app_identity: AppIdentity,
+    #[arg(long, env, default_value = concat!(env!("CARGO_MANIFEST_DIR"), "/.dev-media"))]
+    media_directory: PathBuf,
     #[arg(long, env, default_value = "warn")]
     log_filter: String,
     /// Drops the database first.
@@ -57,11 +69,20 @@ async fn main() -> anyhow::Result<()> {
         let first_line = email.text.lines().next().unwrap_or_default();
         println!("Email to {}: {first_line}", email.to.as_str());
     }));
+    let public_url =
+        config.public_url.unwrap_or(format!("http://localhost:{}", config.port).parse()?);
     let state = AppState {
         pool: connector.create_pool(config.database_pool_size)?,
         clock: clock.clone(),
         mailer: mailer.clone(),
         auth_secret: "a fixed secret for local development".parse()?,
+        media_store: Arc::new(DiskMediaStore::open(&config.media_directory)?),
+        // The browser preview has its own port.
+        webauthn: configure_webauthn(&public_url, &config.app_identity)?
+            .allow_any_port(true)
+            .build()?,
+        public_url,
+        app_identity: config.app_identity,
     };
     if !config.no_demo_data {
         demo::seed_demo_data(&state).await.context("cannot seed the demo data; try --reset")?;

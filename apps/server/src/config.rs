@@ -2,12 +2,15 @@
 
 use std::net::IpAddr;
 use std::num::NonZeroUsize;
+use std::path::PathBuf;
 
 use clap::Args;
 use lettre::message::Mailbox;
 use url::Url;
 
+use crate::domain::app_identity::AppIdentity;
 use crate::domain::credentials::AuthSecret;
+use crate::domain::public_url::PublicUrl;
 
 #[derive(Args)]
 pub struct DatabaseConfig {
@@ -29,6 +32,15 @@ pub struct ServerConfig {
     /// TCP port to listen on.
     #[arg(long, env, default_value_t = 8080)]
     pub port: u16,
+    /// The HTTPS address at which phones reach this server, such as https://api.example.com.
+    /// Passkeys are bound to its domain, and invite links start with it.
+    #[arg(long, env)]
+    pub public_url: PublicUrl,
+    #[command(flatten)]
+    pub app_identity: AppIdentity,
+    /// Directory for photos and logos, on a persistent volume that all server processes share.
+    #[arg(long, env)]
+    pub media_directory: PathBuf,
     /// Random key of at least 32 characters for the HMAC of sign-in codes.
     #[arg(long, env, hide_env_values = true)]
     pub auth_secret: AuthSecret,

@@ -4,10 +4,12 @@ use std::sync::Arc;
 use anyhow::Context;
 use clap::Parser;
 use squadwell_server::adapters::clock::SystemClock;
+use squadwell_server::adapters::media_store::DiskMediaStore;
 use squadwell_server::adapters::smtp_mailer::SmtpMailer;
 use squadwell_server::config::{DatabaseConfig, ServerConfig};
 use squadwell_server::db::connection::Connector;
 use squadwell_server::db::migrations::run_migrations;
+use squadwell_server::services::passkeys::configure_webauthn;
 use squadwell_server::state::AppState;
 use squadwell_server::{jobs, routes, server};
 use tracing_subscriber::EnvFilter;
@@ -44,7 +46,11 @@ async fn serve_api(config: ServerConfig) -> anyhow::Result<()> {
         pool: connector.create_pool(config.database_pool_size)?,
         clock: Arc::new(SystemClock),
         mailer: Arc::new(SmtpMailer::new(&config.smtp_url, config.mail_from)?),
+        media_store: Arc::new(DiskMediaStore::open(&config.media_directory)?),
         auth_secret: config.auth_secret,
+        webauthn: configure_webauthn(&config.public_url, &config.app_identity)?.build()?,
+        public_url: config.public_url,
+        app_identity: config.app_identity,
     };
     run_migrations(&connector).await?;
 

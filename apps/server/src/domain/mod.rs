@@ -1,6 +1,7 @@
 //! Rules and validated values, without I/O.
 
 pub mod alert;
+pub mod app_identity;
 pub mod bounded;
 pub mod calendar;
 pub mod completion;
@@ -15,6 +16,7 @@ pub mod notification;
 pub mod photo;
 pub mod plan;
 pub mod player;
+pub mod public_url;
 pub mod report;
 pub mod rpe;
 pub mod session;

@@ -6,10 +6,15 @@ use jiff::civil::Date;
 use jiff::{SignedDuration, Timestamp};
 use serde_json::json;
 use squadwell_server::adapters::clock::Clock;
+use squadwell_server::adapters::media_store::DiskMediaStore;
 use squadwell_server::db::subscriptions::Subscription;
+use squadwell_server::domain::app_identity::AppIdentity;
 use squadwell_server::domain::plan::{Plan, SubscriptionStatus};
+use squadwell_server::domain::public_url::PublicUrl;
+use squadwell_server::services::passkeys::configure_webauthn;
 use squadwell_server::state::AppState;
 use squadwell_server::{db, jobs, server};
+use tempfile::TempDir;
 use uuid::Uuid;
 
 use super::client::Client;
@@ -19,6 +24,7 @@ use super::mailer::RecordingMailer;
 
 /// A Friday. Teams are in UTC unless a test chooses a zone.
 pub const START_TIME: &str = "2027-01-15T07:00:00Z";
+pub const PUBLIC_URL: &str = "https://squadwell.example.test";
 
 /// A clock that moves only when a test sets it.
 struct FrozenClock(Mutex<Timestamp>);
@@ -36,6 +42,7 @@ pub struct TestApp {
     pub state: AppState,
     pub mailer: Arc<RecordingMailer>,
     pub database: Arc<TestDatabase>,
+    pub media_directory: Arc<TempDir>,
     clock: Arc<FrozenClock>,
 }
 
@@ -48,15 +55,26 @@ pub async fn spawn_app_with(configure_state: impl FnOnce(&mut AppState)) -> Test
     let database = TestDatabase::create().await;
     let clock = Arc::new(FrozenClock(Mutex::new(START_TIME.parse().unwrap())));
     let mailer = Arc::new(RecordingMailer::with_listener(|_| {}));
+    let media_directory = Arc::new(TempDir::new().unwrap());
+    let public_url: PublicUrl = PUBLIC_URL.parse().unwrap();
+    let app_identity = AppIdentity {
+        apple_app_ids: vec!["ABCDE12345.app.squadwell".parse().unwrap()],
+        android_package: "app.squadwell".to_owned(),
+        android_cert_fingerprints: vec![["AB"; 32].join(":").parse().unwrap()],
+    };
     let mut state = AppState {
         pool: database.connector.create_pool(4.try_into().unwrap()).unwrap(),
         clock: clock.clone(),
         mailer: mailer.clone(),
         auth_secret: "a secret of at least 32 characters".parse().unwrap(),
+        media_store: Arc::new(DiskMediaStore::open(media_directory.path()).unwrap()),
+        webauthn: configure_webauthn(&public_url, &app_identity).unwrap().build().unwrap(),
+        public_url,
+        app_identity,
     };
     configure_state(&mut state);
     let base_url = start_http_server(&state);
-    TestApp { base_url, state, mailer, database: Arc::new(database), clock }
+    TestApp { base_url, state, mailer, database: Arc::new(database), media_directory, clock }
 }
 
 /// Returns the base URL.
