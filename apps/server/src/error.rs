@@ -3,6 +3,8 @@ use diesel_async::pooled_connection::deadpool::PoolError;
 use serde::Serialize;
 use utoipa::ToSchema;
 
+use crate::domain::plan::PlanLimit;
+
 pub type AppResult<T> = Result<T, AppError>;
 
 /// Every way in which a request or a job fails. `routes::http::error_response` maps it to HTTP.
@@ -22,6 +24,8 @@ pub enum AppError {
     Forbidden,
     #[error("the caller's membership of this team was removed")]
     MembershipRemoved,
+    #[error("the team owner's plan does not allow this operation: limit {0:?}")]
+    PlanLimitReached(PlanLimit),
     #[error("the resource does not exist")]
     NotFound,
     #[error(transparent)]

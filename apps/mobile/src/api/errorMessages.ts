@@ -18,6 +18,7 @@ const MESSAGES: Record<ApiErrorCode, string> = {
   network: "Can't reach Squadwell. Check your connection and try again.",
   notFound: 'This no longer exists.',
   payloadTooLarge: 'That is too large to send.',
+  planLimitReached: "The team owner's plan doesn't allow this.",
   playerArchived: 'This player is archived.',
   rateLimited: 'Too many tries. Wait a little and try again.',
   teamArchived: 'This team is archived.',

@@ -1,6 +1,7 @@
 use super::players::Player;
 use super::prelude::*;
 use super::schema::{memberships, players, teams, users};
+use super::subscriptions::is_over_team_limit;
 use super::teams::Team;
 use crate::domain::membership::{MembershipStatus, Role};
 
@@ -20,6 +21,16 @@ pub struct Membership {
     pub created_at: Timestamp,
 }
 
+#[derive(Queryable, Selectable)]
+pub struct TeamMembership {
+    #[diesel(embed)]
+    pub membership: Membership,
+    #[diesel(embed)]
+    pub team: Team,
+    #[diesel(select_expression = is_over_team_limit(teams::id))]
+    pub is_over_team_limit: bool,
+}
+
 pub async fn insert_membership(
     connection: &mut Connection,
     membership: &Membership,
@@ -32,12 +43,12 @@ pub async fn find_team_membership(
     connection: &mut Connection,
     user_id: Uuid,
     team_id: Uuid,
-) -> QueryResult<Option<(Membership, Team)>> {
+) -> QueryResult<Option<TeamMembership>> {
     memberships::table
         .inner_join(teams::table)
         .filter(memberships::user_id.eq(user_id).and(memberships::team_id.eq(team_id)))
         .order(memberships::status.eq(MembershipStatus::Removed))
-        .select((Membership::as_select(), Team::as_select()))
+        .select(TeamMembership::as_select())
         .first(connection)
         .await
         .optional()
@@ -48,13 +59,13 @@ pub async fn find_membership_of_player_team(
     connection: &mut Connection,
     user_id: Uuid,
     player_id: Uuid,
-) -> QueryResult<Option<(Membership, Team, Player)>> {
+) -> QueryResult<Option<(TeamMembership, Player)>> {
     memberships::table
         .inner_join(teams::table)
         .inner_join(players::table.on(players::team_id.eq(memberships::team_id)))
         .filter(memberships::user_id.eq(user_id).and(players::id.eq(player_id)))
         .order(memberships::status.eq(MembershipStatus::Removed))
-        .select((Membership::as_select(), Team::as_select(), Player::as_select()))
+        .select((TeamMembership::as_select(), Player::as_select()))
         .first(connection)
         .await
         .optional()
@@ -64,13 +75,13 @@ pub async fn find_membership_of_player_team(
 pub async fn list_active_memberships(
     connection: &mut Connection,
     user_id: Uuid,
-) -> QueryResult<Vec<(Membership, Team)>> {
+) -> QueryResult<Vec<TeamMembership>> {
     memberships::table
         .inner_join(teams::table)
         .filter(memberships::user_id.eq(user_id))
         .filter(memberships::status.eq(MembershipStatus::Active))
         .order((teams::created_at, teams::id))
-        .select((Membership::as_select(), Team::as_select()))
+        .select(TeamMembership::as_select())
         .load(connection)
         .await
 }

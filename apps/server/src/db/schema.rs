@@ -86,6 +86,13 @@ diesel::table! {
 }
 
 diesel::table! {
+    purchases (id) {
+        id -> Text,
+        user_id -> Uuid,
+    }
+}
+
+diesel::table! {
     rate_limit_events (id) {
         id -> Uuid,
         subject_hash -> Bytea,
@@ -175,6 +182,7 @@ diesel::joinable!(player_active_periods -> players (player_id));
 diesel::joinable!(player_tags -> players (player_id));
 diesel::joinable!(player_tags -> tags (tag_id));
 diesel::joinable!(players -> teams (team_id));
+diesel::joinable!(purchases -> users (user_id));
 diesel::joinable!(subscriptions -> users (user_id));
 diesel::joinable!(tags -> teams (team_id));
 diesel::joinable!(teams -> users (owner_id));
@@ -188,6 +196,7 @@ diesel::allow_tables_to_appear_in_same_query!(
     player_active_periods,
     player_tags,
     players,
+    purchases,
     rate_limit_events,
     sign_in_codes,
     subscriptions,

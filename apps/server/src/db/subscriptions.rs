@@ -1,5 +1,5 @@
 use super::prelude::*;
-use super::schema::subscriptions;
+use super::schema::{players, subscriptions, teams};
 use crate::domain::plan::{Plan, SubscriptionStatus};
 
 /// A user without a row is on the Free plan.
@@ -22,5 +22,37 @@ pub async fn upsert_subscription(
         .do_update()
         .set(subscription)
         .execute(connection)
+        .await
+}
+
+pub async fn find_subscription(
+    connection: &mut Connection,
+    user_id: Uuid,
+) -> QueryResult<Option<Subscription>> {
+    Subscription::query().find(user_id).get_result(connection).await.optional()
+}
+
+#[diesel::declare_sql_function]
+extern "SQL" {
+    /// Whether the team is read-only because its owner's older teams fill their plan.
+    fn is_over_team_limit(team_id: sql_types::Uuid) -> sql_types::Bool;
+}
+
+pub async fn list_unarchived_team_ids(
+    connection: &mut Connection,
+    owner_id: Uuid,
+) -> QueryResult<Vec<Uuid>> {
+    teams::table
+        .filter(teams::owner_id.eq(owner_id).and(teams::archived_at.is_null()))
+        .select(teams::id)
+        .load(connection)
+        .await
+}
+
+pub async fn count_active_players(connection: &mut Connection, team_id: Uuid) -> QueryResult<i64> {
+    players::table
+        .filter(players::team_id.eq(team_id).and(players::archived_at.is_null()))
+        .count()
+        .get_result(connection)
         .await
 }

@@ -1,6 +1,10 @@
 use diesel::sql_types::Text;
+use jiff::SignedDuration;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
+
+/// How long a plan keeps working after its renewal time has passed without a renewal.
+pub const GRACE_PERIOD: SignedDuration = SignedDuration::from_hours(7 * 24);
 
 #[derive(Debug, Clone, Copy, PartialEq, Serialize, Deserialize, ToSchema, diesel::types::Enum)]
 #[serde(rename_all = "camelCase")]
@@ -18,4 +22,51 @@ pub enum SubscriptionStatus {
     Active,
     Grace,
     Expired,
+}
+
+#[derive(Debug, Clone, Copy, PartialEq, Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct PlanLimits {
+    /// Unarchived teams. The SQL function `is_over_team_limit` has the same values.
+    pub max_team_count: u16,
+    /// Unarchived players of one team.
+    pub max_player_count: u16,
+    /// Null for the full history.
+    #[schema(required)]
+    pub report_history_day_count: Option<i16>,
+    pub allows_export: bool,
+}
+
+/// The limit that refused an operation.
+#[derive(Debug, Clone, Copy, PartialEq, Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub enum PlanLimit {
+    Teams,
+    Players,
+    ReportHistory,
+    Export,
+    /// A write to a team beyond `max_team_count`, after a downgrade.
+    ReadOnlyTeam,
+}
+
+impl Plan {
+    pub const ALL: [Self; 3] = [Self::Free, Self::Pro, Self::Club];
+
+    pub fn get_limits(self) -> PlanLimits {
+        let (max_team_count, max_player_count, report_history_day_count, allows_export) = match self
+        {
+            Self::Free => (1, 15, Some(56), false),
+            Self::Pro => (5, 50, None, true),
+            Self::Club => (20, 100, None, true),
+        };
+        PlanLimits { max_team_count, max_player_count, report_history_day_count, allows_export }
+    }
+
+    /// Returns the plan whose limits apply: grace counts as paid, and expired as Free.
+    pub fn get_effective_plan(self, status: SubscriptionStatus) -> Self {
+        match status {
+            SubscriptionStatus::Active | SubscriptionStatus::Grace => self,
+            SubscriptionStatus::Expired => Self::Free,
+        }
+    }
 }

@@ -7,10 +7,11 @@ use uuid::Uuid;
 
 use crate::db;
 use crate::db::connection::Connection;
-use crate::db::memberships::Membership;
+use crate::db::memberships::{Membership, TeamMembership};
 use crate::db::players::Player;
 use crate::db::teams::Team;
 use crate::domain::membership::{MembershipStatus, Role};
+use crate::domain::plan::PlanLimit;
 use crate::domain::team::ReadOnlyReason;
 use crate::error::{AppError, AppResult, Conflict};
 
@@ -41,16 +42,16 @@ pub struct TeamAccess {
 }
 
 impl TeamAccess {
-    fn new(membership: Membership, team: Team, now: Timestamp) -> AppResult<Self> {
+    fn new(team_membership: TeamMembership, now: Timestamp) -> AppResult<Self> {
+        let TeamMembership { membership, team, is_over_team_limit } = team_membership;
         if membership.status != MembershipStatus::Active {
             return Err(AppError::MembershipRemoved);
         }
-        Ok(Self {
-            read_only_reason: team.archived_at.map(|_| ReadOnlyReason::Archived),
-            today: team.time_zone.get_local_date(now),
-            team,
-            membership,
-        })
+        let read_only_reason = match team.archived_at {
+            Some(_) => Some(ReadOnlyReason::Archived),
+            None => is_over_team_limit.then_some(ReadOnlyReason::PlanLimit),
+        };
+        Ok(Self { read_only_reason, today: team.time_zone.get_local_date(now), team, membership })
     }
 
     pub fn is_staff(&self) -> bool {
@@ -69,7 +70,12 @@ impl TeamAccess {
             return Err(AppError::Forbidden);
         }
         match (permission, self.read_only_reason) {
-            (Permission::Write(_), Some(_)) => Err(Conflict::TeamArchived.into()),
+            (Permission::Write(_), Some(ReadOnlyReason::Archived)) => {
+                Err(Conflict::TeamArchived.into())
+            }
+            (Permission::Write(_), Some(ReadOnlyReason::PlanLimit)) => {
+                Err(AppError::PlanLimitReached(PlanLimit::ReadOnlyTeam))
+            }
             _ => Ok(()),
         }
     }
@@ -81,11 +87,11 @@ pub async fn authorize_team(
     team_id: Uuid,
     permission: Permission,
 ) -> AppResult<TeamAccess> {
-    let (membership, team) =
+    let team_membership =
         db::memberships::find_team_membership(connection, caller.user_id, team_id)
             .await?
             .ok_or(AppError::NotFound)?;
-    let access = TeamAccess::new(membership, team, caller.now)?;
+    let access = TeamAccess::new(team_membership, caller.now)?;
     access.require_permission(permission)?;
     Ok(access)
 }
@@ -113,11 +119,11 @@ pub async fn authorize_player(
     player_id: Uuid,
     permission: Permission,
 ) -> AppResult<(TeamAccess, Player)> {
-    let (membership, team, player) =
+    let (team_membership, player) =
         db::memberships::find_membership_of_player_team(connection, caller.user_id, player_id)
             .await?
             .ok_or(AppError::NotFound)?;
-    let access = TeamAccess::new(membership, team, caller.now)?;
+    let access = TeamAccess::new(team_membership, caller.now)?;
     if !access.is_staff() && access.membership.player_id != Some(player_id) {
         return Err(AppError::NotFound);
     }
@@ -133,6 +139,6 @@ pub async fn list_accessible_teams(
     db::memberships::list_active_memberships(connection, caller.user_id)
         .await?
         .into_iter()
-        .map(|(membership, team)| TeamAccess::new(membership, team, caller.now))
+        .map(|team_membership| TeamAccess::new(team_membership, caller.now))
         .collect()
 }

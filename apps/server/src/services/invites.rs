@@ -147,7 +147,7 @@ async fn refuse_active_member(
     team_id: Uuid,
 ) -> AppResult<()> {
     match db::memberships::find_team_membership(connection, user_id, team_id).await? {
-        Some((membership, _)) if membership.status == MembershipStatus::Active => {
+        Some(existing) if existing.membership.status == MembershipStatus::Active => {
             Err(Conflict::AlreadyMember.into())
         }
         _ => Ok(()),

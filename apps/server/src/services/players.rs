@@ -5,6 +5,7 @@ use uuid::Uuid;
 
 use super::access::{Caller, Permission, authorize_player, authorize_team};
 use super::invites::insert_invite;
+use super::plans::require_player_capacity;
 use super::tags::assign_tags;
 use crate::db;
 use crate::db::alerts::AlertRange;
@@ -45,6 +46,7 @@ pub async fn add_player(
                 Some(_) => return Err(Conflict::AlreadyExists.into()),
                 None => {}
             }
+            require_player_capacity(connection, team_id, 1).await?;
             let player =
                 insert_invited_player(connection, team_id, player_id, details, caller.now).await?;
             publish_event(connection, team_id, Topic::Players, Audience::Staff).await?;
@@ -160,6 +162,7 @@ pub async fn restore_player(
             if player.is_active() {
                 return Ok(());
             }
+            require_player_capacity(connection, player.team_id, 1).await?;
             db::players::restore_player(connection, player_id, caller.now).await?;
             publish_player_change(connection, &player).await
         })

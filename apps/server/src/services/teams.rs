@@ -2,6 +2,7 @@ use diesel_async::AsyncConnection;
 use uuid::Uuid;
 
 use super::access::{Caller, Permission, TeamAccess, authorize_team};
+use super::plans::require_team_capacity;
 use crate::db;
 use crate::db::connection::Connection;
 use crate::db::memberships::Membership;
@@ -42,6 +43,7 @@ async fn insert_team_with_owner(
     caller: Caller,
     new_team: NewTeam,
 ) -> AppResult<()> {
+    require_team_capacity(connection, caller.user_id, new_team.id).await?;
     let team = Team {
         id: new_team.id,
         owner_id: caller.user_id,

@@ -5,6 +5,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::request_context::get_request_id;
+use crate::domain::plan::PlanLimit;
 use crate::error::{AppError, Conflict};
 
 #[derive(Serialize, ToSchema)]
@@ -37,6 +38,7 @@ enum GeneralErrorCode {
     MembershipRemoved,
     NotFound,
     PayloadTooLarge,
+    PlanLimitReached,
     RateLimited,
     Unauthenticated,
     Unavailable,
@@ -52,6 +54,10 @@ struct ErrorDetails {
     #[serde(skip_serializing_if = "Option::is_none")]
     #[schema(nullable = false)]
     retry_after_seconds: Option<u64>,
+    /// The plan limit behind a 402.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    #[schema(nullable = false)]
+    limit: Option<PlanLimit>,
 }
 
 fn classify_error(error: &AppError) -> (StatusCode, ErrorCode) {
@@ -59,6 +65,7 @@ fn classify_error(error: &AppError) -> (StatusCode, ErrorCode) {
     let (status, code) = match error {
         AppError::Unauthenticated => (StatusCode::UNAUTHORIZED, Code::Unauthenticated),
         AppError::SignInCodeNotValid => (StatusCode::UNAUTHORIZED, Code::CodeNotValid),
+        AppError::PlanLimitReached(_) => (StatusCode::PAYMENT_REQUIRED, Code::PlanLimitReached),
         AppError::Forbidden => (StatusCode::FORBIDDEN, Code::Forbidden),
         AppError::MembershipRemoved => (StatusCode::FORBIDDEN, Code::MembershipRemoved),
         AppError::NotFound => (StatusCode::NOT_FOUND, Code::NotFound),
@@ -85,6 +92,9 @@ fn get_error_details(error: &AppError) -> Option<ErrorDetails> {
             retry_after_seconds: Some(*retry_after_seconds),
             ..Default::default()
         }),
+        AppError::PlanLimitReached(limit) => {
+            Some(ErrorDetails { limit: Some(*limit), ..Default::default() })
+        }
         _ => None,
     }
 }
