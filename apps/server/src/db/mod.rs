@@ -9,6 +9,7 @@ pub mod device_tokens;
 pub mod events;
 pub mod idempotency_records;
 pub mod imports;
+pub mod load;
 pub mod locks;
 pub mod media;
 pub mod memberships;

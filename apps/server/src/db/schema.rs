@@ -41,6 +41,13 @@ diesel::table! {
 }
 
 diesel::table! {
+    load_evaluations (player_id) {
+        player_id -> Uuid,
+        due_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
     memberships (id) {
         id -> Uuid,
         team_id -> Uuid,
@@ -97,6 +104,53 @@ diesel::table! {
         id -> Uuid,
         subject_hash -> Bytea,
         expires_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    rpe_entries (id) {
+        id -> Uuid,
+        team_id -> Uuid,
+        player_id -> Uuid,
+        session_id -> Nullable<Uuid>,
+        date -> Date,
+        absent -> Bool,
+        rpe -> Nullable<Int2>,
+        minutes -> Nullable<Int2>,
+        load -> Nullable<Int4>,
+        source -> Text,
+        entered_by -> Nullable<Uuid>,
+        captured_at -> Timestamptz,
+        created_at -> Timestamptz,
+        updated_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    session_assignments (session_id, player_id) {
+        session_id -> Uuid,
+        player_id -> Uuid,
+    }
+}
+
+diesel::table! {
+    sessions (id) {
+        id -> Uuid,
+        team_id -> Uuid,
+        series_id -> Nullable<Uuid>,
+        title -> Text,
+        session_type -> Text,
+        starts_at -> Timestamptz,
+        planned_minutes -> Int2,
+        ends_at -> Timestamptz,
+        rpe_closes_at -> Timestamptz,
+        all_players -> Bool,
+        reminder_minutes -> Nullable<Int2>,
+        notes -> Nullable<Text>,
+        created_by -> Nullable<Uuid>,
+        created_at -> Timestamptz,
+        captured_at -> Timestamptz,
+        deleted_at -> Nullable<Timestamptz>,
     }
 }
 
@@ -176,6 +230,7 @@ diesel::table! {
 diesel::joinable!(auth_tokens -> users (user_id));
 diesel::joinable!(idempotency_records -> teams (team_id));
 diesel::joinable!(idempotency_records -> users (user_id));
+diesel::joinable!(load_evaluations -> players (player_id));
 diesel::joinable!(memberships -> teams (team_id));
 diesel::joinable!(memberships -> users (user_id));
 diesel::joinable!(player_active_periods -> players (player_id));
@@ -183,6 +238,11 @@ diesel::joinable!(player_tags -> players (player_id));
 diesel::joinable!(player_tags -> tags (tag_id));
 diesel::joinable!(players -> teams (team_id));
 diesel::joinable!(purchases -> users (user_id));
+diesel::joinable!(rpe_entries -> users (entered_by));
+diesel::joinable!(session_assignments -> players (player_id));
+diesel::joinable!(session_assignments -> sessions (session_id));
+diesel::joinable!(sessions -> teams (team_id));
+diesel::joinable!(sessions -> users (created_by));
 diesel::joinable!(subscriptions -> users (user_id));
 diesel::joinable!(tags -> teams (team_id));
 diesel::joinable!(teams -> users (owner_id));
@@ -192,12 +252,16 @@ diesel::allow_tables_to_appear_in_same_query!(
     alerts,
     auth_tokens,
     idempotency_records,
+    load_evaluations,
     memberships,
     player_active_periods,
     player_tags,
     players,
     purchases,
     rate_limit_events,
+    rpe_entries,
+    session_assignments,
+    sessions,
     sign_in_codes,
     subscriptions,
     tags,
