@@ -49,5 +49,5 @@ export function restartApp(services: Services): void {
 
 /** Opens a route of the rendered app. It takes the arguments of `navigation.navigate`. */
 export const navigateTo: typeof navigationRef.navigate = (...args: unknown[]) => {
-  act(() => void Reflect.apply(navigationRef.navigate, navigationRef, args));
+  act(() => void Reflect.apply(navigationRef.navigate.bind(navigationRef), undefined, args));
 };

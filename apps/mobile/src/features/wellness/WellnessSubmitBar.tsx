@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 
-import { useCurrentTeam } from '../../auth/currentTeam';
 import { formatCount } from '../../lib/format';
 import { Button, playSuccessHaptic, useUnsavedChangesGuard } from '../../ui';
 import { FormError } from '../forms/FormError';
 import { ENQUEUE_FAILURE_MESSAGE } from '../outbox/enqueueFailureMessage';
+import { useIsTeamWritable } from '../teams/useIsTeamWritable';
 import type { WellnessFormState } from './wellnessFormSchema';
 import { WELLNESS_ITEMS } from './wellnessItems';
 import type { WellnessPayload } from './wellnessWrite';
@@ -25,7 +25,7 @@ export function WellnessSubmitBar({
   onSave,
 }: WellnessSubmitBarProps): ReactElement {
   const navigation = useNavigation();
-  const isReadOnly = useCurrentTeam().readOnlyReason !== null;
+  const isTeamWritable = useIsTeamWritable();
   const { control } = form;
   const { isDirty, isSubmitting, errors } = useFormState({ control });
   const { allowLeave } = useUnsavedChangesGuard(isDirty);
@@ -51,7 +51,7 @@ export function WellnessSubmitBar({
         label={
           unansweredCount > 0 ? `${formatCount(unansweredCount, 'answer')} to go` : submitLabel
         }
-        disabled={unansweredCount > 0 || isReadOnly}
+        disabled={unansweredCount > 0 || !isTeamWritable}
         loading={isSubmitting}
         onPress={submitForm}
       />

@@ -1,7 +1,7 @@
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
-import { countCodePoints } from '../../lib/text';
+import { createTextSchema } from '../forms/textSchema';
 import type { WellnessPayload } from './wellnessWrite';
 
 export const MAX_COMMENT_LENGTH = 280;
@@ -15,13 +15,7 @@ export const wellnessFormSchema = z.object({
   fatigue: answerSchema,
   stress: answerSchema,
   mood: answerSchema,
-  comment: z
-    .string()
-    .trim()
-    .refine((comment) => countCodePoints(comment) <= MAX_COMMENT_LENGTH, {
-      error: `Use ${MAX_COMMENT_LENGTH} characters or fewer.`,
-    })
-    .transform((comment) => comment || null),
+  comment: createTextSchema(MAX_COMMENT_LENGTH).transform((comment) => comment || null),
 });
 
 type WellnessFormValues = z.input<typeof wellnessFormSchema>;
