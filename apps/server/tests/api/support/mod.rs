@@ -3,6 +3,7 @@ pub mod client;
 pub mod database;
 #[path = "../../../dev/fakes/mailer.rs"]
 pub mod mailer;
+pub mod smtp_server;
 pub mod team;
 
 pub use serde_json::{Value, json};
