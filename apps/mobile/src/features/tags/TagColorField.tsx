@@ -13,19 +13,16 @@ export function TagColorField({ value, onChange }: Props): ReactNode {
   return (
     <Field label="Colour">
       <Stack direction="row" gap="sm" wrap role="radiogroup" aria-label="Colour">
-        {TAG_COLORS.map((color) => (
+        {TAG_COLORS.map(({ value: color, label }) => (
           <Touchable
-            key={color.value}
+            key={color}
             role="radio"
-            aria-label={color.label}
-            aria-checked={color.value === value}
-            onPress={() => onChange(color.value)}
-            style={[
-              styles.ring,
-              { borderColor: color.value === value ? colors.text : 'transparent' },
-            ]}
+            aria-label={label}
+            aria-checked={color === value}
+            onPress={() => onChange(color)}
+            style={[styles.ring, { borderColor: color === value ? colors.text : 'transparent' }]}
           >
-            <View style={[styles.swatch, { backgroundColor: color.value }]} />
+            <View style={[styles.swatch, { backgroundColor: color }]} />
           </Touchable>
         ))}
       </Stack>

@@ -1,0 +1,107 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { server } from '../../../testSupport/fakeServer';
+import {
+  buildWellnessEntry,
+  buildWellnessTrend,
+  NOW,
+  PLAYER_ID,
+} from '../../../testSupport/fixtures';
+import { fillField, pressButton } from '../../../testSupport/interactions';
+import { navigateTo, renderApp } from '../../../testSupport/renderApp';
+import { buildPlayer, buildPlayerProfile, STARTERS_TAG } from '../../../testSupport/staffFixtures';
+
+const wellness = buildWellnessTrend({
+  entries: [
+    buildWellnessEntry({ date: '2027-03-08', score: 80, comment: 'Exam today' }),
+    buildWellnessEntry({ score: 60, sleep: 2, source: 'staff' }),
+  ],
+});
+
+async function openProfile(player = buildPlayer()) {
+  server.on('GET /players/{id}/profile', buildPlayerProfile({ player, wellness }));
+  server.on('POST /players/{id}/seen', null);
+  await renderApp();
+  navigateTo('PlayerProfile', { playerId: PLAYER_ID });
+  await screen.findByRole('heading', { name: 'Maya Okafor' });
+}
+
+test('the chart has a text summary', async () => {
+  await openProfile();
+
+  expect(
+    screen.getByLabelText('Wellness, last 28 days: 2 entries, from 60 to 80. The latest is 60.'),
+  ).toBeOnTheScreen();
+});
+
+test('selecting an item charts it', async () => {
+  await openProfile();
+
+  fireEvent.press(screen.getByRole('checkbox', { name: /Chart Sleep/ }));
+
+  expect(
+    screen.getByLabelText('Sleep, last 28 days: 2 entries, from 2 to 4. The latest is 2.'),
+  ).toBeOnTheScreen();
+});
+
+test('an entry opens with its answers and who entered it', async () => {
+  await openProfile();
+
+  await pressButton(/^Today/);
+
+  expect(screen.getByText(/^Entered by staff at/)).toBeOnTheScreen();
+  expect(screen.getByText('2 of 5')).toBeOnTheScreen();
+});
+
+test('an unread comment is shown in full', async () => {
+  await openProfile();
+
+  expect(screen.getByText('Exam today')).toBeOnTheScreen();
+});
+
+test('opening the profile marks the player as seen', async () => {
+  await openProfile();
+
+  await waitFor(() =>
+    expect(server.getRequestBodies('POST /players/{id}/seen')).toEqual([{ asOf: NOW }]),
+  );
+});
+
+test('editing the name keeps the other details', async () => {
+  const player = buildPlayer({ birthDate: '2009-05-02', tags: [STARTERS_TAG] });
+  server.on('PUT /players/{id}', player);
+  await openProfile(player);
+  navigateTo('EditPlayer', { playerId: PLAYER_ID });
+
+  await fillField('Name', 'Maya Obi');
+  await pressButton('Save changes');
+
+  expect(server.getRequestBodies('PUT /players/{id}')).toEqual([
+    {
+      name: 'Maya Obi',
+      position: 'Winger',
+      email: null,
+      birthDate: '2009-05-02',
+      tagIds: ['tag-1'],
+    },
+  ]);
+});
+
+test('an archived player can be restored', async () => {
+  server.on('POST /players/{id}/restore', null);
+  await openProfile(buildPlayer({ active: false }));
+
+  await pressButton('Restore player');
+
+  expect(await screen.findByText('Maya Okafor restored')).toBeOnTheScreen();
+});
+
+test('an expired invite code is not shown', async () => {
+  const inviteExpiresAt = '2027-03-10T00:00:00Z';
+  await openProfile(buildPlayer({ hasAccount: false, inviteCode: 'K7MPX4QA', inviteExpiresAt }));
+
+  await pressButton(/Not joined yet/);
+
+  expect(await screen.findByText('Their last code no longer works.')).toBeOnTheScreen();
+  expect(screen.queryByText('K7MP-X4QA')).toBeNull();
+});
