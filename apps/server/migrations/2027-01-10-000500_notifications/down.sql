@@ -1,0 +1,1 @@
+DROP FUNCTION publish_access_change CASCADE;
