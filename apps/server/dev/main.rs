@@ -14,6 +14,7 @@ use actix_cors::Cors;
 use actix_web::{HttpServer, web};
 use anyhow::Context;
 use clap::Parser;
+use squadwell_server::adapters::live::LiveHub;
 use squadwell_server::adapters::media_store::DiskMediaStore;
 use squadwell_server::db::connection::Connector;
 use squadwell_server::db::migrations::run_migrations;
@@ -27,6 +28,7 @@ use tracing_subscriber::EnvFilter;
 
 use crate::fakes::clock::AdjustableClock;
 use crate::fakes::mailer::RecordingMailer;
+use crate::fakes::push_sender::RecordingPushSender;
 
 #[derive(Parser)]
 struct DevConfig {
@@ -69,12 +71,15 @@ async fn main() -> anyhow::Result<()> {
         let first_line = email.text.lines().next().unwrap_or_default();
         println!("Email to {}: {first_line}", email.to.as_str());
     }));
+    let push_sender = Arc::new(RecordingPushSender::default());
     let public_url =
         config.public_url.unwrap_or(format!("http://localhost:{}", config.port).parse()?);
     let state = AppState {
         pool: connector.create_pool(config.database_pool_size)?,
         clock: clock.clone(),
         mailer: mailer.clone(),
+        push_sender: push_sender.clone(),
+        live_hub: LiveHub::start(connector),
         auth_secret: "a fixed secret for local development".parse()?,
         media_store: Arc::new(DiskMediaStore::open(&config.media_directory)?),
         // The browser preview has its own port.
@@ -94,6 +99,7 @@ async fn main() -> anyhow::Result<()> {
         server::create_app(state.clone())
             .app_data(web::Data::from(clock.clone()))
             .app_data(web::Data::from(mailer.clone()))
+            .app_data(web::Data::from(push_sender.clone()))
             .configure(routes::configure_routes)
             .wrap(create_cors())
     })

@@ -4,7 +4,9 @@ use std::sync::Arc;
 use anyhow::Context;
 use clap::Parser;
 use squadwell_server::adapters::clock::SystemClock;
+use squadwell_server::adapters::live::LiveHub;
 use squadwell_server::adapters::media_store::DiskMediaStore;
+use squadwell_server::adapters::push_sender::SocketPushSender;
 use squadwell_server::adapters::smtp_mailer::SmtpMailer;
 use squadwell_server::config::{DatabaseConfig, ServerConfig};
 use squadwell_server::db::connection::Connector;
@@ -47,6 +49,8 @@ async fn serve_api(config: ServerConfig) -> anyhow::Result<()> {
         clock: Arc::new(SystemClock),
         mailer: Arc::new(SmtpMailer::new(&config.smtp_url, config.mail_from)?),
         media_store: Arc::new(DiskMediaStore::open(&config.media_directory)?),
+        push_sender: Arc::new(SocketPushSender),
+        live_hub: LiveHub::start(connector.clone()),
         auth_secret: config.auth_secret,
         webauthn: configure_webauthn(&config.public_url, &config.app_identity)?.build()?,
         public_url: config.public_url,

@@ -3,8 +3,10 @@ use std::sync::Arc;
 use webauthn_rs::Webauthn;
 
 use crate::adapters::clock::Clock;
+use crate::adapters::live::LiveHub;
 use crate::adapters::mailer::Mailer;
 use crate::adapters::media_store::MediaStore;
+use crate::adapters::push_sender::PushSender;
 use crate::db::connection::Pool;
 use crate::domain::app_identity::AppIdentity;
 use crate::domain::credentials::AuthSecret;
@@ -17,6 +19,8 @@ pub struct AppState {
     pub clock: Arc<dyn Clock>,
     pub mailer: Arc<dyn Mailer>,
     pub media_store: Arc<dyn MediaStore>,
+    pub push_sender: Arc<dyn PushSender>,
+    pub live_hub: LiveHub,
     pub auth_secret: AuthSecret,
     pub public_url: PublicUrl,
     pub app_identity: AppIdentity,

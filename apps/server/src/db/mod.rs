@@ -29,6 +29,7 @@ pub mod staff;
 pub mod subscriptions;
 pub mod tags;
 pub mod teams;
+pub mod user_events;
 pub mod users;
 pub mod wellness_entries;
 

@@ -61,13 +61,14 @@ pub async fn load_user_access(
     let auth_token_ids = auth_tokens::table
         .filter(auth_tokens::user_id.eq(user_id))
         .select(auth_tokens::id)
-        .load(connection);
+        .load(connection)
+        .await?;
     let team_roles = memberships::table
         .filter(memberships::user_id.eq(user_id))
         .filter(memberships::status.eq(MembershipStatus::Active))
         .order(memberships::team_id)
         .select((memberships::team_id, memberships::role, memberships::player_id))
-        .load(connection);
-    let (auth_token_ids, team_roles) = tokio::try_join!(auth_token_ids, team_roles)?;
+        .load(connection)
+        .await?;
     Ok(UserAccess { auth_token_ids, team_roles })
 }

@@ -58,9 +58,10 @@ impl Actor for LiveSocket {
     type Context = SocketContext;
 
     fn started(&mut self, context: &mut SocketContext) {
-        self.authentication_timer = Some(context.run_later(AUTHENTICATION_TIMEOUT, |_, context| {
-            close_socket(context, CloseCode::Policy);
-        }));
+        self.authentication_timer =
+            Some(context.run_later(AUTHENTICATION_TIMEOUT, |_, context| {
+                close_socket(context, CloseCode::Policy);
+            }));
         context.run_interval(HEARTBEAT_INTERVAL, Self::send_heartbeat);
     }
 }

@@ -157,7 +157,8 @@ async fn removed_member_is_told_and_receives_no_later_event() {
 
 #[actix_web::test]
 async fn sign_out_closes_socket_of_that_token() {
-    let user = spawn_app().await.create_user().await;
+    let app = spawn_app().await;
+    let user = app.create_user().await;
     let mut socket = user.open_socket().await;
 
     user.post("/auth/signout", json!({})).await.expect_success();
@@ -211,7 +212,8 @@ async fn first_message_without_token_closes_socket() {
 
 #[actix_web::test]
 async fn eleventh_socket_of_user_is_refused() {
-    let user = spawn_app().await.create_user().await;
+    let app = spawn_app().await;
+    let user = app.create_user().await;
     let _sockets = futures_util::future::join_all((0..10).map(|_| user.open_socket())).await;
 
     let mut socket = Socket::open(&user.base_url, json!({ "token": user.token })).await;
@@ -240,7 +242,8 @@ async fn lost_listen_connection_closes_sockets_then_recovers() {
 
 #[actix_web::test]
 async fn request_without_upgrade_is_invalid() {
-    let client = spawn_app().await.create_anonymous_client();
+    let app = spawn_app().await;
+    let client = app.create_anonymous_client();
 
     client.get("/live").await.assert_invalid_field("Upgrade");
 }

@@ -49,6 +49,8 @@ async fn forward_events(
     let mut health_checks = interval(HEALTH_CHECK_INTERVAL);
     loop {
         tokio::select! {
+            // Events go first, so that a new socket gets none from before it opened.
+            biased;
             notification = receive_notification(connection) => {
                 handle_notification(connection, &mut registry, pushes_queued, notification?).await?;
             }

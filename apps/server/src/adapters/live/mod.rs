@@ -54,7 +54,11 @@ impl LiveHub {
 
     /// Returns the user's messages, starting with `Ready`. The channel closes when the hub refuses
     /// or drops the subscriber, or cannot guarantee that it saw every event.
-    pub fn subscribe_user(&self, user_id: Uuid, auth_token_id: Uuid) -> mpsc::Receiver<LiveMessage> {
+    pub fn subscribe_user(
+        &self,
+        user_id: Uuid,
+        auth_token_id: Uuid,
+    ) -> mpsc::Receiver<LiveMessage> {
         let (sender, receiver) = mpsc::channel(SOCKET_QUEUE_CAPACITY);
         if self.subscribers.try_send(Subscriber { user_id, auth_token_id, sender }).is_err() {
             tracing::warn!("the subscription queue is full");

@@ -69,8 +69,9 @@ impl Registry {
 
     pub fn update_access(&mut self, user_id: Uuid, access: UserAccess) {
         let user = self.users.entry(user_id).or_default();
-        let is_revoked =
-            |subscriber: &mut Subscriber| !access.auth_token_ids.contains(&subscriber.auth_token_id);
+        let is_revoked = |subscriber: &mut Subscriber| {
+            !access.auth_token_ids.contains(&subscriber.auth_token_id)
+        };
         for subscriber in user.subscribers.extract_if(.., is_revoked) {
             subscriber.send_message(LiveMessage::Unauthenticated);
         }

@@ -6,6 +6,7 @@ use jiff::civil::Date;
 use jiff::{SignedDuration, Timestamp};
 use serde_json::json;
 use squadwell_server::adapters::clock::Clock;
+use squadwell_server::adapters::live::LiveHub;
 use squadwell_server::adapters::media_store::DiskMediaStore;
 use squadwell_server::db::subscriptions::Subscription;
 use squadwell_server::domain::app_identity::AppIdentity;
@@ -21,6 +22,7 @@ use super::client::Client;
 use super::database::TestDatabase;
 use super::get_string;
 use super::mailer::RecordingMailer;
+use super::push_sender::RecordingPushSender;
 
 /// A Friday. Teams are in UTC unless a test chooses a zone.
 pub const START_TIME: &str = "2027-01-15T07:00:00Z";
@@ -41,6 +43,7 @@ pub struct TestApp {
     pub base_url: String,
     pub state: AppState,
     pub mailer: Arc<RecordingMailer>,
+    pub push_sender: Arc<RecordingPushSender>,
     pub database: Arc<TestDatabase>,
     pub media_directory: Arc<TempDir>,
     clock: Arc<FrozenClock>,
@@ -55,6 +58,7 @@ pub async fn spawn_app_with(configure_state: impl FnOnce(&mut AppState)) -> Test
     let database = TestDatabase::create().await;
     let clock = Arc::new(FrozenClock(Mutex::new(START_TIME.parse().unwrap())));
     let mailer = Arc::new(RecordingMailer::with_listener(|_| {}));
+    let push_sender = Arc::new(RecordingPushSender::default());
     let media_directory = Arc::new(TempDir::new().unwrap());
     let public_url: PublicUrl = PUBLIC_URL.parse().unwrap();
     let app_identity = AppIdentity {
@@ -66,6 +70,8 @@ pub async fn spawn_app_with(configure_state: impl FnOnce(&mut AppState)) -> Test
         pool: database.connector.create_pool(4.try_into().unwrap()).unwrap(),
         clock: clock.clone(),
         mailer: mailer.clone(),
+        push_sender: push_sender.clone(),
+        live_hub: LiveHub::start(database.connector.clone()),
         auth_secret: "a secret of at least 32 characters".parse().unwrap(),
         media_store: Arc::new(DiskMediaStore::open(media_directory.path()).unwrap()),
         webauthn: configure_webauthn(&public_url, &app_identity).unwrap().build().unwrap(),
@@ -74,7 +80,15 @@ pub async fn spawn_app_with(configure_state: impl FnOnce(&mut AppState)) -> Test
     };
     configure_state(&mut state);
     let base_url = start_http_server(&state);
-    TestApp { base_url, state, mailer, database: Arc::new(database), media_directory, clock }
+    TestApp {
+        base_url,
+        state,
+        mailer,
+        push_sender,
+        database: Arc::new(database),
+        media_directory,
+        clock,
+    }
 }
 
 /// Returns the base URL.

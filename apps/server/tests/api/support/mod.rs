@@ -3,6 +3,8 @@ pub mod client;
 pub mod database;
 #[path = "../../../dev/fakes/mailer.rs"]
 pub mod mailer;
+#[path = "../../../dev/fakes/push_sender.rs"]
+pub mod push_sender;
 pub mod smtp_server;
 pub mod team;
 
