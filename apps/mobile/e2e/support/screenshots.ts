@@ -3,7 +3,7 @@ import path from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
-import { QUICK_SCREENSHOTS } from './environment';
+import { PREVIEW_URL, QUICK_SCREENSHOTS } from './environment';
 import { expect, test as baseTest } from './test';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../../../screenshots');
@@ -17,11 +17,16 @@ const ALL_VARIANTS = [
 
 /** The app follows the browser's colour scheme in these tests. */
 export const test = baseTest.extend({
-  context: async ({ context }, provide) => {
-    await context.addInitScript(() => {
-      localStorage.setItem('appearance', JSON.stringify({ mode: 'system', accent: 'sky' }));
-    });
-    await provide(context);
+  storageState: {
+    cookies: [],
+    origins: [
+      {
+        origin: PREVIEW_URL,
+        localStorage: [
+          { name: 'appearance', value: JSON.stringify({ mode: 'system', accent: 'sky' }) },
+        ],
+      },
+    ],
   },
   colorScheme: 'dark',
 });

@@ -3,10 +3,12 @@ import type { ReactNode } from 'react';
 import { useAccessErrorHandler } from '../auth/useAccessErrorHandler';
 import { useRejectedWriteNotice } from '../features/outbox/useRejectedWriteNotice';
 import { useResumeInvite } from '../features/teams/pendingInvite';
+import { useRefetchOnNewDay } from '../sync/useRefetchOnNewDay';
 
 /** Runs the effects that last from sign-in to sign-out. They can navigate. */
 export function SignedInLayout({ children }: { children: ReactNode }): ReactNode {
   useAccessErrorHandler();
+  useRefetchOnNewDay();
   useRejectedWriteNotice();
   useResumeInvite();
   return children;

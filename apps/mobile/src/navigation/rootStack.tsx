@@ -27,7 +27,7 @@ export const rootStack = createNativeStackNavigator({
         Tabs: {
           screen: tabs,
           layout: ({ children }) => <SignedInLayout>{children}</SignedInLayout>,
-          options: { headerShown: false },
+          options: { headerShown: false, title: 'Home' },
         },
         ...accountRoutes,
         ...teamRoutes,

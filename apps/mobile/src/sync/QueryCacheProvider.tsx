@@ -24,6 +24,8 @@ export function QueryCacheProvider({ userId, children }: QueryCacheProviderProps
   return (
     <PersistQueryClientProvider
       client={queryClient}
+      // Saves are throttled, so a restored query can be outdated although it is recent.
+      onSuccess={() => queryClient.invalidateQueries()}
       persistOptions={{
         persister,
         maxAge: Infinity,

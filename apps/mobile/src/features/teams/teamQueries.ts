@@ -50,6 +50,8 @@ export function useRedeemInviteMutation(): UseMutationResult<Schemas['Membership
   return useMutation({
     mutationFn: (code) => unwrap(api.POST('/invites/redeem', { body: { code } })),
     onSuccess: () => refetchMemberships(queryClient),
+    // After a lost response the code is used up, and the team is in the list.
+    onError: () => void refetchMemberships(queryClient),
   });
 }
 

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createErrorResponse, server } from '../../../testSupport/fakeServer';
 import {
@@ -81,4 +81,25 @@ test('a read-only team says so and offers no form', async () => {
 
   expect(await screen.findByRole('button', { name: 'Submit wellness' })).toBeDisabled();
   expect(screen.getByText('U18 is read-only')).toBeOnTheScreen();
+});
+
+test('a restart refetches a query that was cached seconds ago', async () => {
+  const services = await renderApp({ membership });
+  await screen.findByText('Submitted');
+  await advanceTime(2_000);
+  server.on('GET /players/{id}/home', buildPlayerHome());
+
+  restartApp(services);
+
+  expect(await screen.findByRole('button', { name: 'Submit wellness' })).toBeOnTheScreen();
+});
+
+test('an open screen refetches at midnight', async () => {
+  jest.setSystemTime(new Date('2027-03-11T23:59:00Z'));
+  await renderApp({ membership });
+  await screen.findByText('Submitted');
+
+  await advanceTime(60_000);
+
+  await waitFor(() => expect(server.getRequests('GET /players/{id}/home')).toHaveLength(2));
 });
