@@ -84,8 +84,7 @@ export function buildPlayer(overrides: Partial<Schemas['Player']> = {}): Schemas
     tags: [],
     hasAccount: true,
     inviteCode: null,
-    inviteExpiresAt: null,
-    invitedEmail: null,
+    invite: null,
     createdAt: '2027-01-04T09:00:00Z',
     ...overrides,
   };

@@ -54,6 +54,8 @@ pub enum Conflict {
     EntryWindowClosed,
     #[error("an entry with a later capture time is stored")]
     EntrySuperseded,
+    #[error("the owner must transfer or delete the team instead of leaving it")]
+    OwnerCannotLeave,
     #[error("the player is archived")]
     PlayerArchived,
     #[error("the team is archived")]

@@ -17,6 +17,7 @@ const MESSAGES: Record<ApiErrorCode, string> = {
   membershipRemoved: "You're no longer in this team.",
   network: "Can't reach Squadwell. Check your connection and try again.",
   notFound: 'This no longer exists.',
+  ownerCannotLeave: 'Transfer or delete the team first.',
   payloadTooLarge: 'That is too large to send.',
   planLimitReached: "The team owner's plan doesn't allow this.",
   playerArchived: 'This player is archived.',

@@ -3,7 +3,7 @@ use super::prelude::*;
 use super::schema::{memberships, players, teams, users};
 use super::subscriptions::is_over_team_limit;
 use super::teams::Team;
-use crate::domain::membership::{MembershipStatus, Role};
+use crate::domain::membership::{InviteEmailStatus, MembershipStatus, Role};
 
 /// A user's role in a team, or an invite to take that role.
 #[derive(Debug, Clone, HasQuery, QueryableByName, Insertable)]
@@ -19,6 +19,14 @@ pub struct Membership {
     pub invite_expires_at: Option<Timestamp>,
     pub invited_email: Option<String>,
     pub created_at: Timestamp,
+    pub invite_email_status: Option<InviteEmailStatus>,
+}
+
+impl Membership {
+    /// Whether this is an invite whose code no longer works.
+    pub fn is_expired(&self, now: Timestamp) -> bool {
+        self.invite_expires_at.is_some_and(|expires_at| expires_at <= now)
+    }
 }
 
 #[derive(Queryable, Selectable)]
@@ -36,6 +44,13 @@ pub async fn insert_membership(
     membership: &Membership,
 ) -> QueryResult<usize> {
     diesel::insert_into(memberships::table).values(membership).execute(connection).await
+}
+
+pub async fn find_membership(
+    connection: &mut Connection,
+    membership_id: Uuid,
+) -> QueryResult<Option<Membership>> {
+    Membership::query().find(membership_id).get_result(connection).await.optional()
 }
 
 /// Returns the user's active membership of the team or, without one, a removed membership.
@@ -139,6 +154,7 @@ pub async fn activate_membership(
             memberships::invite_code.eq(None::<String>),
             memberships::invite_expires_at.eq(None::<Timestamp>),
             memberships::invited_email.eq(None::<String>),
+            memberships::invite_email_status.eq(None::<InviteEmailStatus>),
         ))
         .execute(connection)
         .await
@@ -176,7 +192,66 @@ pub async fn set_invited_email(
     diesel::update(memberships::table)
         .filter(memberships::player_id.eq(player_id))
         .filter(memberships::status.eq(MembershipStatus::Invited))
-        .set(memberships::invited_email.eq(email))
+        .set((
+            memberships::invited_email.eq(email),
+            memberships::invite_email_status.eq(None::<InviteEmailStatus>),
+        ))
+        .execute(connection)
+        .await
+}
+
+/// Does nothing when the invite was redeemed, revoked or readdressed since `email` was read.
+pub async fn set_invite_email_status(
+    connection: &mut Connection,
+    invite_id: Uuid,
+    email: &str,
+    status: InviteEmailStatus,
+) -> QueryResult<usize> {
+    diesel::update(memberships::table.find(invite_id))
+        .filter(memberships::invited_email.eq(email))
+        .set(memberships::invite_email_status.eq(status))
+        .execute(connection)
+        .await
+}
+
+/// Lists the team's active players by name, each with their active membership or pending invite.
+pub async fn list_player_memberships(
+    connection: &mut Connection,
+    team_id: Uuid,
+) -> QueryResult<Vec<(Player, Option<Membership>)>> {
+    let is_current_membership = memberships::player_id
+        .eq(players::id.nullable())
+        .and(memberships::team_id.eq(team_id))
+        .and(memberships::status.ne(MembershipStatus::Removed));
+    players::table
+        .left_join(memberships::table.on(is_current_membership))
+        .filter(players::team_id.eq(team_id).and(players::archived_at.is_null()))
+        .order((players::name, players::id))
+        .select((Player::as_select(), Option::<Membership>::as_select()))
+        .load(connection)
+        .await
+}
+
+/// Deletes a pending invite. A removed membership is kept, so that its user gets 403, not 404.
+pub async fn end_membership(connection: &mut Connection, membership_id: Uuid) -> QueryResult<()> {
+    diesel::delete(memberships::table.find(membership_id))
+        .filter(memberships::status.eq(MembershipStatus::Invited))
+        .execute(connection)
+        .await?;
+    diesel::update(memberships::table.find(membership_id))
+        .set(memberships::status.eq(MembershipStatus::Removed))
+        .execute(connection)
+        .await?;
+    Ok(())
+}
+
+pub async fn set_role(
+    connection: &mut Connection,
+    membership_id: Uuid,
+    role: Role,
+) -> QueryResult<usize> {
+    diesel::update(memberships::table.find(membership_id))
+        .set(memberships::role.eq(role))
         .execute(connection)
         .await
 }

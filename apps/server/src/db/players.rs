@@ -82,6 +82,18 @@ pub async fn archive_player(
     Ok(())
 }
 
+/// The player must be archived first.
+pub async fn mark_player_removed(
+    connection: &mut Connection,
+    player_id: Uuid,
+    now: Timestamp,
+) -> QueryResult<usize> {
+    diesel::update(players::table.find(player_id))
+        .set(players::removed_at.eq(now))
+        .execute(connection)
+        .await
+}
+
 pub async fn restore_player(
     connection: &mut Connection,
     player_id: Uuid,

@@ -59,6 +59,7 @@ diesel::table! {
         invite_expires_at -> Nullable<Timestamptz>,
         invited_email -> Nullable<Text>,
         created_at -> Timestamptz,
+        invite_email_status -> Nullable<Text>,
     }
 }
 

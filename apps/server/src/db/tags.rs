@@ -44,3 +44,24 @@ pub async fn replace_player_tags(
         .execute(connection)
         .await
 }
+
+pub async fn get_tag(connection: &mut Connection, tag_id: Uuid) -> QueryResult<Tag> {
+    Tag::query().find(tag_id).get_result(connection).await
+}
+
+pub async fn update_tag(
+    connection: &mut Connection,
+    tag_id: Uuid,
+    label: &str,
+    color: &str,
+) -> QueryResult<Tag> {
+    diesel::update(tags::table.find(tag_id))
+        .set((tags::label.eq(label), tags::color.eq(color)))
+        .returning(Tag::as_returning())
+        .get_result(connection)
+        .await
+}
+
+pub async fn delete_tag(connection: &mut Connection, tag_id: Uuid) -> QueryResult<usize> {
+    diesel::delete(tags::table.find(tag_id)).execute(connection).await
+}

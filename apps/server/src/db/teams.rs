@@ -3,8 +3,9 @@ use diesel::pg::{Pg, PgValue};
 use diesel::serialize::{self, Output, ToSql};
 
 use super::prelude::*;
-use super::schema::teams;
+use super::schema::{players, teams, wellness_entries};
 use crate::domain::calendar::TeamTimeZone;
+use crate::domain::wellness::ItemScores;
 
 #[derive(Debug, Clone, HasQuery, Insertable)]
 #[diesel(table_name = teams)]
@@ -19,6 +20,15 @@ pub struct Team {
     pub low_wellness_threshold: i16,
     pub created_at: Timestamp,
     pub archived_at: Option<Timestamp>,
+}
+
+#[derive(AsChangeset)]
+#[diesel(table_name = teams, treat_none_as_null = true)]
+pub struct TeamDetails {
+    pub name: String,
+    pub sport: Option<String>,
+    pub time_zone: TeamTimeZone,
+    pub season_start: Option<Date>,
 }
 
 impl FromSql<sql_types::Text, Pg> for TeamTimeZone {
@@ -44,4 +54,69 @@ pub async fn insert_team(connection: &mut Connection, team: &Team) -> QueryResul
 /// Serializes changes to the team's roster and tags until the transaction ends.
 pub async fn lock_team(connection: &mut Connection, team_id: Uuid) -> QueryResult<Uuid> {
     teams::table.find(team_id).select(teams::id).for_no_key_update().get_result(connection).await
+}
+
+pub async fn update_team_details(
+    connection: &mut Connection,
+    team_id: Uuid,
+    details: &TeamDetails,
+) -> QueryResult<usize> {
+    diesel::update(teams::table.find(team_id)).set(details).execute(connection).await
+}
+
+pub async fn set_low_wellness_threshold(
+    connection: &mut Connection,
+    team_id: Uuid,
+    threshold: i16,
+) -> QueryResult<usize> {
+    diesel::update(teams::table.find(team_id))
+        .set(teams::low_wellness_threshold.eq(threshold))
+        .execute(connection)
+        .await
+}
+
+pub async fn set_archived_at(
+    connection: &mut Connection,
+    team_id: Uuid,
+    archived_at: Option<Timestamp>,
+) -> QueryResult<usize> {
+    diesel::update(teams::table.find(team_id))
+        .set(teams::archived_at.eq(archived_at))
+        .execute(connection)
+        .await
+}
+
+pub async fn set_owner(
+    connection: &mut Connection,
+    team_id: Uuid,
+    owner_id: Uuid,
+) -> QueryResult<usize> {
+    diesel::update(teams::table.find(team_id))
+        .set(teams::owner_id.eq(owner_id))
+        .execute(connection)
+        .await
+}
+
+/// Deletes the team and, through foreign keys, every row that refers to it.
+pub async fn delete_team(connection: &mut Connection, team_id: Uuid) -> QueryResult<usize> {
+    // An entry write locks its player and then references the team. The same order here avoids a
+    // deadlock with it.
+    diesel::delete(players::table.filter(players::team_id.eq(team_id))).execute(connection).await?;
+    diesel::delete(teams::table.find(team_id)).execute(connection).await
+}
+
+/// Lists the answers of the team's wellness entries from `first_date` to `last_date`, inclusive.
+pub async fn list_item_scores(
+    connection: &mut Connection,
+    team_id: Uuid,
+    first_date: Date,
+    last_date: Date,
+) -> QueryResult<Vec<ItemScores>> {
+    use wellness_entries::{date, fatigue, mood, pain, sleep, stress};
+    let rows: Vec<(i16, i16, i16, i16, i16)> = wellness_entries::table
+        .filter(wellness_entries::team_id.eq(team_id).and(date.between(first_date, last_date)))
+        .select((sleep, pain, fatigue, stress, mood))
+        .load(connection)
+        .await?;
+    Ok(rows.into_iter().map(|row| ItemScores::from_array(row.into())).collect())
 }

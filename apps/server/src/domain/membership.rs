@@ -25,3 +25,13 @@ pub enum MembershipStatus {
     Active,
     Removed,
 }
+
+/// The outcome of the latest attempt to email an invite.
+#[derive(Debug, Clone, Copy, PartialEq, Serialize, ToSchema, diesel::types::Enum)]
+#[serde(rename_all = "camelCase")]
+#[diesel(sql_type = Text, rename_all = "camelCase")]
+pub enum InviteEmailStatus {
+    Sent,
+    Failed,
+    RateLimited,
+}

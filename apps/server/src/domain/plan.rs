@@ -47,6 +47,8 @@ pub enum PlanLimit {
     Export,
     /// A write to a team beyond `max_team_count`, after a downgrade.
     ReadOnlyTeam,
+    /// A transfer to a user whose own plan has no room for the team.
+    NewOwnerTeams,
 }
 
 impl Plan {

@@ -1,9 +1,12 @@
+use std::ops::RangeInclusive;
+
 use serde::Serialize;
 use utoipa::ToSchema;
 
 use super::bounded::{bounded_integer, bounded_text};
 
 pub const DEFAULT_LOW_WELLNESS_THRESHOLD: i16 = 60;
+pub const LOW_WELLNESS_THRESHOLD_RANGE: RangeInclusive<i16> = 30..=80;
 
 bounded_text!(TeamName, 1..=60, Single);
 bounded_text!(Sport, 0..=40, Single);

@@ -43,7 +43,7 @@ async fn get_player_profile(
         date: access.today,
         alerts,
         wellness: WellnessTrend::load(connection, &access, player.id).await?,
-        player: PlayerResponse::load(connection, player).await?,
+        player: PlayerResponse::load(&state, connection, player).await?,
     }))
 }
 

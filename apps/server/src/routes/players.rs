@@ -1,3 +1,4 @@
+use super::invites::InviteResponse;
 use super::prelude::*;
 use super::tags::TagResponse;
 use crate::db::connection::Connection;
@@ -6,6 +7,7 @@ use crate::domain::calendar::BoundedDate;
 use crate::domain::email_address::EmailAddress;
 use crate::domain::membership::MembershipStatus;
 use crate::domain::player::{PlayerName, PlayerPosition};
+use crate::services::invites::email::send_first_invite_email;
 use crate::services::players::PlayerDetails;
 
 pub fn configure_routes(config: &mut ServiceConfig) {
@@ -53,20 +55,24 @@ pub struct PlayerResponse {
     has_account: bool,
     /// Null once the player has joined.
     #[schema(required)]
+    invite: Option<InviteResponse>,
+    /// The code of `invite`.
+    #[schema(required)]
     invite_code: Option<String>,
-    #[schema(required)]
-    invite_expires_at: Option<Timestamp>,
-    #[schema(required)]
-    invited_email: Option<String>,
     created_at: Timestamp,
 }
 
 impl PlayerResponse {
-    pub async fn load(connection: &mut Connection, player: Player) -> AppResult<Self> {
+    pub async fn load(
+        state: &AppState,
+        connection: &mut Connection,
+        player: Player,
+    ) -> AppResult<Self> {
         let tags = db::tags::list_player_tags(connection, player.id).await?;
         let membership =
             db::memberships::find_current_player_membership(connection, player.id).await?;
-        let membership = membership.as_ref();
+        let has_account = membership.as_ref().is_some_and(|m| m.status == MembershipStatus::Active);
+        let invite = membership.filter(|m| m.status == MembershipStatus::Invited);
         Ok(Self {
             id: player.id,
             team_id: player.team_id,
@@ -77,10 +83,9 @@ impl PlayerResponse {
             photo_url: player.photo_url,
             birth_date: player.birth_date,
             tags: tags.into_iter().map(Into::into).collect(),
-            has_account: membership.is_some_and(|m| m.status == MembershipStatus::Active),
-            invite_code: membership.and_then(|m| m.invite_code.clone()),
-            invite_expires_at: membership.and_then(|m| m.invite_expires_at),
-            invited_email: membership.and_then(|m| m.invited_email.clone()),
+            has_account,
+            invite_code: invite.as_ref().and_then(|invite| invite.invite_code.clone()),
+            invite: invite.map(|invite| InviteResponse::new(state, invite)).transpose()?,
             created_at: player.created_at,
         })
     }
@@ -120,7 +125,6 @@ async fn add_player(
     id: Path<Uuid>,
     JsonBody(body): JsonBody<AddPlayerRequest>,
 ) -> AppResult<Json<PlayerResponse>> {
-    let connection = &mut *state.pool.get().await?;
     let details = PlayerDetails {
         name: body.name,
         position: body.position,
@@ -128,8 +132,11 @@ async fn add_player(
         email: body.email,
         tag_ids: body.tag_ids.unwrap_or_default(),
     };
-    let player = services::players::add_player(connection, caller, *id, body.id, details).await?;
-    Ok(Json(PlayerResponse::load(connection, player).await?))
+    let player =
+        services::players::add_player(&mut *state.pool.get().await?, caller, *id, body.id, details)
+            .await?;
+    send_first_invite_email(&state, caller, player.id).await?;
+    Ok(Json(PlayerResponse::load(&state, &mut *state.pool.get().await?, player).await?))
 }
 
 #[utoipa::path(
@@ -143,7 +150,6 @@ async fn update_player(
     id: Path<Uuid>,
     JsonBody(body): JsonBody<UpdatePlayerRequest>,
 ) -> AppResult<Json<PlayerResponse>> {
-    let connection = &mut *state.pool.get().await?;
     let details = PlayerDetails {
         name: body.name,
         position: body.position,
@@ -151,8 +157,11 @@ async fn update_player(
         email: body.email,
         tag_ids: body.tag_ids,
     };
-    let player = services::players::update_player(connection, caller, *id, details).await?;
-    Ok(Json(PlayerResponse::load(connection, player).await?))
+    let player =
+        services::players::update_player(&mut *state.pool.get().await?, caller, *id, details)
+            .await?;
+    send_first_invite_email(&state, caller, player.id).await?;
+    Ok(Json(PlayerResponse::load(&state, &mut *state.pool.get().await?, player).await?))
 }
 
 #[utoipa::path(responses((status = 204, description = "The player is archived")))]

@@ -1,3 +1,5 @@
+use actix_web::delete;
+
 use super::http::pagination::Page;
 use super::prelude::*;
 use crate::db::tags::Tag;
@@ -5,7 +7,7 @@ use crate::domain::tag::{TagColor, TagLabel};
 use crate::services::tags::NewTag;
 
 pub fn configure_routes(config: &mut ServiceConfig) {
-    config.service(list_tags).service(create_tag);
+    config.service(list_tags).service(create_tag).service(update_tag).service(delete_tag);
 }
 
 #[derive(Serialize, ToSchema)]
@@ -25,6 +27,12 @@ impl From<Tag> for TagResponse {
 #[derive(Deserialize, ToSchema)]
 struct CreateTagRequest {
     id: Uuid,
+    label: TagLabel,
+    color: TagColor,
+}
+
+#[derive(Deserialize, ToSchema)]
+struct UpdateTagRequest {
     label: TagLabel,
     color: TagColor,
 }
@@ -58,4 +66,32 @@ async fn create_tag(
     let tag =
         services::tags::create_tag(&mut *state.pool.get().await?, caller, *id, new_tag).await?;
     Ok(Json(tag.into()))
+}
+
+/// A label that another tag of the team has, in any case, is refused with `alreadyExists`.
+#[utoipa::path(
+    request_body = UpdateTagRequest,
+    responses((status = 200, description = "The tag", body = TagResponse))
+)]
+#[put("/tags/{id}")]
+async fn update_tag(
+    state: Data<AppState>,
+    caller: Caller,
+    id: Path<Uuid>,
+    JsonBody(body): JsonBody<UpdateTagRequest>,
+) -> AppResult<Json<TagResponse>> {
+    let connection = &mut *state.pool.get().await?;
+    let tag = services::tags::update_tag(connection, caller, *id, body.label, body.color).await?;
+    Ok(Json(tag.into()))
+}
+
+#[utoipa::path(responses((status = 204, description = "The tag is deleted")))]
+#[delete("/tags/{id}")]
+async fn delete_tag(
+    state: Data<AppState>,
+    caller: Caller,
+    id: Path<Uuid>,
+) -> AppResult<HttpResponse> {
+    services::tags::delete_tag(&mut *state.pool.get().await?, caller, *id).await?;
+    Ok(HttpResponse::NoContent().finish())
 }

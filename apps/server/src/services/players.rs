@@ -4,7 +4,7 @@ use jiff::civil::Date;
 use uuid::Uuid;
 
 use super::access::{Caller, Permission, authorize_player, authorize_team};
-use super::invites::insert_invite;
+use super::invites::{change_invited_email, insert_invite};
 use super::plans::require_player_capacity;
 use super::tags::assign_tags;
 use crate::db;
@@ -105,7 +105,7 @@ pub async fn update_player(
             .await?;
             assign_tags(connection, player.team_id, player_id, &details.tag_ids).await?;
             let email = details.email.as_ref().map(EmailAddress::as_str);
-            db::memberships::set_invited_email(connection, player_id, email).await?;
+            change_invited_email(connection, &player, email, caller.now).await?;
             publish_player_change(connection, &player).await?;
             Ok(player)
         })

@@ -1,1 +1,128 @@
+//! Ends memberships and transfers ownership.
 
+use diesel_async::AsyncConnection;
+use uuid::Uuid;
+
+use super::access::{Caller, Permission, authorize_player, authorize_staff_resource};
+use super::plans::require_team_capacity;
+use super::players::{deactivate_player, lock_roster_player};
+use super::team_settings::lock_and_authorize_team;
+use crate::db;
+use crate::db::connection::Connection;
+use crate::db::events::{Audience, Topic, publish_event};
+use crate::db::memberships::Membership;
+use crate::domain::membership::{MembershipStatus, Role};
+use crate::domain::plan::PlanLimit;
+use crate::error::{AppError, AppResult, Conflict};
+
+/// Removes a staff member, or revokes a staff invite.
+pub async fn remove_staff_member(
+    connection: &mut Connection,
+    caller: Caller,
+    membership_id: Uuid,
+) -> AppResult<()> {
+    connection
+        .transaction(async |connection| {
+            let membership = db::memberships::find_membership(connection, membership_id)
+                .await?
+                .filter(|membership| membership.role.is_staff())
+                .ok_or(AppError::NotFound)?;
+            db::teams::lock_team(connection, membership.team_id).await?;
+            let permission = Permission::Administer(Role::Owner);
+            let access =
+                authorize_staff_resource(connection, caller, membership.team_id, permission)
+                    .await?;
+            if access.membership.id == membership.id {
+                return Err(Conflict::OwnerCannotLeave.into());
+            }
+            end_membership(connection, &membership).await
+        })
+        .await
+}
+
+/// A player who leaves stays on the roster, without an account, and keeps their alerts.
+pub async fn leave_team(
+    connection: &mut Connection,
+    caller: Caller,
+    team_id: Uuid,
+) -> AppResult<()> {
+    connection
+        .transaction(async |connection| {
+            let permission = Permission::Administer(Role::Player);
+            let access = lock_and_authorize_team(connection, caller, team_id, permission).await?;
+            if access.membership.role == Role::Owner {
+                return Err(Conflict::OwnerCannotLeave.into());
+            }
+            end_membership(connection, &access.membership).await
+        })
+        .await
+}
+
+/// Takes the player off the roster for good. Their entries stay in the team's reports.
+pub async fn remove_player(
+    connection: &mut Connection,
+    caller: Caller,
+    player_id: Uuid,
+) -> AppResult<()> {
+    connection
+        .transaction(async |connection| {
+            authorize_player(connection, caller, player_id, Permission::Administer(Role::Staff))
+                .await?;
+            let player = lock_roster_player(connection, player_id).await?;
+            deactivate_player(connection, &player, caller.now).await?;
+            db::players::mark_player_removed(connection, player_id, caller.now).await?;
+            match db::memberships::find_current_player_membership(connection, player_id).await? {
+                Some(membership) => end_membership(connection, &membership).await,
+                None => {
+                    publish_event(connection, player.team_id, Topic::Players, Audience::Staff).await
+                }
+            }
+        })
+        .await
+}
+
+/// Makes an active staff member the owner. The previous owner stays as staff.
+pub async fn transfer_ownership(
+    connection: &mut Connection,
+    caller: Caller,
+    team_id: Uuid,
+    membership_id: Uuid,
+) -> AppResult<()> {
+    connection
+        .transaction(async |connection| {
+            let permission = Permission::Administer(Role::Owner);
+            let access = lock_and_authorize_team(connection, caller, team_id, permission).await?;
+            let new_owner_id = db::memberships::find_membership(connection, membership_id)
+                .await?
+                .filter(|m| m.team_id == team_id && m.role == Role::Staff)
+                .filter(|m| m.status == MembershipStatus::Active)
+                .and_then(|membership| membership.user_id)
+                .ok_or_else(|| {
+                    AppError::invalid_input("membershipId", "must be active staff of this team")
+                })?;
+            if access.team.archived_at.is_none() {
+                require_team_capacity(connection, new_owner_id, team_id)
+                    .await
+                    .map_err(attribute_limit_to_new_owner)?;
+            }
+            db::memberships::set_role(connection, access.membership.id, Role::Staff).await?;
+            db::memberships::set_role(connection, membership_id, Role::Owner).await?;
+            db::teams::set_owner(connection, team_id, new_owner_id).await?;
+            publish_event(connection, team_id, Topic::Memberships, Audience::WholeTeam).await
+        })
+        .await
+}
+
+/// The caller cannot lift this limit by upgrading their own plan.
+fn attribute_limit_to_new_owner(error: AppError) -> AppError {
+    match error {
+        AppError::PlanLimitReached(_) => AppError::PlanLimitReached(PlanLimit::NewOwnerTeams),
+        error => error,
+    }
+}
+
+async fn end_membership(connection: &mut Connection, membership: &Membership) -> AppResult<()> {
+    db::memberships::end_membership(connection, membership.id).await?;
+    let audience = Audience::StaffAndPlayers(membership.player_id.into_iter().collect());
+    publish_event(connection, membership.team_id, Topic::Memberships, audience).await
+}

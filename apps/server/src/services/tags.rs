@@ -1,7 +1,7 @@
 use diesel_async::AsyncConnection;
 use uuid::Uuid;
 
-use super::access::{Caller, Permission, authorize_team};
+use super::access::{Caller, Permission, authorize_staff_resource, authorize_team};
 use crate::db;
 use crate::db::connection::Connection;
 use crate::db::events::{Audience, Topic, publish_event};
@@ -46,6 +46,50 @@ pub async fn create_tag(
             Ok(tag)
         })
         .await
+}
+
+pub async fn update_tag(
+    connection: &mut Connection,
+    caller: Caller,
+    tag_id: Uuid,
+    label: TagLabel,
+    color: TagColor,
+) -> AppResult<Tag> {
+    connection
+        .transaction(async |connection| {
+            let team_id = authorize_tag_change(connection, caller, tag_id).await?;
+            let color = color.into_string();
+            let tag = db::tags::update_tag(connection, tag_id, label.as_str(), &color).await?;
+            publish_event(connection, team_id, Topic::Players, Audience::Staff).await?;
+            Ok(tag)
+        })
+        .await
+}
+
+/// Deletes the tag and takes it off its players.
+pub async fn delete_tag(
+    connection: &mut Connection,
+    caller: Caller,
+    tag_id: Uuid,
+) -> AppResult<()> {
+    connection
+        .transaction(async |connection| {
+            let team_id = authorize_tag_change(connection, caller, tag_id).await?;
+            db::tags::delete_tag(connection, tag_id).await?;
+            publish_event(connection, team_id, Topic::Players, Audience::Staff).await
+        })
+        .await
+}
+
+/// Returns the id of the tag's team.
+async fn authorize_tag_change(
+    connection: &mut Connection,
+    caller: Caller,
+    tag_id: Uuid,
+) -> AppResult<Uuid> {
+    let team_id = db::tags::get_tag(connection, tag_id).await?.team_id;
+    authorize_staff_resource(connection, caller, team_id, Permission::Write(Role::Staff)).await?;
+    Ok(team_id)
 }
 
 /// Replaces the player's tags. Refuses an id that is not a tag of `team_id`.

@@ -68,6 +68,7 @@ async fn insert_team_with_owner(
         invite_expires_at: None,
         invited_email: None,
         created_at: caller.now,
+        invite_email_status: None,
     };
     db::memberships::insert_membership(connection, &membership).await?;
     Ok(())

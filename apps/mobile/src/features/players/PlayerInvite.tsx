@@ -16,7 +16,8 @@ export function PlayerInvite({ player }: { player: Schemas['Player'] }): ReactNo
   const showError = useErrorSnackbar();
   const isWritable = useIsTeamWritable();
   const reissueInvite = useReissueInviteMutation(player.id);
-  const { inviteCode, inviteExpiresAt } = player;
+  const { inviteCode } = player;
+  const inviteExpiresAt = player.invite?.expiresAt ?? null;
   const firstName = getFirstName(player.name);
   const hasValidCode =
     inviteCode !== null && inviteExpiresAt !== null && new Date(inviteExpiresAt) > now;

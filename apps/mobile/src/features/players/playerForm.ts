@@ -33,7 +33,7 @@ export function usePlayerForm(player?: Schemas['Player']): PlayerForm {
     values: {
       name: player?.name ?? '',
       position: player?.position ?? '',
-      email: player?.invitedEmail ?? '',
+      email: player?.invite?.email ?? '',
       birthDate: player?.birthDate ?? null,
       tagIds: player?.tags.map(({ id }) => id) ?? [],
     },

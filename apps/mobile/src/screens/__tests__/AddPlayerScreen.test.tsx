@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createErrorResponse, server } from '../../../testSupport/fakeServer';
 import { fillField, pressButton, setOnline } from '../../../testSupport/interactions';
+import { buildInvite } from '../../../testSupport/inviteFixtures';
 import { navigateTo, renderApp } from '../../../testSupport/renderApp';
 import { buildPlayer, buildPlayerProfile, STARTERS_TAG } from '../../../testSupport/staffFixtures';
 
@@ -11,7 +12,7 @@ const SUBMIT_LABEL = 'Add and get invite code';
 const player = buildPlayer({
   hasAccount: false,
   inviteCode: 'K7MPX4QA',
-  inviteExpiresAt: '2027-03-25T08:30:00Z',
+  invite: buildInvite(),
 });
 
 beforeEach(async () => {

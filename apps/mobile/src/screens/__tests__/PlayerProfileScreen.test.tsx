@@ -8,6 +8,7 @@ import {
   PLAYER_ID,
 } from '../../../testSupport/fixtures';
 import { fillField, pressButton } from '../../../testSupport/interactions';
+import { buildInvite } from '../../../testSupport/inviteFixtures';
 import { navigateTo, renderApp } from '../../../testSupport/renderApp';
 import { buildPlayer, buildPlayerProfile, STARTERS_TAG } from '../../../testSupport/staffFixtures';
 
@@ -97,8 +98,8 @@ test('an archived player can be restored', async () => {
 });
 
 test('an expired invite code is not shown', async () => {
-  const inviteExpiresAt = '2027-03-10T00:00:00Z';
-  await openProfile(buildPlayer({ hasAccount: false, inviteCode: 'K7MPX4QA', inviteExpiresAt }));
+  const invite = buildInvite({ expiresAt: '2027-03-10T00:00:00Z' });
+  await openProfile(buildPlayer({ hasAccount: false, inviteCode: 'K7MPX4QA', invite }));
 
   await pressButton(/Not joined yet/);
 

@@ -1,3 +1,5 @@
+pub mod email;
+
 use diesel_async::AsyncConnection;
 use jiff::{SignedDuration, Timestamp};
 use uuid::Uuid;
@@ -9,6 +11,7 @@ use crate::db;
 use crate::db::connection::Connection;
 use crate::db::events::{Audience, Topic, publish_event};
 use crate::db::memberships::Membership;
+use crate::db::players::Player;
 use crate::domain::email_address::EmailAddress;
 use crate::domain::invite_code::{INVITE_LIFETIME, generate_invite_code, normalize_invite_code};
 use crate::domain::membership::{MembershipStatus, Role};
@@ -36,6 +39,7 @@ pub async fn insert_invite(
         invite_expires_at: Some(now + INVITE_LIFETIME),
         invited_email: email.map(str::to_owned),
         created_at: now,
+        invite_email_status: None,
     };
     db::memberships::insert_membership(connection, &invite).await?;
     Ok(invite)
@@ -56,12 +60,69 @@ pub async fn reissue_player_invite(
             if current.as_ref().is_some_and(|current| current.status == MembershipStatus::Active) {
                 return Err(Conflict::AlreadyMember.into());
             }
-            db::memberships::delete_player_invite(connection, player_id).await?;
             let email = current.and_then(|current| current.invited_email);
-            insert_invite(connection, player.team_id, Some(player_id), email.as_deref(), caller.now)
-                .await
+            let invite =
+                replace_player_invite(connection, &player, email.as_deref(), caller.now).await?;
+            publish_event(connection, player.team_id, Topic::Players, Audience::Staff).await?;
+            Ok(invite)
         })
         .await
+}
+
+/// Issues a new code to each active player whose invite is expired or missing.
+pub async fn renew_player_invites(
+    connection: &mut Connection,
+    caller: Caller,
+    team_id: Uuid,
+) -> AppResult<()> {
+    connection
+        .transaction(async |connection| {
+            authorize_team(connection, caller, team_id, Permission::Write(Role::Staff)).await?;
+            db::teams::lock_team(connection, team_id).await?;
+            for (player, membership) in
+                db::memberships::list_player_memberships(connection, team_id).await?
+            {
+                if membership.as_ref().is_none_or(|invite| invite.is_expired(caller.now)) {
+                    let email = membership.and_then(|invite| invite.invited_email);
+                    replace_player_invite(connection, &player, email.as_deref(), caller.now)
+                        .await?;
+                }
+            }
+            publish_event(connection, team_id, Topic::Players, Audience::Staff).await
+        })
+        .await
+}
+
+/// Changes the address of a locked player's pending invite. A code that may have reached the
+/// previous address is revoked, because that address may belong to someone else.
+pub async fn change_invited_email(
+    connection: &mut Connection,
+    player: &Player,
+    email: Option<&str>,
+    now: Timestamp,
+) -> AppResult<()> {
+    match db::memberships::find_current_player_membership(connection, player.id).await? {
+        Some(current) if current.status == MembershipStatus::Active => {}
+        Some(invite) if invite.invited_email.as_deref() == email => {}
+        Some(invite) if invite.invite_email_status.is_none() => {
+            db::memberships::set_invited_email(connection, player.id, email).await?;
+        }
+        None if email.is_none() => {}
+        _ => {
+            replace_player_invite(connection, player, email, now).await?;
+        }
+    }
+    Ok(())
+}
+
+async fn replace_player_invite(
+    connection: &mut Connection,
+    player: &Player,
+    email: Option<&str>,
+    now: Timestamp,
+) -> AppResult<Membership> {
+    db::memberships::delete_player_invite(connection, player.id).await?;
+    insert_invite(connection, player.team_id, Some(player.id), email, now).await
 }
 
 /// Issues a code that only `email` can redeem, and revokes an earlier code for that address.
@@ -79,6 +140,7 @@ pub async fn invite_staff_member(
                 refuse_active_member(connection, user.id, team_id).await?;
             }
             db::memberships::delete_staff_invite(connection, team_id, email.as_str()).await?;
+            publish_event(connection, team_id, Topic::Memberships, Audience::Staff).await?;
             insert_invite(connection, team_id, None, Some(email.as_str()), caller.now).await
         })
         .await

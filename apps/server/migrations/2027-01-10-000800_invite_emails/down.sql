@@ -1,0 +1,1 @@
+ALTER TABLE memberships DROP COLUMN invite_email_status;
