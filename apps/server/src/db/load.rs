@@ -3,6 +3,7 @@
 use diesel::upsert::excluded;
 
 use super::alerts::Alert;
+use super::players::Player;
 use super::prelude::*;
 use super::schema::{alerts, load_evaluations};
 use crate::domain::alert::{AlertKind, AlertTrigger};
@@ -93,7 +94,7 @@ pub async fn cancel_evaluation(connection: &mut Connection, player_id: Uuid) -> 
 pub async fn lock_next_due_player(
     connection: &mut Connection,
     now: Timestamp,
-) -> QueryResult<Option<super::players::Player>> {
+) -> QueryResult<Option<Player>> {
     prepare_sql(
         "SELECT players.* FROM load_evaluations
          JOIN players ON players.id = load_evaluations.player_id

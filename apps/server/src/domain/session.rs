@@ -13,8 +13,10 @@ use super::calendar::{TeamTimeZone, list_dates};
 const RPE_FORM_DURATION_AFTER_END: SignedDuration = SignedDuration::from_hours(48);
 const RPE_CORRECTION_DURATION: SignedDuration = SignedDuration::from_hours(28 * 24);
 pub const RPE_REMINDER_DELAY: SignedDuration = SignedDuration::from_mins(30);
-/// No RPE form is open for longer. It bounds the index range of a search for open forms.
-pub const MAX_RPE_FORM_DURATION: SignedDuration = SignedDuration::from_mins(300 + 48 * 60);
+/// These two bound the index range of a search by end time, or for open forms.
+pub const MAX_SESSION_DURATION: SignedDuration = SignedDuration::from_mins(300);
+pub const MAX_RPE_FORM_DURATION: SignedDuration =
+    MAX_SESSION_DURATION.saturating_add(RPE_FORM_DURATION_AFTER_END);
 
 bounded_text!(SessionTitle, 1..=80, Single);
 bounded_text!(SessionNotes, 0..=1000, Multiple);
@@ -116,6 +118,23 @@ impl WeeklyRepeat {
         };
         Ok(list_dates(first_date, self.until).skip(1).filter(is_selected).collect())
     }
+}
+
+/// Applies the move of one occurrence to a later one that starts at `starts_at`. A new time of day
+/// applies to every occurrence, and a new date only to those on the same weekday.
+pub fn apply_move(
+    time_zone: &TeamTimeZone,
+    (old_start, new_start): (Timestamp, Timestamp),
+    starts_at: Timestamp,
+) -> Result<Timestamp, jiff::Error> {
+    let [old, new, occurrence] =
+        [old_start, new_start, starts_at].map(|start| time_zone.zone().to_datetime(start));
+    let time = if new.time() == old.time() { occurrence.time() } else { new.time() };
+    let mut date = occurrence.date();
+    if date.weekday() == old.weekday() {
+        date = date.checked_add(new.date() - old.date())?;
+    }
+    resolve_local_time(time_zone, date, time)
 }
 
 /// Returns `series_id` with its last 32 bits replaced by their XOR with `index`. The app derives

@@ -2,6 +2,7 @@
 //! late, repeatedly, and in several processes at once.
 
 mod expired_records;
+mod load_evaluation;
 
 use std::sync::Arc;
 
@@ -15,7 +16,10 @@ const EVERY_10_SECONDS: &str = "*/10 * * * * *";
 
 /// Runs every job once. A failed job does not stop the others; the first error is returned.
 pub async fn run_due_jobs(state: &AppState) -> AppResult<()> {
-    let results = [("expired_records", expired_records::delete_expired_records(state).await)];
+    let results = [
+        ("expired_records", expired_records::delete_expired_records(state).await),
+        ("load_evaluation", load_evaluation::evaluate_due_players(state).await),
+    ];
     for (job_name, result) in &results {
         if let Err(error) = result {
             tracing::error!(job_name, ?error, "job failed");

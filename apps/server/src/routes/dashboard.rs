@@ -5,6 +5,7 @@ use itertools::Itertools;
 use super::alerts::AlertResponse;
 use super::players::PlayerSummary;
 use super::prelude::*;
+use super::sessions::{SessionResponse, get_caller_schedule};
 use super::teams::TeamResponse;
 use crate::db::alerts::Alert;
 use crate::db::dashboard::PlayerDay;
@@ -12,6 +13,9 @@ use crate::db::wellness_entries::WellnessEntry;
 use crate::domain::alert::AlertKind;
 use crate::domain::completion::Completion;
 use crate::domain::wellness::calculate_mean;
+
+/// More than the one that is shown, so that a cached dashboard has the next one too.
+const UPCOMING_SESSION_COUNT: i64 = 3;
 
 pub fn configure_routes(config: &mut ServiceConfig) {
     config.service(get_dashboard);
@@ -32,6 +36,10 @@ struct Dashboard {
     #[schema(required)]
     average_score: Option<f64>,
     wellness_completion: Completion,
+    /// The RPE forms that are open now.
+    rpe_completion: Completion,
+    /// The first sessions that have not ended.
+    upcoming_sessions: Vec<SessionResponse>,
     /// Each player with an unresolved alert, once, most urgent first.
     attention: Vec<PlayerAttention>,
     /// Each player's newest comment that no staff member has read, newest first.
@@ -71,6 +79,10 @@ async fn get_dashboard(
     let alerts = db::alerts::list_current_team_alerts(connection, *id).await?;
     let commented_entries =
         db::wellness_entries::list_latest_unread_comments(connection, *id).await?;
+    let rpe_completion =
+        db::sessions::schedule::count_open_forms(connection, *id, caller.now).await?;
+    let schedule = get_caller_schedule(&access, caller.now);
+    let session_rows = schedule.list_upcoming(connection, None, UPCOMING_SESSION_COUNT).await?;
 
     let active_days: Vec<_> = player_days.iter().filter(|day| day.player.is_active()).collect();
     let scores: Vec<_> = active_days.iter().filter_map(|day| day.score).collect();
@@ -82,6 +94,8 @@ async fn get_dashboard(
         player_count: active_days.len(),
         joined_player_count: active_days.iter().filter(|day| day.has_account).count(),
         wellness_completion: Completion::new(scores.len(), active_days.len()),
+        rpe_completion,
+        upcoming_sessions: SessionResponse::load_all(connection, schedule, session_rows).await?,
         average_score: calculate_mean(scores),
         attention: group_alerts_by_player(alerts, &player_days),
         unread_comments: list_unread_comments(commented_entries, &player_days),

@@ -1,7 +1,13 @@
+use super::load::LoadTrend;
 use super::players::PlayerSummary;
 use super::prelude::*;
+use super::sessions::SessionResponse;
 use super::teams::TeamResponse;
 use super::wellness::WellnessTrend;
+use crate::db::sessions::schedule::Schedule;
+
+/// Weeks of sessions, so that their forms and reminders work offline.
+const CURRENT_SESSION_COUNT: i64 = 30;
 
 pub fn configure_routes(config: &mut ServiceConfig) {
     config.service(get_player_home);
@@ -19,6 +25,9 @@ struct PlayerHome {
     /// False while the player is archived.
     active: bool,
     wellness: WellnessTrend,
+    load: LoadTrend,
+    /// The first 30 sessions whose RPE form is open or has yet to open, earliest first.
+    sessions: Vec<SessionResponse>,
 }
 
 #[utoipa::path(responses(
@@ -33,6 +42,8 @@ async fn get_player_home(
     let connection = &mut *state.pool.get().await?;
     let (access, player) =
         authorize_player(connection, caller, *id, Permission::Read(Role::Player)).await?;
+    let schedule =
+        Schedule { team_id: player.team_id, player_id: Some(player.id), now: caller.now };
     Ok(Json(PlayerHome {
         generated_at: caller.now,
         date: access.today,
@@ -40,5 +51,8 @@ async fn get_player_home(
         player: (&player).into(),
         active: player.is_active(),
         wellness: WellnessTrend::load(connection, &access, player.id).await?,
+        load: LoadTrend::load(connection, &access, player.id, caller.now).await?,
+        sessions: SessionResponse::load_current(connection, schedule, CURRENT_SESSION_COUNT)
+            .await?,
     }))
 }

@@ -58,6 +58,14 @@ impl TeamAccess {
         self.membership.role.is_staff()
     }
 
+    /// Staff reach every player of their team; a player reaches only their own record.
+    pub fn require_own_player_or_staff(&self, player_id: Uuid) -> AppResult<()> {
+        if self.is_staff() || self.membership.player_id == Some(player_id) {
+            return Ok(());
+        }
+        Err(AppError::NotFound)
+    }
+
     pub fn require_permission(&self, permission: Permission) -> AppResult<()> {
         let (Permission::Read(role) | Permission::Write(role) | Permission::Administer(role)) =
             permission;
@@ -112,7 +120,6 @@ pub async fn authorize_staff_resource(
     Ok(access)
 }
 
-/// Staff reach every player of their team; a player reaches only their own record.
 pub async fn authorize_player(
     connection: &mut Connection,
     caller: Caller,
@@ -124,11 +131,30 @@ pub async fn authorize_player(
             .await?
             .ok_or(AppError::NotFound)?;
     let access = TeamAccess::new(team_membership, caller.now)?;
-    if !access.is_staff() && access.membership.player_id != Some(player_id) {
+    access.require_own_player_or_staff(player_id)?;
+    access.require_permission(permission)?;
+    Ok((access, player))
+}
+
+/// Staff reach every session of their team; a player reaches only those that cover them.
+pub async fn authorize_session(
+    connection: &mut Connection,
+    caller: Caller,
+    session_id: Uuid,
+    permission: Permission,
+) -> AppResult<TeamAccess> {
+    let team_id = db::sessions::get_session(connection, session_id).await?.team_id;
+    let access =
+        authorize_team(connection, caller, team_id, Permission::Read(Role::Player)).await?;
+    if let Some(player_id) = access.membership.player_id
+        && !db::sessions::list_covered_player_ids(connection, session_id)
+            .await?
+            .contains(&player_id)
+    {
         return Err(AppError::NotFound);
     }
     access.require_permission(permission)?;
-    Ok((access, player))
+    Ok(access)
 }
 
 /// Lists the caller's teams, oldest first.

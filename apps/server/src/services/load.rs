@@ -1,7 +1,10 @@
 //! The highLoad alert, which follows each player's acute:chronic ratio.
 
+use std::collections::BTreeSet;
+
 use jiff::Timestamp;
 use jiff::civil::{Date, Time};
+use uuid::Uuid;
 
 use crate::db;
 use crate::db::alerts::{Alert, AlertRange, NewAlert};
@@ -14,6 +17,8 @@ use crate::domain::calendar::{add_days, list_dates};
 use crate::domain::load::{LoadHistory, LoadStatus, get_chronic_start};
 use crate::domain::session::resolve_local_time;
 use crate::error::AppResult;
+
+const MAX_AUDIENCE_SIZE: usize = 150;
 
 /// Brings the player's highLoad alert up to date, and schedules the next evaluation. Call it after
 /// each change of load, in a transaction that has locked `player`. Returns the alert that it opened.
@@ -39,6 +44,34 @@ pub async fn evaluate_high_load(
         db::load::cancel_evaluation(connection, player.id).await?;
     }
     Ok(opened_alert)
+}
+
+/// Locks each player, evaluates their alert, and publishes the change of their load.
+pub async fn propagate_load_changes(
+    connection: &mut Connection,
+    team: &Team,
+    player_ids: BTreeSet<Uuid>,
+    now: Timestamp,
+) -> AppResult<()> {
+    // Ascending ids give concurrent transactions the same lock order.
+    for player_id in &player_ids {
+        let player = db::players::lock_player(connection, *player_id).await?;
+        evaluate_high_load(connection, team, &player, now).await?;
+    }
+    publish_to_players(connection, team.id, Topic::Load, player_ids).await
+}
+
+/// Publishes to staff and to any number of players. Publishes nothing without players.
+pub async fn publish_to_players(
+    connection: &mut Connection,
+    team_id: Uuid,
+    topic: Topic,
+    player_ids: BTreeSet<Uuid>,
+) -> AppResult<()> {
+    for chunk in Vec::from_iter(player_ids).chunks(MAX_AUDIENCE_SIZE) {
+        publish_event(connection, team_id, topic, Audience::StaffAndPlayers(chunk.into())).await?;
+    }
+    Ok(())
 }
 
 async fn has_unresolved_alert(connection: &mut Connection, player: &Player) -> AppResult<bool> {
