@@ -22,7 +22,7 @@ test('dashboard and alerts', async ({ page }) => {
   await captureScreen(page, 'dashboard-end');
 
   await getButton(page, 'All alerts').click();
-  const alertRow = getButton(page, /Maya Okafor.*Today.*Low wellness/);
+  const alertRow = getButton(page, /Maya Okafor.*Low wellness.*Today/);
   await alertRow.waitFor();
   await captureScreen(page, 'alert-history');
 
@@ -64,6 +64,9 @@ test('players and a profile', async ({ page }) => {
   await getButton(page, 'Edit player').click();
   await page.getByRole('checkbox', { name: 'Starters' }).waitFor();
   await captureScreen(page, 'player-edit');
+
+  await getButton(page, /^Birth date/).click();
+  await captureScreen(page, 'date-picker');
 });
 
 test('a new team', async ({ page }) => {
@@ -126,7 +129,8 @@ test('an unreachable server', async ({ page }) => {
 });
 
 test("a player's history and appearance", async ({ page }) => {
-  await openApp(page, await signInUser('player@squadwell.test'), { path: '/history' });
+  await openApp(page, await signInUser('player@squadwell.test'));
+  await openTab(page, 'History');
   await getText(page, 'Recent entries').waitFor();
   await captureScreen(page, 'history');
 

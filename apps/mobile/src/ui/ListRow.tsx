@@ -10,6 +10,8 @@ import { Touchable } from './Touchable';
 
 export type ListRowProps = {
   title: string;
+  /** Drawn at the end of the title's line, or below it when both do not fit. */
+  badge?: ReactNode;
   subtitle?: string;
   /** Drawn below the subtitle: badges, for example. */
   children?: ReactNode;
@@ -30,6 +32,7 @@ export type ListRowProps = {
 
 export function ListRow({
   title,
+  badge,
   subtitle,
   children,
   icon,
@@ -47,9 +50,12 @@ export function ListRow({
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={destructive ? 'error' : tone} />)}
       <View style={styles.text}>
-        <Text variant="subheading" color={destructive ? 'error' : 'text'} numberOfLines={2}>
-          {title}
-        </Text>
+        <View style={styles.titleLine}>
+          <Text variant="subheading" color={destructive ? 'error' : 'text'} numberOfLines={2}>
+            {title}
+          </Text>
+          {badge}
+        </View>
         {subtitle ? <Text color="textMuted">{subtitle}</Text> : null}
         {children}
       </View>
@@ -58,7 +64,11 @@ export function ListRow({
           {value}
         </Text>
       ) : null}
-      {trailing ? <Stack direction="row">{trailing}</Stack> : null}
+      {trailing ? (
+        <Stack direction="row" gap="sm">
+          {trailing}
+        </Stack>
+      ) : null}
       {showChevron && <Icon name="chevron-forward" size={18} />}
     </>
   );
@@ -85,7 +95,14 @@ const styles = StyleSheet.create({
     minHeight: 56,
     paddingVertical: spacing.md,
   },
-  text: { flex: 1 },
+  text: { flex: 1, gap: 2 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
   value: { maxWidth: '45%' },
   disabled: { opacity: 0.5 },
 });

@@ -2,12 +2,14 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { getErrorMessage } from '../api/errorMessages';
 import { spacing } from '../theme';
 import { EmptyState } from './EmptyState';
 
 /** The part of a TanStack Query result that decides what to draw. Infinite queries have it too. */
 export type QueryState<Data> = Pick<UseQueryResult, 'isError' | 'fetchStatus'> & {
   data: Data | undefined;
+  error?: unknown;
   refetch: () => Promise<unknown>;
 };
 
@@ -42,7 +44,7 @@ export function QueryContent<Data>({
         icon="alert-circle-outline"
         tone="error"
         title="Couldn't load this"
-        message="Check your connection and try again."
+        message={getErrorMessage(query.error)}
         action={{ label: 'Try again', onPress: () => void query.refetch() }}
       />
     );

@@ -6,9 +6,10 @@ import { getToneColorName, type Tone, useTheme } from '../theme';
 import { splitIntoSegments, toLinePath } from './lineSegments';
 
 const STROKE_WIDTH = 2;
+const GAP_OPACITY = 0.25;
 
 type Props = {
-  /** `null` is drawn as a gap. */
+  /** `null` is a gap, which a faint line crosses. */
   values: readonly (number | null)[];
   min: number;
   max: number;
@@ -34,16 +35,20 @@ export function Sparkline({
     y: STROKE_WIDTH + clamp((max - value) / (max - min), 0, 1) * (height - 2 * STROKE_WIDTH),
   }));
 
+  const line = {
+    fill: 'none',
+    stroke: colors[getToneColorName(tone)],
+    strokeWidth: STROKE_WIDTH,
+    strokeLinecap: 'round',
+    strokeLinejoin: 'round',
+  } as const;
+
   return (
     <Svg width={width} height={height} aria-hidden>
-      <Path
-        d={segments.map(toLinePath).join('')}
-        fill="none"
-        stroke={colors[getToneColorName(tone)]}
-        strokeWidth={STROKE_WIDTH}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      />
+      {segments.length > 1 && (
+        <Path {...line} d={toLinePath(segments.flat())} opacity={GAP_OPACITY} />
+      )}
+      <Path {...line} d={segments.map(toLinePath).join('')} />
     </Svg>
   );
 }

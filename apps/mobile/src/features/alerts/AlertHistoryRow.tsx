@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import type { Schemas } from '../../api/types';
 import { formatRelativeDate } from '../../lib/format';
 import { useToday } from '../../sync/useNow';
-import { Badge, BadgeRow, ListRow } from '../../ui';
-import { PlayerAvatar } from '../players/PlayerAvatar';
+import { ListRow, Text } from '../../ui';
+import { AlertAvatar } from './AlertAvatar';
 import { AlertBadge } from './AlertBadge';
 import { describeAlert, describeAlertState } from './alertText';
 
@@ -16,17 +16,15 @@ export function AlertHistoryRow({ alert }: { alert: Schemas['Alert'] }): ReactNo
   return (
     <ListRow
       title={alert.player.name}
-      subtitle={`${formatRelativeDate(alert.date, today)} · ${describeAlert(alert)}`}
-      leading={<PlayerAvatar player={alert.player} />}
+      badge={<AlertBadge kind={alert.kind} />}
+      subtitle={describeAlert(alert)}
+      leading={<AlertAvatar player={alert.player} isUnseen={alert.state === 'open'} />}
+      showChevron={false}
       onPress={() => navigation.navigate('AlertDetail', { alertId: alert.id })}
     >
-      <BadgeRow>
-        <AlertBadge kind={alert.kind} />
-        <Badge
-          label={describeAlertState(alert)}
-          tone={alert.state === 'open' ? 'accent' : 'neutral'}
-        />
-      </BadgeRow>
+      <Text variant="captionStrong" color={alert.state === 'resolved' ? 'textMuted' : 'accent'}>
+        {formatRelativeDate(alert.date, today)} · {describeAlertState(alert)}
+      </Text>
     </ListRow>
   );
 }

@@ -3,17 +3,17 @@ import type { ReactNode } from 'react';
 
 import type { Schemas } from '../../api/types';
 import { useToday } from '../../sync/useNow';
-import { Badge, BadgeRow, ListRow } from '../../ui';
+import { BadgeRow, ListRow } from '../../ui';
+import { AlertAvatar } from '../alerts/AlertAvatar';
 import { AlertBadge } from '../alerts/AlertBadge';
 import { describeCurrentAlert } from '../alerts/alertText';
-import { PlayerAvatar } from '../players/PlayerAvatar';
 
 /** Opens the player's only alert, or the profile, which lists several. */
 export function AttentionRow({ attention }: { attention: Schemas['PlayerAttention'] }): ReactNode {
   const navigation = useNavigation();
   const today = useToday();
   const { player, alerts } = attention;
-  const [firstAlert] = alerts;
+  const [firstAlert, ...otherAlerts] = alerts;
 
   // One entry can open both wellness alerts, and one line describes it.
   const distinctAlerts = alerts.filter(
@@ -26,19 +26,24 @@ export function AttentionRow({ attention }: { attention: Schemas['PlayerAttentio
     <ListRow
       title={player.name}
       subtitle={distinctAlerts.map((alert) => describeCurrentAlert(alert, today)).join('\n')}
-      leading={<PlayerAvatar player={player} />}
+      badge={firstAlert && otherAlerts.length === 0 && <AlertBadge kind={firstAlert.kind} />}
+      leading={
+        <AlertAvatar player={player} isUnseen={alerts.some(({ state }) => state === 'open')} />
+      }
+      showChevron={false}
       onPress={() =>
-        firstAlert && alerts.length === 1
+        firstAlert && otherAlerts.length === 0
           ? navigation.navigate('AlertDetail', { alertId: firstAlert.id })
           : navigation.navigate('PlayerProfile', { playerId: player.id })
       }
     >
-      <BadgeRow>
-        {alerts.map(({ id, kind }) => (
-          <AlertBadge key={id} kind={kind} />
-        ))}
-        {alerts.some(({ state }) => state === 'open') && <Badge label="New" tone="accent" />}
-      </BadgeRow>
+      {otherAlerts.length > 0 && (
+        <BadgeRow>
+          {alerts.map(({ id, kind }) => (
+            <AlertBadge key={id} kind={kind} />
+          ))}
+        </BadgeRow>
+      )}
     </ListRow>
   );
 }

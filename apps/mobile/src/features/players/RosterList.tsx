@@ -34,6 +34,8 @@ export function RosterList({ roster, onRefresh }: Props): ReactNode {
         <FilterChips options={filters} value={filter.value} onChange={setFilterValue} />
       )}
       <CardList
+        // A new filter starts at the top of its list.
+        key={filter.value}
         items={filteredPlayers.filter((player) => matchesPlayerSearch(player, searchText))}
         getKey={(player) => player.id}
         renderRow={(player) => <RosterRow player={player} teamTags={roster.tags} />}

@@ -26,8 +26,16 @@ export function RosterScore({ player }: { player: Schemas['RosterPlayer'] }): Re
 
   return (
     <>
-      <Sparkline values={recentScores} min={SPARKLINE_MIN_SCORE} max={100} tone={tone} width={44} />
-      <Stack gap="none" align="flex-end" style={{ minWidth: 40 }}>
+      {recentScores.filter((score) => score !== null).length > 1 && (
+        <Sparkline
+          values={recentScores}
+          min={SPARKLINE_MIN_SCORE}
+          max={100}
+          tone={tone}
+          width={36}
+        />
+      )}
+      <Stack gap="none" align="flex-end" style={{ minWidth: 30 }}>
         <Text variant="heading" color={getToneColorName(tone)} tabular maxFontSizeMultiplier={1.4}>
           {latestScore.score}
         </Text>

@@ -11,9 +11,15 @@ import { useHistoryEntries, type WellnessTrendProps } from './historyEntries';
 import { WellnessItemTrend } from './WellnessItemTrend';
 import { summarizeValues } from './wellnessText';
 
-const SCORE_TICKS = [0, 25, 50, 75, 100];
+const SCORE_TICKS = [0, 20, 40, 60, 80, 100];
 const ITEM_TICKS = [1, 2, 3, 4, 5];
 const ITEM_TREND_DAY_COUNT = 7;
+
+/** Starts at the last tick below every one of `scores`, so that the line fills the chart. */
+function listScoreTicks(scores: number[]): number[] {
+  const firstIndex = SCORE_TICKS.findLastIndex((tick) => tick < Math.min(...scores));
+  return SCORE_TICKS.slice(Math.max(firstIndex, 0));
+}
 
 /** The score over 28 days, above the five items. Selecting an item charts it instead. */
 export function WellnessChartCard({ playerId, trend, updatedAt }: WellnessTrendProps): ReactNode {
@@ -64,7 +70,11 @@ export function WellnessChartCard({ playerId, trend, updatedAt }: WellnessTrendP
       <LineChart
         labels={dates.map((date) => (date === today ? 'Today' : formatDate(date, 'short')))}
         series={[{ name, values, getColor: getMarkerColor }]}
-        ticks={selectedItem ? ITEM_TICKS : SCORE_TICKS}
+        ticks={
+          selectedItem
+            ? ITEM_TICKS
+            : listScoreTicks([trend.threshold, ...entries.map(({ score }) => score)])
+        }
         threshold={selectedItem ? undefined : { value: trend.threshold, tone: 'lowWellness' }}
         summary={summarizeValues(name, values)}
       />

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { formatRelativeDate } from '../../lib/format';
 import { capitalize } from '../../lib/text';
 import { useToday } from '../../sync/useNow';
-import { getToneColorName } from '../../theme';
 import { BadgeRow, ListRow, Text } from '../../ui';
 import { PendingSyncBadge } from '../outbox/PendingSyncBadge';
 import { getEntryTone, type HistoryEntry } from './historyEntries';
@@ -13,7 +12,6 @@ type Props = { entry: HistoryEntry; onPress: () => void };
 
 export function WellnessEntryRow({ entry, onPress }: Props): ReactNode {
   const today = useToday();
-  const tone = getEntryTone(entry);
   const answersText = describeWorstAnswers(entry).join(', ') || 'feeling good';
 
   return (
@@ -21,9 +19,9 @@ export function WellnessEntryRow({ entry, onPress }: Props): ReactNode {
       title={formatRelativeDate(entry.date, today)}
       subtitle={entry.isLow ? `Low · ${answersText}` : capitalize(answersText)}
       icon={entry.isLow ? 'alert-circle-outline' : 'sunny-outline'}
-      tone={entry.isLow ? tone : 'accent'}
+      tone={getEntryTone(entry)}
       trailing={
-        <Text variant="heading" color={getToneColorName(tone)} tabular>
+        <Text variant="heading" color={entry.isLow ? 'lowWellness' : 'text'} tabular>
           {entry.score}
         </Text>
       }

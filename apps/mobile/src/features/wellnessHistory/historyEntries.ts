@@ -36,8 +36,7 @@ export function useHistoryEntries(
   }, [localEntries, playerId, storedEntries]);
 }
 
-/** A local entry is neutral until the server has evaluated it. */
+/** Never green: an entry that is not low can still have opened an early warning. */
 export function getEntryTone({ isLow }: HistoryEntry): Tone {
-  if (isLow === undefined) return 'neutral';
-  return isLow ? 'lowWellness' : 'scoreNormal';
+  return isLow ? 'lowWellness' : 'accent';
 }

@@ -60,7 +60,7 @@ test('the history marks an alert that was resolved without being seen', async ()
 
   navigateTo('AlertHistory');
 
-  expect(await screen.findByText('Resolved, never seen')).toBeOnTheScreen();
+  expect(await screen.findByText('Today · Resolved, never seen')).toBeOnTheScreen();
 });
 
 test('the history continues with the next page', async () => {
