@@ -20,6 +20,8 @@ pub enum AppError {
     SignInCodeNotValid,
     #[error("the invite code is unknown, used, expired or bound to another email address")]
     InviteCodeNotValid,
+    #[error("the passkey is unknown, or its assertion is invalid, replayed or expired")]
+    PasskeyNotValid,
     #[error("the caller's role does not allow this operation")]
     Forbidden,
     #[error("the caller's membership of this team was removed")]
@@ -34,6 +36,8 @@ pub enum AppError {
     RateLimited { retry_after_seconds: u64 },
     #[error("the email could not be sent")]
     EmailUnavailable(#[source] anyhow::Error),
+    #[error("the media store is unavailable")]
+    MediaUnavailable(#[source] std::io::Error),
     #[error("the database is unavailable")]
     DatabaseUnavailable(#[source] anyhow::Error),
     #[error("internal error")]
@@ -56,10 +60,14 @@ pub enum Conflict {
     EntrySuperseded,
     #[error("the owner must transfer or delete the team instead of leaving it")]
     OwnerCannotLeave,
+    #[error("the user has the maximum number of passkeys")]
+    PasskeyLimitReached,
     #[error("the player is archived")]
     PlayerArchived,
     #[error("the team is archived")]
     TeamArchived,
+    #[error("the user must first delete or transfer each team that they own")]
+    UserOwnsTeam,
 }
 
 impl AppError {

@@ -14,10 +14,13 @@ const MESSAGES: Record<ApiErrorCode, string> = {
   forbidden: "Your role in this team doesn't allow that.",
   internal: FALLBACK_MESSAGE,
   invalidInput: "Squadwell can't accept this. Check it and try again.",
+  mediaUnavailable: "Photos aren't available right now. Try again in a moment.",
   membershipRemoved: "You're no longer in this team.",
   network: "Can't reach Squadwell. Check your connection and try again.",
   notFound: 'This no longer exists.',
   ownerCannotLeave: 'Transfer or delete the team first.',
+  passkeyLimitReached: 'You have as many passkeys as an account can hold. Remove one first.',
+  passkeyNotValid: "That passkey didn't work. Sign in with an email code instead.",
   payloadTooLarge: 'That is too large to send.',
   planLimitReached: "The team owner's plan doesn't allow this.",
   playerArchived: 'This player is archived.',
@@ -27,6 +30,7 @@ const MESSAGES: Record<ApiErrorCode, string> = {
   unauthenticated: 'Sign in again to carry on.',
   unavailable: 'Squadwell is unavailable right now. Try again in a moment.',
   unexpectedResponse: FALLBACK_MESSAGE,
+  userOwnsTeam: 'Transfer or delete each team you own first.',
 };
 
 /** Returns the words that a user sees for `error`. */

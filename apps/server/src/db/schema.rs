@@ -48,6 +48,16 @@ diesel::table! {
 }
 
 diesel::table! {
+    media_files (id) {
+        id -> Uuid,
+        player_id -> Nullable<Uuid>,
+        team_id -> Nullable<Uuid>,
+        content_type -> Text,
+        upload_expires_at -> Nullable<Timestamptz>,
+    }
+}
+
+diesel::table! {
     memberships (id) {
         id -> Uuid,
         team_id -> Uuid,
@@ -60,6 +70,27 @@ diesel::table! {
         invited_email -> Nullable<Text>,
         created_at -> Timestamptz,
         invite_email_status -> Nullable<Text>,
+    }
+}
+
+diesel::table! {
+    passkey_challenges (id) {
+        id -> Uuid,
+        user_id -> Nullable<Uuid>,
+        state -> Jsonb,
+        expires_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    passkeys (id) {
+        id -> Uuid,
+        user_id -> Uuid,
+        credential_id -> Bytea,
+        credential -> Jsonb,
+        name -> Text,
+        created_at -> Timestamptz,
+        last_used_at -> Nullable<Timestamptz>,
     }
 }
 
@@ -232,8 +263,12 @@ diesel::joinable!(auth_tokens -> users (user_id));
 diesel::joinable!(idempotency_records -> teams (team_id));
 diesel::joinable!(idempotency_records -> users (user_id));
 diesel::joinable!(load_evaluations -> players (player_id));
+diesel::joinable!(media_files -> players (player_id));
+diesel::joinable!(media_files -> teams (team_id));
 diesel::joinable!(memberships -> teams (team_id));
 diesel::joinable!(memberships -> users (user_id));
+diesel::joinable!(passkey_challenges -> users (user_id));
+diesel::joinable!(passkeys -> users (user_id));
 diesel::joinable!(player_active_periods -> players (player_id));
 diesel::joinable!(player_tags -> players (player_id));
 diesel::joinable!(player_tags -> tags (tag_id));
@@ -254,7 +289,10 @@ diesel::allow_tables_to_appear_in_same_query!(
     auth_tokens,
     idempotency_records,
     load_evaluations,
+    media_files,
     memberships,
+    passkey_challenges,
+    passkeys,
     player_active_periods,
     player_tags,
     players,

@@ -22,5 +22,6 @@ pub mod rpe;
 pub mod session;
 pub mod tag;
 pub mod team;
+pub mod user;
 pub mod wellness;
 pub mod wellness_alert;

@@ -10,6 +10,7 @@ use tokio::sync::Mutex;
 use tokio_cron_scheduler::{Job, JobScheduler};
 
 use crate::error::AppResult;
+use crate::services::media::try_delete_detached_files;
 use crate::state::AppState;
 
 const EVERY_10_SECONDS: &str = "*/10 * * * * *";
@@ -19,6 +20,7 @@ pub async fn run_due_jobs(state: &AppState) -> AppResult<()> {
     let results = [
         ("expired_records", expired_records::delete_expired_records(state).await),
         ("load_evaluation", load_evaluation::evaluate_due_players(state).await),
+        ("detached_media", try_delete_detached_files(state).await),
     ];
     for (job_name, result) in &results {
         if let Err(error) = result {

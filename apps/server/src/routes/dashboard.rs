@@ -32,7 +32,7 @@ struct Dashboard {
     player_count: usize,
     /// Active players with an account.
     joined_player_count: usize,
-    /// The unrounded mean of today's scores.
+    /// The unrounded mean of today's scores, including those of players who have since left.
     #[schema(required)]
     average_score: Option<f64>,
     wellness_completion: Completion,
@@ -85,7 +85,7 @@ async fn get_dashboard(
     let session_rows = schedule.list_upcoming(connection, None, UPCOMING_SESSION_COUNT).await?;
 
     let active_days: Vec<_> = player_days.iter().filter(|day| day.player.is_active()).collect();
-    let scores: Vec<_> = active_days.iter().filter_map(|day| day.score).collect();
+    let entry_count = active_days.iter().filter(|day| day.score.is_some()).count();
     let missing_days = active_days.iter().filter(|day| day.score.is_none());
     Ok(Json(Dashboard {
         generated_at: caller.now,
@@ -93,10 +93,10 @@ async fn get_dashboard(
         team: (&access).into(),
         player_count: active_days.len(),
         joined_player_count: active_days.iter().filter(|day| day.has_account).count(),
-        wellness_completion: Completion::new(scores.len(), active_days.len()),
+        wellness_completion: Completion::new(entry_count, active_days.len()),
         rpe_completion,
         upcoming_sessions: SessionResponse::load_all(connection, schedule, session_rows).await?,
-        average_score: calculate_mean(scores),
+        average_score: calculate_mean(player_days.iter().filter_map(|day| day.score)),
         attention: group_alerts_by_player(alerts, &player_days),
         unread_comments: list_unread_comments(commented_entries, &player_days),
         missing_players: missing_days.map(|day| (&day.player).into()).collect(),

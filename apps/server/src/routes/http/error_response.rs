@@ -35,8 +35,10 @@ enum GeneralErrorCode {
     Forbidden,
     Internal,
     InvalidInput,
+    MediaUnavailable,
     MembershipRemoved,
     NotFound,
+    PasskeyNotValid,
     PayloadTooLarge,
     PlanLimitReached,
     RateLimited,
@@ -66,6 +68,7 @@ fn classify_error(error: &AppError) -> (StatusCode, ErrorCode) {
         AppError::Unauthenticated => (StatusCode::UNAUTHORIZED, Code::Unauthenticated),
         AppError::SignInCodeNotValid => (StatusCode::UNAUTHORIZED, Code::CodeNotValid),
         AppError::PlanLimitReached(_) => (StatusCode::PAYMENT_REQUIRED, Code::PlanLimitReached),
+        AppError::PasskeyNotValid => (StatusCode::UNAUTHORIZED, Code::PasskeyNotValid),
         AppError::Forbidden => (StatusCode::FORBIDDEN, Code::Forbidden),
         AppError::MembershipRemoved => (StatusCode::FORBIDDEN, Code::MembershipRemoved),
         AppError::NotFound => (StatusCode::NOT_FOUND, Code::NotFound),
@@ -78,6 +81,7 @@ fn classify_error(error: &AppError) -> (StatusCode, ErrorCode) {
         AppError::RateLimited { .. } => (StatusCode::TOO_MANY_REQUESTS, Code::RateLimited),
         AppError::Internal(_) => (StatusCode::INTERNAL_SERVER_ERROR, Code::Internal),
         AppError::EmailUnavailable(_) => (StatusCode::SERVICE_UNAVAILABLE, Code::EmailUnavailable),
+        AppError::MediaUnavailable(_) => (StatusCode::SERVICE_UNAVAILABLE, Code::MediaUnavailable),
         AppError::DatabaseUnavailable(_) => (StatusCode::SERVICE_UNAVAILABLE, Code::Unavailable),
     };
     (status, ErrorCode::General(code))

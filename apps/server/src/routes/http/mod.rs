@@ -3,6 +3,7 @@
 pub mod authentication;
 pub mod error_response;
 pub mod input;
+pub mod multipart;
 pub mod pagination;
 pub mod queued_write;
 pub mod request_context;
