@@ -28,7 +28,7 @@ export function TeamListScreen(): ReactElement {
             <EmptyState
               icon="shield-outline"
               title="Create your first team"
-              message="Add your players, share their invite codes, and see how everyone is doing each morning."
+              message="Invite your players, and see how everyone is doing each morning."
             />
           )}
           {memberships.map((membership) => (

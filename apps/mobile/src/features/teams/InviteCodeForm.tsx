@@ -36,7 +36,7 @@ export function InviteCodeForm({
       <FormIntro
         icon="ticket-outline"
         title="Enter your invite code"
-        message="Your coach has one for you. It works once, for 14 days."
+        message="Ask your coach for your code. It has 8 characters, and works once within 14 days."
       />
       <TextField
         label="Invite code"

@@ -1,19 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { useCurrentTeam } from '../../auth/currentTeam';
 import { useToday } from '../../sync/useNow';
 import { Button, Card, Icon, IconTile, ScoreRing, Stack, Text } from '../../ui';
 import { PendingSyncBadge } from '../outbox/PendingSyncBadge';
 import { usePlayerHomeQuery } from '../playerHome/usePlayerHomeQuery';
+import { useIsTeamWritable } from '../teams/useIsTeamWritable';
 import { useRecentWellnessEntries } from './useRecentWellnessEntries';
 
 export function TodayWellnessCard({ playerId }: { playerId: string }): ReactElement {
   const navigation = useNavigation();
-  const { readOnlyReason, lowWellnessThreshold } = useCurrentTeam();
   const home = usePlayerHomeQuery(playerId).data;
   const entry = useRecentWellnessEntries(playerId).get(useToday());
-  const isWritable = readOnlyReason === null && home?.active !== false;
+  const isWritable = useIsTeamWritable() && home?.active !== false;
   const openForm = () => navigation.navigate('WellnessForm', { playerId });
 
   if (entry === undefined) {
@@ -23,7 +22,7 @@ export function TodayWellnessCard({ playerId }: { playerId: string }): ReactElem
           <IconTile icon="sunny-outline" size={48} />
           <Stack gap="none" flex>
             <Text variant="subheading">How are you today?</Text>
-            <Text color="textMuted">Five taps tell your staff how you feel.</Text>
+            <Text color="textMuted">Five questions, ten seconds.</Text>
           </Stack>
         </Stack>
         <Button label="Submit wellness" disabled={!isWritable} onPress={openForm} />
@@ -37,9 +36,9 @@ export function TodayWellnessCard({ playerId }: { playerId: string }): ReactElem
         <ScoreRing
           score={entry.score}
           caption="wellness"
-          tone={entry.score < lowWellnessThreshold ? 'accent' : 'scoreNormal'}
+          tone={entry.isLow === false ? 'scoreNormal' : 'accent'}
         />
-        <Stack gap="xs" align="flex-start" flex>
+        <Stack gap="sm" align="flex-start" flex>
           <Stack direction="row" gap="sm">
             <Icon name="checkmark-circle" color={entry.isPending ? 'textMuted' : 'scoreNormal'} />
             <Text variant="subheading">{entry.isPending ? 'Saved' : 'Submitted'}</Text>

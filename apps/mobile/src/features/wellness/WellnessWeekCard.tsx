@@ -60,7 +60,7 @@ function DayBar({ date, score, isToday }: DayBarProps): ReactElement {
         {score ?? '–'}
       </Text>
       <View style={[styles.track, { backgroundColor: colors.surfaceRaised }]}>
-        <View style={{ height: `${score ?? 0}%`, backgroundColor: colors.accent }} />
+        <View style={[styles.bar, { height: `${score ?? 0}%`, backgroundColor: colors.accent }]} />
       </View>
       <Text variant="caption" color={textColor} numberOfLines={1} maxFontSizeMultiplier={1.3}>
         {formatDate(date, 'weekday')}
@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
     width: 14,
     height: BAR_HEIGHT,
     justifyContent: 'flex-end',
-    overflow: 'hidden',
     borderRadius: radius.sm,
   },
+  bar: { borderRadius: radius.sm },
 });

@@ -2,8 +2,11 @@ import type { CalendarDate } from '../../lib/dates';
 import { usePlayerHomeQuery } from '../playerHome/usePlayerHomeQuery';
 import { type LocalWellnessEntry, usePendingWellnessEntries } from './usePendingWellnessEntries';
 
+/** Only the server decides `isLow`, so it is absent from an entry that this device made. */
+type RecentEntry = LocalWellnessEntry & { isLow?: boolean };
+
 /** Returns the player's entries of the last 28 days by date, with this device's writes applied. */
-export function useRecentWellnessEntries(playerId: string): Map<CalendarDate, LocalWellnessEntry> {
+export function useRecentWellnessEntries(playerId: string): Map<CalendarDate, RecentEntry> {
   const { data, dataUpdatedAt } = usePlayerHomeQuery(playerId);
   const storedEntries = (data?.wellness.entries ?? []).map((entry) => ({
     ...entry,

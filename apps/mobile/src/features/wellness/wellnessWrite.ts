@@ -22,7 +22,7 @@ export const wellnessWrite: WriteKind<WellnessPayload> = {
       }),
     ),
   describe: ({ playerName, date, body }) => {
-    const answers = WELLNESS_ITEMS.map(({ key, label }) => `${label} ${body[key]}`).join(' · ');
+    const answers = WELLNESS_ITEMS.map(({ key, label }) => `${label}\u00A0${body[key]}`).join(' · ');
     return {
       title: `${playerName ? `Wellness for ${playerName}` : 'Wellness'}, ${formatDate(date)}`,
       content: body.comment ? `${answers}\n${body.comment}` : answers,
