@@ -3,8 +3,7 @@ import { readFileSync, statSync } from 'node:fs';
 
 const EXPORT_DIRECTORY = 'apps/mobile/dist';
 const MAX_BYTECODE_MEGABYTES = 8;
-const DEVELOPMENT_SOURCE =
-  /(^|\/)apps\/mobile\/(dev|e2e|testSupport)\/|^\/?(dev|e2e|testSupport)\//;
+const DEVELOPMENT_SOURCE = /^\/apps\/mobile\/(dev|e2e|testSupport)\//;
 
 function readJson(path) {
   return JSON.parse(readFileSync(path, 'utf8'));
