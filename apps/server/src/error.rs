@@ -3,6 +3,7 @@ use diesel_async::pooled_connection::deadpool::PoolError;
 use serde::Serialize;
 use utoipa::ToSchema;
 
+use crate::domain::import::ImportFileError;
 use crate::domain::plan::PlanLimit;
 
 pub type AppResult<T> = Result<T, AppError>;
@@ -14,6 +15,8 @@ pub enum AppError {
     InvalidInput { field: String, reason: String },
     #[error("the request body exceeds the limit of {max_bytes} bytes")]
     PayloadTooLarge { max_bytes: usize },
+    #[error(transparent)]
+    ImportFile(#[from] ImportFileError),
     #[error("the bearer token is missing, unknown or expired")]
     Unauthenticated,
     #[error("the sign-in code is wrong, used or expired")]

@@ -5,6 +5,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::request_context::get_request_id;
+use crate::domain::import::ImportFileError;
 use crate::domain::plan::PlanLimit;
 use crate::error::{AppError, Conflict};
 
@@ -25,6 +26,7 @@ pub struct ErrorResponse {
 enum ErrorCode {
     General(GeneralErrorCode),
     Conflict(Conflict),
+    ImportFile(ImportFileError),
 }
 
 #[derive(Serialize, ToSchema)]
@@ -75,6 +77,9 @@ fn classify_error(error: &AppError) -> (StatusCode, ErrorCode) {
         AppError::InviteCodeNotValid => (StatusCode::NOT_FOUND, Code::CodeNotValid),
         AppError::Conflict(conflict) => {
             return (StatusCode::CONFLICT, ErrorCode::Conflict(*conflict));
+        }
+        AppError::ImportFile(error) => {
+            return (StatusCode::UNPROCESSABLE_ENTITY, ErrorCode::ImportFile(*error));
         }
         AppError::PayloadTooLarge { .. } => (StatusCode::PAYLOAD_TOO_LARGE, Code::PayloadTooLarge),
         AppError::InvalidInput { .. } => (StatusCode::UNPROCESSABLE_ENTITY, Code::InvalidInput),

@@ -1,3 +1,0 @@
-use super::prelude::*;
-
-pub fn configure_routes(_config: &mut ServiceConfig) {}
