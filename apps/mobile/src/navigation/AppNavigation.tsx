@@ -3,6 +3,7 @@ import { createURL } from 'expo-linking';
 import * as SplashScreen from 'expo-splash-screen';
 import { type ReactElement, useMemo } from 'react';
 
+import { useServices } from '../platform/services';
 import { useNavigationTheme } from '../theme';
 import { rootStack } from './rootStack';
 
@@ -12,10 +13,12 @@ const Navigation = createStaticNavigation(rootStack);
 export const navigationRef = createNavigationContainerRef();
 
 export function AppNavigation(): ReactElement {
+  // Invite links are on the API server's origin.
+  const { apiUrl } = useServices();
   // Only routes with a `linking` entry open from a link. `Tabs` goes beneath them, for Back.
   const linking = useMemo(
-    () => ({ prefixes: [createURL('/')], config: { initialRouteName: 'Tabs' } }),
-    [],
+    () => ({ prefixes: [createURL('/'), apiUrl], config: { initialRouteName: 'Tabs' } }),
+    [apiUrl],
   );
 
   return (

@@ -2,12 +2,14 @@ import type { ReactNode } from 'react';
 
 import { useAccessErrorHandler } from '../auth/useAccessErrorHandler';
 import { useRejectedWriteNotice } from '../features/outbox/useRejectedWriteNotice';
+import { useLostTeamNotice } from '../features/staff/useLostTeamNotice';
 import { useResumeInvite } from '../features/teams/pendingInvite';
 import { useRefetchOnNewDay } from '../sync/useRefetchOnNewDay';
 
 /** Runs the effects that last from sign-in to sign-out. They can navigate. */
 export function SignedInLayout({ children }: { children: ReactNode }): ReactNode {
   useAccessErrorHandler();
+  useLostTeamNotice();
   useRefetchOnNewDay();
   useRejectedWriteNotice();
   useResumeInvite();

@@ -8,6 +8,7 @@ import { joinRoutes } from './routes/joinRoutes';
 import { playerRoutes } from './routes/playerRoutes';
 import { signInRoutes } from './routes/signInRoutes';
 import { teamRoutes } from './routes/teamRoutes';
+import { teamSettingsRoutes } from './routes/teamSettingsRoutes';
 import { wellnessRoutes } from './routes/wellnessRoutes';
 import { headerOptions } from './screenOptions';
 import { SignedInLayout } from './SignedInLayout';
@@ -44,6 +45,7 @@ export const rootStack = createNativeStackNavigator({
       screens: {
         ...alertRoutes,
         ...playerRoutes,
+        ...teamSettingsRoutes,
       },
     },
     Anyone: {

@@ -3,6 +3,7 @@ import { Fragment, type ReactElement, type ReactNode } from 'react';
 
 import { useHasNoTeam, useIsPlayer, useIsStaff, useOptionalMembership } from '../auth/currentTeam';
 import { AddPlayerButton } from '../features/players/AddPlayerButton';
+import { SwitchTeamButton } from '../features/teams/SwitchTeamButton';
 import { TeamTitleButton } from '../features/teams/TeamTitleButton';
 import { HistoryScreen } from '../screens/HistoryScreen';
 import { PlayerHomeScreen } from '../screens/PlayerHomeScreen';
@@ -36,7 +37,7 @@ export const tabs = createBottomTabNavigator({
     Today: {
       if: useIsPlayer,
       screen: PlayerHomeScreen,
-      options: createTabOptions('Today', 'sunny'),
+      options: { ...createTabOptions('Today', 'sunny'), headerLeft: () => <SwitchTeamButton /> },
       linking: 'today',
     },
     Players: {

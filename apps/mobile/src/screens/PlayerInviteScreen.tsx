@@ -1,7 +1,7 @@
 import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { PlayerInvite } from '../features/players/PlayerInvite';
+import { PlayerInvite } from '../features/invites/PlayerInvite';
 import { usePlayerProfileQuery } from '../features/players/playerQueries';
 import { Button, QueryScreen, Skeleton } from '../ui';
 

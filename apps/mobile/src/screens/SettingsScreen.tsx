@@ -1,21 +1,43 @@
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 
+import { useHasTeam, useIsOwner, useIsStaff } from '../auth/currentTeam';
 import { AccountCard } from '../features/account/AccountCard';
 import { SignOutRow } from '../features/account/SignOutRow';
 import { AppearanceRow } from '../features/appearance/AppearanceRow';
 import { SyncSettingsRow } from '../features/outbox/SyncSettingsRow';
+import { ReadOnlyBanner } from '../features/teams/ReadOnlyBanner';
 import { TeamSwitchRow } from '../features/teams/TeamSwitchRow';
+import { ArchiveTeamRow } from '../features/teamSettings/ArchiveTeamRow';
+import { DeleteTeamRow } from '../features/teamSettings/DeleteTeamRow';
+import { LeaveTeamRow } from '../features/teamSettings/LeaveTeamRow';
+import {
+  InvitePlayersRow,
+  StaffRow,
+  TagsRow,
+  TeamDetailsRow,
+  ThresholdRow,
+} from '../features/teamSettings/TeamSettingsRows';
 import { RowGroup, Screen, SectionLabel, Text } from '../ui';
 
 /** It also opens while the user has no current team. */
 export function SettingsScreen(): ReactElement {
+  const hasTeam = useHasTeam();
+  const isStaff = useIsStaff();
+  const isOwner = useIsOwner();
+
   return (
     <Screen>
+      {hasTeam && <ReadOnlyBanner />}
       <AccountCard />
 
       <SectionLabel title="Team" />
       <RowGroup>
+        {isStaff && <TeamDetailsRow />}
+        {isStaff && <ThresholdRow />}
+        {isStaff && <TagsRow />}
+        {isStaff && <InvitePlayersRow />}
+        {isStaff && <StaffRow />}
         <TeamSwitchRow />
       </RowGroup>
 
@@ -24,6 +46,16 @@ export function SettingsScreen(): ReactElement {
         <AppearanceRow />
         <SyncSettingsRow />
       </RowGroup>
+
+      {hasTeam && (
+        <>
+          <SectionLabel title={isOwner ? 'Archive or delete' : 'Membership'} />
+          <RowGroup>
+            {isOwner && <ArchiveTeamRow />}
+            {isOwner ? <DeleteTeamRow /> : <LeaveTeamRow />}
+          </RowGroup>
+        </>
+      )}
 
       <SectionLabel title="Account" />
       <RowGroup>

@@ -4,8 +4,8 @@ import { Controller, useFormState } from 'react-hook-form';
 import type { Schemas } from '../../api/types';
 import { FormTextField, Stack } from '../../ui';
 import { FormError } from '../forms/FormError';
+import { OptionalPastDateField } from '../forms/OptionalPastDateField';
 import { TagPickerField } from '../tags/TagPickerField';
-import { BirthDateField } from './BirthDateField';
 import type { PlayerForm } from './playerForm';
 
 type Props = {
@@ -46,6 +46,7 @@ export function PlayerFields({ form, player }: Props): ReactNode {
           control={control}
           name="email"
           label="Email (optional)"
+          hint="We email their invite to this address."
           placeholder="name@example.com"
           inputMode="email"
           autoCapitalize="none"
@@ -54,19 +55,18 @@ export function PlayerFields({ form, player }: Props): ReactNode {
           enterKeyHint="done"
         />
       )}
-      {player && (
-        <Controller
-          control={control}
-          name="birthDate"
-          render={({ field, fieldState }) => (
-            <BirthDateField
-              value={field.value}
-              onChange={field.onChange}
-              error={fieldState.error?.message}
-            />
-          )}
-        />
-      )}
+      <Controller
+        control={control}
+        name="birthDate"
+        render={({ field, fieldState }) => (
+          <OptionalPastDateField
+            label="Birth date"
+            value={field.value}
+            onChange={field.onChange}
+            error={fieldState.error?.message}
+          />
+        )}
+      />
       <Controller
         control={control}
         name="tagIds"

@@ -5,7 +5,7 @@ import type { Schemas } from '../../api/types';
 import { ActionSheet, HeaderIconButton, type SheetAction, useConfirm, useSnackbar } from '../../ui';
 import { useErrorSnackbar } from '../forms/useErrorSnackbar';
 import { useIsTeamWritable } from '../teams/useIsTeamWritable';
-import { useArchivePlayerMutation } from './playerQueries';
+import { useArchivePlayerMutation, useRemovePlayerMutation } from './playerQueries';
 
 /** Adds a button to the screen's header, and renders the sheet that it opens. */
 export function PlayerMenu({ player }: { player: Schemas['Player'] }): ReactNode {
@@ -15,6 +15,7 @@ export function PlayerMenu({ player }: { player: Schemas['Player'] }): ReactNode
   const showError = useErrorSnackbar();
   const isWritable = useIsTeamWritable();
   const archivePlayer = useArchivePlayerMutation(player.id);
+  const removePlayer = useRemovePlayerMutation(player.id);
   const [isOpen, setIsOpen] = useState(false);
 
   async function confirmAndArchive(): Promise<void> {
@@ -28,6 +29,24 @@ export function PlayerMenu({ player }: { player: Schemas['Player'] }): ReactNode
     if (!isConfirmed) return;
     archivePlayer.mutate(undefined, {
       onSuccess: () => showSnackbar({ message: `${player.name} archived` }),
+      onError: showError,
+    });
+  }
+
+  async function confirmAndRemove(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: `Remove ${player.name}?`,
+      message:
+        "They lose access to the team at once and leave your player list. Their past forms stay in your reports. This can't be undone: archive them if they may return.",
+      confirmLabel: 'Remove',
+      destructive: true,
+    });
+    if (!isConfirmed) return;
+    removePlayer.mutate(undefined, {
+      onSuccess: () => {
+        navigation.goBack();
+        showSnackbar({ message: `${player.name} removed` });
+      },
       onError: showError,
     });
   }
@@ -46,6 +65,14 @@ export function PlayerMenu({ player }: { player: Schemas['Player'] }): ReactNode
       icon: 'archive-outline',
       destructive: true,
       onPress: () => void confirmAndArchive(),
+    });
+  }
+  if (!player.removed) {
+    actions.push({
+      label: 'Remove from team',
+      icon: 'person-remove-outline',
+      destructive: true,
+      onPress: () => void confirmAndRemove(),
     });
   }
   const hasActions = actions.length > 0;

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import type { Schemas } from '../../api/types';
 import { formatCount } from '../../lib/format';
 import { CardList, EmptyState, FilterChips, SearchField } from '../../ui';
+import { NotJoinedBanner } from '../invites/NotJoinedBanner';
 import { ALL_PLAYERS_FILTER, listRosterFilters, matchesPlayerSearch } from './rosterFilter';
 import { RosterRow } from './RosterRow';
 
@@ -40,6 +41,7 @@ export function RosterList({ roster, onRefresh }: Props): ReactNode {
         getKey={(player) => player.id}
         renderRow={(player) => <RosterRow player={player} teamTags={roster.tags} />}
         onRefresh={onRefresh}
+        ListHeaderComponent={isNarrowed ? null : <NotJoinedBanner roster={roster} />}
         ListEmptyComponent={
           <EmptyState
             icon="search"

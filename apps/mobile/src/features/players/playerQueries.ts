@@ -72,6 +72,14 @@ export function useRestorePlayerMutation(id: string): UseMutationResult<unknown,
   });
 }
 
+export function useRemovePlayerMutation(id: string): UseMutationResult<unknown, Error, void> {
+  const api = useApi();
+  return useMutation({
+    mutationFn: () => unwrap(api.DELETE('/players/{id}', { params: { path: { id } } })),
+    onSuccess: useInvalidateTeam(),
+  });
+}
+
 /** Revokes the player's invite code and creates another. */
 export function useReissueInviteMutation(
   id: string,

@@ -1,16 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
 import { type ReactNode, useState } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 
 import { applyServerError } from '../../api/formErrors';
 import type { Schemas } from '../../api/types';
-import { BottomSheet, Button, FormTextField } from '../../ui';
-import { FormError } from '../forms/FormError';
-import { TagColorField } from './TagColorField';
+import { BottomSheet, Button } from '../../ui';
 import { suggestTagColor } from './tagColors';
+import { TagFields } from './TagFields';
 import { useCreateTagMutation } from './tagQueries';
-import { MAX_TAG_LABEL_LENGTH, tagSchema } from './tagSchema';
+import { tagSchema } from './tagSchema';
 
 type Props = {
   existingTags: readonly Schemas['Tag'][];
@@ -48,22 +47,7 @@ export function NewTagSheet({ existingTags, onDone, onClose }: Props): ReactNode
       title="New tag"
       footer={<Button label="Create tag" loading={createTag.isPending} onPress={submitForm} />}
     >
-      <FormTextField
-        control={form.control}
-        name="label"
-        label="Tag name"
-        placeholder="For example, Starters"
-        maxCodePoints={MAX_TAG_LABEL_LENGTH}
-        autoFocus
-        enterKeyHint="done"
-        onSubmitEditing={submitForm}
-      />
-      <Controller
-        control={form.control}
-        name="color"
-        render={({ field }) => <TagColorField value={field.value} onChange={field.onChange} />}
-      />
-      <FormError errors={form.formState.errors} />
+      <TagFields control={form.control} onSubmit={submitForm} />
     </BottomSheet>
   );
 }

@@ -35,3 +35,21 @@ export function useCreateTagMutation(): UseMutationResult<
     onSuccess: useInvalidateTeam(),
   });
 }
+
+export function useUpdateTagMutation(
+  id: string,
+): UseMutationResult<Schemas['Tag'], Error, Schemas['UpdateTagRequest']> {
+  const api = useApi();
+  return useMutation({
+    mutationFn: (body) => unwrap(api.PUT('/tags/{id}', { params: { path: { id } }, body })),
+    onSuccess: useInvalidateTeam(),
+  });
+}
+
+export function useDeleteTagMutation(id: string): UseMutationResult<unknown, Error, void> {
+  const api = useApi();
+  return useMutation({
+    mutationFn: () => unwrap(api.DELETE('/tags/{id}', { params: { path: { id } } })),
+    onSuccess: useInvalidateTeam(),
+  });
+}
