@@ -142,3 +142,6 @@ impl LoadHistory {
         (scaled_variance > 0.0).then(|| sum / scaled_variance.sqrt())
     }
 }
+
+#[cfg(test)]
+mod tests;
