@@ -1,4 +1,5 @@
 import type { Schemas } from '../src/api/types';
+import { buildLoadTrend } from './loadFixtures';
 
 /** The time at the start of each test: Thursday morning in the fixture team's time zone. */
 export const NOW = '2027-03-11T08:30:00Z';
@@ -87,6 +88,8 @@ export function buildPlayerHome(
     player: { id: PLAYER_ID, name: 'Bea Ibáñez', photoUrl: null },
     active: true,
     wellness: buildWellnessTrend(),
+    load: buildLoadTrend(),
+    sessions: [],
     ...overrides,
   };
 }

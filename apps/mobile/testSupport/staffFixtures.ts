@@ -1,5 +1,6 @@
 import type { Schemas } from '../src/api/types';
 import { buildTeam, buildWellnessTrend, NOW, PLAYER_ID, TEAM_ID, TODAY } from './fixtures';
+import { buildLoadTrend } from './loadFixtures';
 
 export const MAYA: Schemas['PlayerSummary'] = {
   id: PLAYER_ID,
@@ -50,6 +51,8 @@ export function buildDashboard(
     joinedPlayerCount: 18,
     averageScore: 71.6,
     wellnessCompletion: { completed: 12, expected: 18, percent: 66 },
+    rpeCompletion: { completed: 0, expected: 0, percent: null },
+    upcomingSessions: [],
     attention: [],
     unreadComments: [],
     missingPlayers: [],
@@ -99,6 +102,7 @@ export function buildPlayerProfile(
     player: buildPlayer(),
     alerts: [],
     wellness: buildWellnessTrend(),
+    load: buildLoadTrend(),
     ...overrides,
   };
 }

@@ -57,7 +57,12 @@ const WEEKLY_SESSIONS: [WeeklySession; 6] = [
         ..TRAINING
     },
     TRAINING,
-    WeeklySession { title: "Small-sided games", weekday: Weekday::Wednesday, minutes: 75, ..TRAINING },
+    WeeklySession {
+        title: "Small-sided games",
+        weekday: Weekday::Wednesday,
+        minutes: 75,
+        ..TRAINING
+    },
     WeeklySession {
         title: "Set pieces",
         weekday: Weekday::Thursday,
@@ -137,7 +142,8 @@ async fn create_series(
     first_date: Date,
 ) -> anyhow::Result<()> {
     let date = add_days(first_date, -1).nth_weekday(1, weekly.weekday)?;
-    let players = PLAYERS.iter().filter(|player| weekly.tag.is_some_and(|tag| player.tags.contains(&tag)));
+    let players =
+        PLAYERS.iter().filter(|player| weekly.tag.is_some_and(|tag| player.tags.contains(&tag)));
     let details = SessionDetails {
         title: weekly.title.to_owned(),
         session_type: weekly.session_type,
@@ -169,9 +175,10 @@ async fn seed_high_load_player(
     let today = team.time_zone.get_local_date(now);
     let get_age_in_days =
         |session: &Session| (today - team.time_zone.get_local_date(session.starts_at)).get_days();
-    let (acute_sessions, earlier_sessions): (Vec<&Session>, Vec<&Session>) = (ended_sessions.iter())
-        .filter(|session| session.all_players)
-        .partition(|session| get_age_in_days(session) < ACUTE_DAY_COUNT.into());
+    let (acute_sessions, earlier_sessions): (Vec<&Session>, Vec<&Session>) = (ended_sessions
+        .iter())
+    .filter(|session| session.all_players)
+    .partition(|session| get_age_in_days(session) < ACUTE_DAY_COUNT.into());
     let heavy_week: &[_] =
         if acute_sessions.len() == 4 { &HEAVY_WEEK_OF_FOUR_SESSIONS } else { &HEAVY_WEEK };
     let efforts = (earlier_sessions.into_iter().zip(LIGHT_WEEK.iter().cycle()))
@@ -205,7 +212,8 @@ async fn seed_entries(
 ) -> anyhow::Result<()> {
     let stored_entries = db::rpe_entries::list_session_entries(connection, session.id).await?;
     for player in &PLAYERS {
-        let has_entry = stored_entries.iter().any(|entry| entry.player_id == derive_id(player.name));
+        let has_entry =
+            stored_entries.iter().any(|entry| entry.player_id == derive_id(player.name));
         if has_entry || (is_latest && player.today == Today::Missing) {
             continue;
         }

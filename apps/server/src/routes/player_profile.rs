@@ -1,6 +1,7 @@
 use itertools::Itertools;
 
 use super::alerts::{AlertResponse, AsOfRequest};
+use super::load::LoadTrend;
 use super::players::PlayerResponse;
 use super::prelude::*;
 use super::wellness::WellnessTrend;
@@ -19,6 +20,7 @@ struct PlayerProfile {
     /// The newest unresolved alert of each kind, most urgent first.
     alerts: Vec<AlertResponse>,
     wellness: WellnessTrend,
+    load: LoadTrend,
 }
 
 #[utoipa::path(responses((status = 200, description = "A player, for staff", body = PlayerProfile)))]
@@ -43,6 +45,7 @@ async fn get_player_profile(
         date: access.today,
         alerts,
         wellness: WellnessTrend::load(connection, &access, player.id).await?,
+        load: LoadTrend::load(connection, &access, player.id, caller.now).await?,
         player: PlayerResponse::load(&state, connection, player).await?,
     }))
 }

@@ -221,7 +221,8 @@ async fn load_route_sums_each_day_and_fills_empty_days() {
 async fn load_range_over_366_days_is_refused() {
     let (_, player) = create_team_with_player().await;
 
-    let response = player.client.get(&player.format_path("load?from=2026-01-01&to=2027-01-02")).await;
+    let response =
+        player.client.get(&player.format_path("load?from=2026-01-01&to=2027-01-02")).await;
 
     response.assert_invalid_field("to");
 }

@@ -85,7 +85,10 @@ fn monotony_and_strain_are_absent_for_equal_loads() {
 
 #[test]
 fn weekly_change_compares_with_previous_7_days() {
-    assert_eq!(calculate_today(&[(6, 1500), (7, 600), (13, 400), (14, 900)]).weekly_change, Some(0.5));
+    assert_eq!(
+        calculate_today(&[(6, 1500), (7, 600), (13, 400), (14, 900)]).weekly_change,
+        Some(0.5)
+    );
 }
 
 #[test]
@@ -99,7 +102,9 @@ fn sum_loads(loads: &[(i16, i32)], ages: std::ops::Range<i16>) -> f64 {
 
 fn is_close(actual: Option<f64>, expected: Option<f64>) -> bool {
     match (actual, expected) {
-        (Some(actual), Some(expected)) => (actual - expected).abs() <= 1e-9 * expected.abs().max(1.0),
+        (Some(actual), Some(expected)) => {
+            (actual - expected).abs() <= 1e-9 * expected.abs().max(1.0)
+        }
         _ => actual == expected,
     }
 }

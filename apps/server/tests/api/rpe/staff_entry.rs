@@ -50,13 +50,17 @@ async fn superseded_batch_row_does_not_block_other_rows() {
     let kofi = team.add_player("Kofi").await;
     team.app.advance_minutes(120);
     session.submit_rpe(&bea, 7, 90).await;
-    let entries = [&bea, &kofi].map(|player| json!({ "playerId": player.id, "rpe": 4, "minutes": 90 }));
+    let entries =
+        [&bea, &kofi].map(|player| json!({ "playerId": player.id, "rpe": 4, "minutes": 90 }));
 
     let client = team.owner.with_header("X-Queue-Age-Ms", 60_000);
     let response = session.post_batch(&client, json!({ "entries": entries })).await;
 
     response.assert_error(409, "entrySuperseded");
-    assert_eq!([bea.list_rpe_values("rpe").await, kofi.list_rpe_values("rpe").await], [json!([7]), json!([4])]);
+    assert_eq!(
+        [bea.list_rpe_values("rpe").await, kofi.list_rpe_values("rpe").await],
+        [json!([7]), json!([4])]
+    );
 }
 
 #[actix_web::test]

@@ -4,8 +4,10 @@ use super::*;
 async fn player_lists_only_assigned_sessions() {
     let (team, bea) = create_team_with_player().await;
     let kofi = team.add_player("Kofi").await;
-    team.schedule_session(json!({ "title": "Gym", "allPlayers": false, "playerIds": [kofi.id] })).await;
-    team.schedule_session(json!({ "title": "Pool", "allPlayers": false, "playerIds": [bea.id] })).await;
+    team.schedule_session(json!({ "title": "Gym", "allPlayers": false, "playerIds": [kofi.id] }))
+        .await;
+    team.schedule_session(json!({ "title": "Pool", "allPlayers": false, "playerIds": [bea.id] }))
+        .await;
 
     let sessions = team.list_sessions_as(&bea.client, "upcoming").await;
 
@@ -30,7 +32,8 @@ async fn session_detail_tells_player_nothing_of_teammates() {
 async fn unassigned_session_is_not_found_for_player() {
     let (team, bea) = create_team_with_player().await;
     let kofi = team.add_player("Kofi").await;
-    let session = team.schedule_session(json!({ "allPlayers": false, "playerIds": [kofi.id] })).await;
+    let session =
+        team.schedule_session(json!({ "allPlayers": false, "playerIds": [kofi.id] })).await;
 
     bea.client.get(&session.path).await.assert_error(404, "notFound");
 }

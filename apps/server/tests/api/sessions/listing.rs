@@ -19,7 +19,8 @@ async fn second_page_continues_after_first() {
     team.schedule_session(json!({ "repeat": repeat })).await;
     let first_page = team.owner.get(&team.format_path("sessions")).await.expect_success();
 
-    let path = team.format_path(&format!("sessions?cursor={}", get_string(&first_page, "nextCursor")));
+    let path =
+        team.format_path(&format!("sessions?cursor={}", get_string(&first_page, "nextCursor")));
     let second_page = team.owner.get(&path).await.expect_success();
 
     assert_eq!(pluck_field(&second_page["items"], "startsAt"), json!(["2027-03-06T07:00:00Z"]));
@@ -41,7 +42,8 @@ async fn calendar_uses_team_local_dates() {
 async fn calendar_range_over_42_days_is_refused() {
     let (team, _) = create_team_with_player().await;
 
-    let response = team.owner.get(&team.format_path("calendar?from=2027-01-01&to=2027-02-12")).await;
+    let response =
+        team.owner.get(&team.format_path("calendar?from=2027-01-01&to=2027-02-12")).await;
 
     response.assert_invalid_field("to");
 }

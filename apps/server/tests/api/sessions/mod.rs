@@ -86,7 +86,12 @@ impl TestSession {
         self.owner.delete(&format!("{}?scope={scope}", self.path)).await.expect_success();
     }
 
-    pub async fn post_answer(&self, client: &Client, player: &TestPlayer, answer: Value) -> Response {
+    pub async fn post_answer(
+        &self,
+        client: &Client,
+        player: &TestPlayer,
+        answer: Value,
+    ) -> Response {
         let body = merge_fields(json!({ "playerId": player.id }), answer);
         client.post(&format!("{}/rpe", self.path), body).await
     }

@@ -70,8 +70,10 @@ async fn occurrence_ids_derive_from_first_id() {
     let (team, _) = create_team_with_player().await;
     let repeat = json!({ "weekdays": [5], "until": "2027-01-29" });
 
-    team.schedule_session(json!({ "id": "00000000-0000-4000-8000-0000ffffffff", "repeat": repeat }))
-        .await;
+    team.schedule_session(
+        json!({ "id": "00000000-0000-4000-8000-0000ffffffff", "repeat": repeat }),
+    )
+    .await;
 
     assert_eq!(team.get_upcoming_session(2).await.id, "00000000-0000-4000-8000-0000fffffffd");
 }
