@@ -29,6 +29,7 @@ use tracing_subscriber::EnvFilter;
 use crate::fakes::clock::AdjustableClock;
 use crate::fakes::mailer::RecordingMailer;
 use crate::fakes::push_sender::RecordingPushSender;
+use crate::fakes::receipt_verifier::FakeReceiptVerifier;
 
 #[derive(Parser)]
 struct DevConfig {
@@ -80,6 +81,7 @@ async fn main() -> anyhow::Result<()> {
         mailer: mailer.clone(),
         push_sender: push_sender.clone(),
         live_hub: LiveHub::start(connector),
+        receipt_verifier: Arc::new(FakeReceiptVerifier(clock.clone())),
         auth_secret: "a fixed secret for local development".parse()?,
         media_store: Arc::new(DiskMediaStore::open(&config.media_directory)?),
         // The browser preview has its own port.

@@ -13,7 +13,7 @@ use squadwell_server::routes::http::input::{JsonBody, QueryParams};
 use squadwell_server::services::auth_tokens::issue_token;
 use squadwell_server::services::sign_in::SignIn;
 use squadwell_server::state::AppState;
-use squadwell_server::{db, jobs};
+use squadwell_server::{db, jobs, services};
 
 use crate::demo::logins::{TEST_LOGINS, TestLogin};
 use crate::fakes::clock::AdjustableClock;
@@ -109,6 +109,6 @@ async fn set_subscription(
         status: body.status.unwrap_or(SubscriptionStatus::Active),
         renews_at: None,
     };
-    db::subscriptions::upsert_subscription(connection, &subscription).await?;
+    services::subscriptions::save_subscription(connection, &subscription).await?;
     Ok(HttpResponse::NoContent().finish())
 }

@@ -9,7 +9,10 @@ use lettre::message::Mailbox;
 use url::Url;
 
 use crate::domain::app_identity::AppIdentity;
+use crate::domain::calendar::BoundedDate;
 use crate::domain::credentials::AuthSecret;
+use crate::domain::email_address::EmailAddress;
+use crate::domain::plan::Plan;
 use crate::domain::public_url::PublicUrl;
 
 #[derive(Args)]
@@ -53,4 +56,16 @@ pub struct ServerConfig {
     /// Log filter in the syntax of `tracing_subscriber::EnvFilter`.
     #[arg(long, env, default_value = "info")]
     pub log_filter: String,
+}
+
+#[derive(Args)]
+pub struct SetPlanConfig {
+    #[command(flatten)]
+    pub database: DatabaseConfig,
+    /// The address that the team owner signs in with.
+    pub email: EmailAddress,
+    pub plan: Plan,
+    /// The date (YYYY-MM-DD, UTC) on which the 7-day grace period starts. Default: never.
+    #[arg(long)]
+    pub renews_on: Option<BoundedDate>,
 }

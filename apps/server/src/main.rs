@@ -3,15 +3,18 @@ use std::sync::Arc;
 
 use anyhow::Context;
 use clap::Parser;
-use squadwell_server::adapters::clock::SystemClock;
+use jiff::tz::TimeZone;
+use squadwell_server::adapters::clock::{Clock, SystemClock};
 use squadwell_server::adapters::live::LiveHub;
 use squadwell_server::adapters::media_store::DiskMediaStore;
 use squadwell_server::adapters::push_sender::SocketPushSender;
+use squadwell_server::adapters::receipt_verifier::RejectingReceiptVerifier;
 use squadwell_server::adapters::smtp_mailer::SmtpMailer;
-use squadwell_server::config::{DatabaseConfig, ServerConfig};
+use squadwell_server::config::{DatabaseConfig, ServerConfig, SetPlanConfig};
 use squadwell_server::db::connection::Connector;
 use squadwell_server::db::migrations::run_migrations;
 use squadwell_server::services::passkeys::configure_webauthn;
+use squadwell_server::services::subscriptions::set_plan;
 use squadwell_server::state::AppState;
 use squadwell_server::{jobs, routes, server};
 use tracing_subscriber::EnvFilter;
@@ -23,6 +26,8 @@ enum Command {
     Serve(Box<ServerConfig>),
     /// Applies pending migrations.
     Migrate(DatabaseConfig),
+    /// Sets the plan of a user who has signed in.
+    SetPlan(SetPlanConfig),
     /// Prints the OpenAPI document.
     ExportOpenapi,
 }
@@ -32,6 +37,7 @@ async fn main() -> anyhow::Result<()> {
     match Command::parse() {
         Command::Serve(config) => serve_api(*config).await,
         Command::Migrate(config) => run_migrations(&Connector::new(&config.database_url)?).await,
+        Command::SetPlan(config) => set_user_plan(config).await,
         Command::ExportOpenapi => {
             println!("{}", routes::openapi::build_document().to_pretty_json()?);
             Ok(())
@@ -51,6 +57,7 @@ async fn serve_api(config: ServerConfig) -> anyhow::Result<()> {
         media_store: Arc::new(DiskMediaStore::open(&config.media_directory)?),
         push_sender: Arc::new(SocketPushSender),
         live_hub: LiveHub::start(connector.clone()),
+        receipt_verifier: Arc::new(RejectingReceiptVerifier),
         auth_secret: config.auth_secret,
         webauthn: configure_webauthn(&config.public_url, &config.app_identity)?.build()?,
         public_url: config.public_url,
@@ -64,4 +71,16 @@ async fn serve_api(config: ServerConfig) -> anyhow::Result<()> {
     tracing::info!(address = %listener.local_addr()?, "listening");
     server::start_server(listener, state)?.await?;
     Ok(scheduler.shutdown().await?)
+}
+
+async fn set_user_plan(config: SetPlanConfig) -> anyhow::Result<()> {
+    let SetPlanConfig { database, email, plan, renews_on } = config;
+    let connection = &mut Connector::new(&database.database_url)?.connect_at_startup().await?;
+    let renews_at =
+        renews_on.map(|date| TimeZone::UTC.to_timestamp(date.get().into())).transpose()?;
+    let subscription = set_plan(connection, &email, plan, renews_at, SystemClock.now())
+        .await?
+        .with_context(|| format!("no account has the address {}", email.as_str()))?;
+    println!("{}: plan {plan:?}, status {:?}", email.as_str(), subscription.status);
+    Ok(())
 }

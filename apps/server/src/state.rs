@@ -7,6 +7,7 @@ use crate::adapters::live::LiveHub;
 use crate::adapters::mailer::Mailer;
 use crate::adapters::media_store::MediaStore;
 use crate::adapters::push_sender::PushSender;
+use crate::adapters::receipt_verifier::ReceiptVerifier;
 use crate::db::connection::Pool;
 use crate::domain::app_identity::AppIdentity;
 use crate::domain::credentials::AuthSecret;
@@ -21,6 +22,7 @@ pub struct AppState {
     pub media_store: Arc<dyn MediaStore>,
     pub push_sender: Arc<dyn PushSender>,
     pub live_hub: LiveHub,
+    pub receipt_verifier: Arc<dyn ReceiptVerifier>,
     pub auth_secret: AuthSecret,
     pub public_url: PublicUrl,
     pub app_identity: AppIdentity,

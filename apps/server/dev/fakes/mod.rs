@@ -3,3 +3,4 @@
 pub mod clock;
 pub mod mailer;
 pub mod push_sender;
+pub mod receipt_verifier;

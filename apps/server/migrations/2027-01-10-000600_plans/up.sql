@@ -5,7 +5,7 @@ CREATE TABLE purchases (
 );
 CREATE INDEX purchases_user ON purchases (user_id);
 
-CREATE INDEX subscriptions_renews_at ON subscriptions (renews_at) WHERE status <> 'expired';
+CREATE INDEX subscriptions_renews_at ON subscriptions (status, renews_at);
 
 -- Whether a team is read-only because its owner's older, unarchived teams fill their plan.
 -- The limits are `max_team_count` in domain/plan.rs. PL/pgSQL caches the query plan.

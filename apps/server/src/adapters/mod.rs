@@ -7,3 +7,4 @@ pub mod media_store;
 pub mod push_sender;
 pub mod receipt_verifier;
 pub mod smtp_mailer;
+pub mod workbook;

@@ -1,5 +1,5 @@
 use super::prelude::*;
-use super::schema::{players, subscriptions, teams};
+use super::schema::{players, purchases, subscriptions, teams};
 use crate::domain::plan::{Plan, SubscriptionStatus};
 
 /// A user without a row is on the Free plan.
@@ -10,6 +10,20 @@ pub struct Subscription {
     pub plan: Plan,
     pub status: SubscriptionStatus,
     pub renews_at: Option<Timestamp>,
+}
+
+impl Subscription {
+    pub fn new(user_id: Uuid, plan: Plan, renews_at: Option<Timestamp>, now: Timestamp) -> Self {
+        Self { user_id, plan, status: SubscriptionStatus::from_renewal(renews_at, now), renews_at }
+    }
+
+    /// Returns the plan whose limits apply: grace counts as paid, and expired as Free.
+    pub fn get_effective_plan(&self) -> Plan {
+        match self.status {
+            SubscriptionStatus::Active | SubscriptionStatus::Grace => self.plan,
+            SubscriptionStatus::Expired => Plan::Free,
+        }
+    }
 }
 
 pub async fn upsert_subscription(
@@ -54,5 +68,36 @@ pub async fn count_active_players(connection: &mut Connection, team_id: Uuid) ->
         .filter(players::team_id.eq(team_id).and(players::archived_at.is_null()))
         .count()
         .get_result(connection)
+        .await
+}
+
+/// Binds an unclaimed purchase to `user_id`. Returns the id of the user that it is bound to.
+pub async fn claim_purchase(
+    connection: &mut Connection,
+    purchase_id: &str,
+    user_id: Uuid,
+) -> QueryResult<Uuid> {
+    diesel::insert_into(purchases::table)
+        .values((purchases::id.eq(purchase_id), purchases::user_id.eq(user_id)))
+        .on_conflict(purchases::id)
+        .do_update()
+        .set(purchases::id.eq(purchase_id))
+        .returning(purchases::user_id)
+        .get_result(connection)
+        .await
+}
+
+/// Updates the subscriptions in `status` whose renewal was due by `cutoff`. Returns their user ids.
+pub async fn update_overdue_status(
+    connection: &mut Connection,
+    status: SubscriptionStatus,
+    next_status: SubscriptionStatus,
+    cutoff: Timestamp,
+) -> QueryResult<Vec<Uuid>> {
+    diesel::update(subscriptions::table)
+        .filter(subscriptions::status.eq(status).and(subscriptions::renews_at.le(cutoff)))
+        .set(subscriptions::status.eq(next_status))
+        .returning(subscriptions::user_id)
+        .get_results(connection)
         .await
 }

@@ -1,12 +1,33 @@
 use diesel::sql_types::Text;
-use jiff::SignedDuration;
+use jiff::{SignedDuration, Timestamp};
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
+
+use super::bounded::bounded_text;
 
 /// How long a plan keeps working after its renewal time has passed without a renewal.
 pub const GRACE_PERIOD: SignedDuration = SignedDuration::from_hours(7 * 24);
 
-#[derive(Debug, Clone, Copy, PartialEq, Serialize, Deserialize, ToSchema, diesel::types::Enum)]
+bounded_text!(
+    /// A store's proof of purchase.
+    Receipt,
+    1..=32000,
+    Multiple
+);
+
+/// Each plan includes those before it.
+#[derive(
+    Debug,
+    Clone,
+    Copy,
+    PartialEq,
+    PartialOrd,
+    Serialize,
+    Deserialize,
+    ToSchema,
+    clap::ValueEnum,
+    diesel::types::Enum,
+)]
 #[serde(rename_all = "camelCase")]
 #[diesel(sql_type = Text, rename_all = "camelCase")]
 pub enum Plan {
@@ -63,12 +84,15 @@ impl Plan {
         };
         PlanLimits { max_team_count, max_player_count, report_history_day_count, allows_export }
     }
+}
 
-    /// Returns the plan whose limits apply: grace counts as paid, and expired as Free.
-    pub fn get_effective_plan(self, status: SubscriptionStatus) -> Self {
-        match status {
-            SubscriptionStatus::Active | SubscriptionStatus::Grace => self,
-            SubscriptionStatus::Expired => Self::Free,
+impl SubscriptionStatus {
+    /// Returns the status at `now` of a subscription whose renewal is due at `renews_at`.
+    pub fn from_renewal(renews_at: Option<Timestamp>, now: Timestamp) -> Self {
+        match renews_at {
+            Some(renews_at) if renews_at <= now - GRACE_PERIOD => Self::Expired,
+            Some(renews_at) if renews_at <= now => Self::Grace,
+            _ => Self::Active,
         }
     }
 }

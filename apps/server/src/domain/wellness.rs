@@ -87,9 +87,13 @@ pub fn calculate_baseline(previous_entries: &[ItemScores]) -> Option<Baseline> {
     if previous_entries.len() < MIN_BASELINE_ENTRY_COUNT {
         return None;
     }
-    let calculate_mean_of = |get_value: fn(ItemScores) -> i16| {
-        calculate_mean(previous_entries.iter().copied().map(get_value))
-    };
+    calculate_means(previous_entries)
+}
+
+/// Returns `None` when `entries` is empty.
+pub fn calculate_means(entries: &[ItemScores]) -> Option<Baseline> {
+    let calculate_mean_of =
+        |get_value: fn(ItemScores) -> i16| calculate_mean(entries.iter().copied().map(get_value));
     Some(Baseline {
         score: calculate_mean_of(ItemScores::calculate_score)?,
         sleep: calculate_mean_of(|items| items.sleep)?,

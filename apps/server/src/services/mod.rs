@@ -19,6 +19,7 @@ pub mod rpe;
 pub mod sessions;
 pub mod sign_in;
 pub mod staff;
+pub mod subscriptions;
 pub mod tags;
 pub mod team_settings;
 pub mod teams;

@@ -9,7 +9,7 @@ use crate::error::{AppError, AppResult};
 
 pub async fn get_effective_plan(connection: &mut Connection, user_id: Uuid) -> AppResult<Plan> {
     let subscription = db::subscriptions::find_subscription(connection, user_id).await?;
-    Ok(subscription.map_or(Plan::Free, |stored| stored.plan.get_effective_plan(stored.status)))
+    Ok(subscription.map_or(Plan::Free, |stored| stored.get_effective_plan()))
 }
 
 /// Requires that `owner_id` can own the unarchived team `team_id` beside their other teams.

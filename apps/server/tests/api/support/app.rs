@@ -23,6 +23,7 @@ use super::database::TestDatabase;
 use super::get_string;
 use super::mailer::RecordingMailer;
 use super::push_sender::RecordingPushSender;
+use super::receipt_verifier::FakeReceiptVerifier;
 
 /// A Friday. Teams are in UTC unless a test chooses a zone.
 pub const START_TIME: &str = "2027-01-15T07:00:00Z";
@@ -72,6 +73,7 @@ pub async fn spawn_app_with(configure_state: impl FnOnce(&mut AppState)) -> Test
         mailer: mailer.clone(),
         push_sender: push_sender.clone(),
         live_hub: LiveHub::start(database.connector.clone()),
+        receipt_verifier: Arc::new(FakeReceiptVerifier(clock.clone())),
         auth_secret: "a secret of at least 32 characters".parse().unwrap(),
         media_store: Arc::new(DiskMediaStore::open(media_directory.path()).unwrap()),
         webauthn: configure_webauthn(&public_url, &app_identity).unwrap().build().unwrap(),

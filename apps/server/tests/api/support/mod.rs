@@ -5,6 +5,8 @@ pub mod database;
 pub mod mailer;
 #[path = "../../../dev/fakes/push_sender.rs"]
 pub mod push_sender;
+#[path = "../../../dev/fakes/receipt_verifier.rs"]
+pub mod receipt_verifier;
 pub mod smtp_server;
 pub mod team;
 

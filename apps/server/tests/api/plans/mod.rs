@@ -1,0 +1,39 @@
+mod limits;
+
+use squadwell_server::domain::plan::{Plan, SubscriptionStatus};
+
+use crate::support::client::Response;
+use crate::support::*;
+
+pub async fn create_team_on_plan(plan: Plan) -> TestTeam {
+    let team = spawn_app().await.create_team().await;
+    change_plan(&team, plan).await;
+    team
+}
+
+pub async fn change_plan(team: &TestTeam, plan: Plan) {
+    team.app.set_subscription(&team.owner, plan, SubscriptionStatus::Active).await;
+}
+
+#[track_caller]
+pub fn assert_plan_limit(response: &Response, limit: &str) {
+    response.assert_error(402, "planLimitReached");
+    assert_eq!(response.body["details"]["limit"], limit);
+}
+
+/// Advances the clock first, so that each team is younger than the one before it.
+async fn post_team(app: &TestApp, owner: &Client) -> Response {
+    app.advance_minutes(1);
+    owner.post("/teams", json!({ "id": Uuid::new_v4(), "name": "U16", "timeZone": "UTC" })).await
+}
+
+async fn add_younger_team(team: &TestTeam) -> TestTeam {
+    let id = get_string(&post_team(&team.app, &team.owner).await.expect_success(), "id");
+    TestTeam { app: team.app.clone(), id, owner: team.owner.clone() }
+}
+
+/// Oldest team first.
+async fn list_read_only_reasons(client: &Client) -> Value {
+    let me = client.get("/me").await.expect_success();
+    pluck_field(&pluck_field(&me["memberships"], "team"), "readOnlyReason")
+}
