@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 import { createDeviceServices } from '../src/platform/deviceServices';
 import type { Services } from '../src/platform/services';
+import { browserPhotoFiles } from './standIns/browserPhotoFiles';
 import { browserSecureStorage } from './standIns/browserSecureStorage';
 
 declare global {
@@ -18,6 +19,7 @@ function getDevApiUrl(): string {
 
 /** Replace the modules that exist only on iOS and Android. */
 const browserStandIns: Partial<Services> = {
+  photoFiles: browserPhotoFiles,
   secureStorage: browserSecureStorage,
 };
 

@@ -4,6 +4,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { ApiProvider } from './api/ApiContext';
 import { useAuth } from './auth/AuthProvider';
 import { CurrentTeamProvider } from './auth/currentTeam';
+import { ImageOutboxProvider } from './features/photos/ImageOutboxProvider';
 import { OutboxProvider } from './sync/OutboxProvider';
 import { QueryCacheProvider } from './sync/QueryCacheProvider';
 import { createQueryClient } from './sync/queryClient';
@@ -24,7 +25,9 @@ export function UserScope({ children }: { children: ReactNode }): ReactElement {
     <ApiProvider key={token} token={token}>
       <QueryCacheProvider userId={userId}>
         <OutboxProvider userId={userId} kinds={writeKinds}>
-          <CurrentTeamProvider>{children}</CurrentTeamProvider>
+          <ImageOutboxProvider userId={userId}>
+            <CurrentTeamProvider>{children}</CurrentTeamProvider>
+          </ImageOutboxProvider>
         </OutboxProvider>
       </QueryCacheProvider>
     </ApiProvider>

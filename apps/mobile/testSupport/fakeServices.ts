@@ -1,8 +1,12 @@
 import type { SecureStorage, Services } from '../src/platform/services';
+import { createFakePhotoFiles, fakePasskeys, fakePhotoPicker } from './accountFakes';
 
 export function createFakeServices(): Services {
   return {
     apiUrl: 'https://api.squadwell.test',
+    passkeys: fakePasskeys,
+    photoFiles: createFakePhotoFiles(),
+    photoPicker: fakePhotoPicker,
     secureStorage: createMemoryStorage(),
   };
 }

@@ -17,7 +17,7 @@ import {
   saveCredentials,
 } from './credentials';
 
-type SignOutReason = 'requested' | 'tokenRejected';
+type SignOutReason = 'accountDeleted' | 'requested' | 'tokenRejected';
 type SignOutListener = () => Promise<unknown> | void;
 
 interface AuthState {
@@ -57,7 +57,12 @@ export function AuthProvider({ children }: { children: ReactNode }): ReactElemen
         signOut: async (signOutReason) => {
           await deleteCredentials(secureStorage);
           await Promise.allSettled([...signOutListeners].map(async (listener) => listener()));
-          setState({ credentials: null, signOutReason });
+          // A request in flight can get 401 after a sign-out that the user asked for.
+          setState((current) =>
+            current?.credentials === null && signOutReason === 'tokenRejected'
+              ? current
+              : { credentials: null, signOutReason },
+          );
         },
       },
     [secureStorage, signOutListeners, state],

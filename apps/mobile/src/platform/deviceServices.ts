@@ -1,3 +1,6 @@
+import { passkeys } from './passkeys';
+import { photoFiles } from './photoFiles';
+import { photoPicker } from './photoPicker';
 import { secureStorage } from './secureStorage';
 import type { Services } from './services';
 
@@ -5,6 +8,9 @@ import type { Services } from './services';
 export function createDeviceServices(apiUrl: string): Services {
   return {
     apiUrl,
+    passkeys,
+    photoFiles,
+    photoPicker,
     secureStorage,
   };
 }

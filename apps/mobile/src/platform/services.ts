@@ -1,6 +1,9 @@
 import { createContext } from 'react';
 
 import { useRequiredContext } from '../lib/useRequiredContext';
+import type { Passkeys } from './passkeys';
+import type { PhotoFiles } from './photoFiles';
+import type { PhotoPicker } from './photoPicker';
 
 export interface SecureStorage {
   getItem: (key: string) => Promise<string | null>;
@@ -12,6 +15,9 @@ export interface SecureStorage {
 export interface Services {
   /** Base URL of the API server. */
   apiUrl: string;
+  passkeys: Passkeys;
+  photoFiles: PhotoFiles;
+  photoPicker: PhotoPicker;
   secureStorage: SecureStorage;
 }
 

@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { applyServerError } from '../api/formErrors';
 import { FormError } from '../features/forms/FormError';
 import { FormIntro } from '../features/forms/FormIntro';
+import { PasskeySignInButton } from '../features/passkeys/PasskeySignInButton';
 import { useRequestCodeMutation } from '../features/signIn/signInMutations';
 import { Button, FormTextField, Screen } from '../ui';
 
@@ -59,6 +60,7 @@ export function SignInScreen({ route }: Props): ReactElement {
         onSubmitEditing={submitForm}
       />
       <FormError errors={form.formState.errors} />
+      <PasskeySignInButton />
     </Screen>
   );
 }

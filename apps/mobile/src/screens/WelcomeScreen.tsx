@@ -18,6 +18,9 @@ export function WelcomeScreen(): ReactElement {
           message="Sign in again to carry on. Anything unsent is kept for you."
         />
       )}
+      {signOutReason === 'accountDeleted' && (
+        <Banner icon="checkmark-circle-outline" message="Your account has been deleted." />
+      )}
       <NavigationCard
         highlighted
         icon="clipboard-outline"

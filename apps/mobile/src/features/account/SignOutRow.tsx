@@ -3,25 +3,21 @@ import type { ReactElement } from 'react';
 import { useApi } from '../../api/ApiContext';
 import { getErrorMessage } from '../../api/errorMessages';
 import { useAuth } from '../../auth/AuthProvider';
-import { formatCount } from '../../lib/format';
-import { usePendingWrites, useRejectedWrites } from '../../sync/useWrites';
 import { ListRow, useConfirm, useSnackbar } from '../../ui';
+import { useUnsentWarning } from './useUnsentWarning';
 
 export function SignOutRow(): ReactElement {
   const api = useApi();
   const { signOut } = useAuth();
   const confirm = useConfirm();
   const showSnackbar = useSnackbar();
-  const unsentCount = usePendingWrites().length + useRejectedWrites().length;
+  const unsentWarning = useUnsentWarning();
 
   async function confirmSignOut(): Promise<void> {
     const isConfirmed = await confirm({
       title: 'Sign out?',
-      message:
-        unsentCount > 0
-          ? `${formatCount(unsentCount, 'item')} on this phone ${unsentCount === 1 ? 'has' : 'have'} not been sent. Nobody sees unsent items until you sign in here again.`
-          : 'Your data stays in your account, and is removed from this phone.',
-      confirmLabel: unsentCount > 0 ? 'Sign out anyway' : 'Sign out',
+      message: unsentWarning ?? 'Your data stays in your account, and is removed from this phone.',
+      confirmLabel: unsentWarning ? 'Sign out anyway' : 'Sign out',
       destructive: true,
     });
     if (!isConfirmed) {

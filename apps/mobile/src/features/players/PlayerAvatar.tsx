@@ -2,9 +2,11 @@ import type { ReactNode } from 'react';
 
 import type { Schemas } from '../../api/types';
 import { Avatar } from '../../ui';
+import { useImageSource } from '../photos/useImageSource';
 
-type Props = { player: Pick<Schemas['PlayerSummary'], 'name' | 'photoUrl'>; size?: number };
+type Props = { player: Schemas['PlayerSummary']; size?: number };
 
 export function PlayerAvatar({ player, size }: Props): ReactNode {
-  return <Avatar name={player.name} size={size} />;
+  const source = useImageSource(player.id, player.photoUrl);
+  return <Avatar name={player.name} size={size} source={source} />;
 }

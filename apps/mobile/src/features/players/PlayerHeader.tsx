@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 
 import type { Schemas } from '../../api/types';
 import { Badge, Stack, Text } from '../../ui';
-import { PlayerAvatar } from './PlayerAvatar';
+import { PlayerPhotoPicker } from './PlayerPhotoPicker';
 
 export function PlayerHeader({ player }: { player: Schemas['Player'] }): ReactNode {
   return (
     <Stack direction="row">
-      <PlayerAvatar player={player} size={64} />
+      <PlayerPhotoPicker player={player} size={64} />
       <Stack gap="xs" flex>
         <Text variant="heading" role="heading">
           {player.name}

@@ -3,6 +3,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useApi } from '../../api/ApiContext';
 import { unwrap } from '../../api/client';
 import { useAuth } from '../../auth/AuthProvider';
+import { schedulePasskeyOffer } from '../passkeys/passkeyOfferStore';
 
 export function useRequestCodeMutation(): UseMutationResult<unknown, Error, string> {
   const api = useApi();
@@ -19,6 +20,7 @@ export function useVerifyCodeMutation(email: string): UseMutationResult<void, Er
     mutationFn: async (code) => {
       const body = { email, code };
       const { token, user } = await unwrap(api.POST('/auth/code/verify', { body }));
+      schedulePasskeyOffer(user.id);
       await signIn({ token, userId: user.id });
     },
   });

@@ -5,7 +5,8 @@ import { useOptionalMembership } from '../../auth/currentTeam';
 import { getCalendarDate } from '../../lib/dates';
 import { formatCompletion, formatCount } from '../../lib/format';
 import { useNow } from '../../sync/useNow';
-import { Avatar, Badge, Card, Icon, ProgressBar, Stack, Text } from '../../ui';
+import { Badge, Card, Icon, ProgressBar, Stack, Text } from '../../ui';
+import { TeamLogo } from '../photos/TeamLogo';
 import { ROLE_LABELS } from './roleLabels';
 import { useOpenTeam } from './useOpenTeam';
 
@@ -27,7 +28,7 @@ export function TeamCard({ membership, summary }: TeamCardProps): ReactElement {
   return (
     <Card highlighted={isCurrent} onPress={() => openTeam(team.id)}>
       <Stack direction="row">
-        <Avatar name={team.name} size={48} />
+        <TeamLogo team={team} size={48} />
         <Stack gap="none" flex>
           <Text variant="subheading" numberOfLines={2}>
             {team.name}

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+
+import type { Schemas } from '../../api/types';
+import { getCalendarDate, getDeviceTimeZone } from '../../lib/dates';
+import { formatDate } from '../../lib/format';
+import { HeaderIconButton, ListRow, useConfirm } from '../../ui';
+import { useErrorSnackbar } from '../forms/useErrorSnackbar';
+import { useRemovePasskeyMutation } from './passkeyQueries';
+
+export function PasskeyRow({ passkey }: { passkey: Schemas['Passkey'] }): ReactElement {
+  const { id, name, createdAt, lastUsedAt } = passkey;
+  const confirm = useConfirm();
+  const showError = useErrorSnackbar();
+  const removePasskey = useRemovePasskeyMutation();
+  const lastUse = lastUsedAt === null ? 'Not used yet' : `Last used ${formatDay(lastUsedAt)}`;
+
+  async function confirmRemoval(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: 'Remove this passkey?',
+      message: `The passkey from ${name} will no longer sign you in. You can always use an email code.`,
+      confirmLabel: 'Remove passkey',
+      destructive: true,
+    });
+    if (isConfirmed) {
+      removePasskey.mutate(id, { onError: showError });
+    }
+  }
+
+  return (
+    <ListRow
+      icon="key-outline"
+      title={name}
+      subtitle={`Added ${formatDay(createdAt)}\n${lastUse}`}
+      trailing={
+        <HeaderIconButton
+          icon="trash-outline"
+          label={`Remove ${name}`}
+          color="textMuted"
+          onPress={confirmRemoval}
+        />
+      }
+    />
+  );
+}
+
+function formatDay(timestamp: string): string {
+  return formatDate(getCalendarDate(timestamp, getDeviceTimeZone()), 'full');
+}

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+
+import { useCurrentTeam } from '../../auth/currentTeam';
+import { Stack } from '../../ui';
+import { useIsTeamWritable } from '../teams/useIsTeamWritable';
+import { ImagePickerButton } from './ImagePickerButton';
+import { TeamLogo } from './TeamLogo';
+
+/** The current team's logo, for staff. A change is saved at once, apart from any form around it. */
+export function TeamLogoPicker(): ReactElement {
+  const team = useCurrentTeam();
+  const isWritable = useIsTeamWritable();
+  const logo = <TeamLogo team={team} size={88} />;
+
+  return (
+    <Stack align="center">
+      {isWritable ? (
+        <ImagePickerButton
+          target={{ kind: 'logo', id: team.id, name: team.name }}
+          url={team.logoUrl}
+        >
+          {logo}
+        </ImagePickerButton>
+      ) : (
+        logo
+      )}
+    </Stack>
+  );
+}

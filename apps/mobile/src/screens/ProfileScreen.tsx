@@ -1,0 +1,72 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { applyServerError } from '../api/formErrors';
+import { useIsPlayer } from '../auth/currentTeam';
+import { useMeQuery } from '../auth/useMeQuery';
+import { useRenameUserMutation } from '../features/account/accountMutations';
+import { displayNameSchema, getChosenName } from '../features/account/displayName';
+import { OwnPhotoPicker } from '../features/account/OwnPhotoPicker';
+import { FormError } from '../features/forms/FormError';
+import { Button, FormTextField, ListRow, RowGroup, Screen, useUnsavedChangesGuard } from '../ui';
+
+const profileSchema = z.object({ displayName: displayNameSchema.min(1, 'Enter your name.') });
+
+export function ProfileScreen(): ReactElement {
+  const navigation = useNavigation();
+  const isPlayer = useIsPlayer();
+  const user = useMeQuery().data?.user;
+  const renameUser = useRenameUserMutation();
+  const form = useForm({
+    resolver: zodResolver(profileSchema),
+    defaultValues: { displayName: (user && getChosenName(user)) ?? '' },
+  });
+  const { isDirty, errors } = form.formState;
+  const { allowLeave } = useUnsavedChangesGuard(isDirty);
+
+  const submitForm = form.handleSubmit(({ displayName }) =>
+    renameUser.mutate(displayName, {
+      onSuccess: () => {
+        allowLeave();
+        navigation.goBack();
+      },
+      onError: (error) => applyServerError(form, error),
+    }),
+  );
+
+  return (
+    <Screen
+      footer={
+        <Button
+          label="Save name"
+          disabled={!isDirty}
+          loading={renameUser.isPending}
+          onPress={submitForm}
+        />
+      }
+    >
+      {isPlayer && <OwnPhotoPicker />}
+      <FormTextField
+        control={form.control}
+        name="displayName"
+        label="Your name"
+        hint={
+          isPlayer
+            ? 'For your account. Your coach sets your name in the team.'
+            : 'Players see it when they join, and so do the other staff.'
+        }
+        autoComplete="name"
+        autoCapitalize="words"
+        enterKeyHint="done"
+        onSubmitEditing={submitForm}
+      />
+      <FormError errors={errors} />
+      <RowGroup>
+        <ListRow icon="mail-outline" tone="neutral" title="Email address" subtitle={user?.email} />
+      </RowGroup>
+    </Screen>
+  );
+}
