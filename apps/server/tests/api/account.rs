@@ -78,7 +78,8 @@ async fn export_data(client: &Client) -> Value {
 
 #[actix_web::test]
 async fn display_name_is_trimmed_and_stored() {
-    let user = spawn_app().await.create_user().await;
+    let app = spawn_app().await;
+    let user = app.create_user().await;
 
     user.put("/me", json!({ "displayName": " Alex Kim " })).await.expect_success();
 
@@ -87,7 +88,8 @@ async fn display_name_is_trimmed_and_stored() {
 
 #[actix_web::test]
 async fn blank_display_name_is_refused() {
-    let user = spawn_app().await.create_user().await;
+    let app = spawn_app().await;
+    let user = app.create_user().await;
 
     user.put("/me", json!({ "displayName": " " })).await.assert_invalid_field("displayName");
 }
@@ -216,7 +218,8 @@ async fn deletion_deletes_the_photo_file() {
 
 #[actix_web::test]
 async fn deletion_revokes_the_token() {
-    let user = spawn_app().await.create_user().await;
+    let app = spawn_app().await;
+    let user = app.create_user().await;
 
     user.delete("/me").await.expect_success();
 

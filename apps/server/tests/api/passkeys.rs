@@ -159,7 +159,8 @@ async fn passkey_works_while_sign_in_codes_are_rate_limited() {
 
 #[actix_web::test]
 async fn registration_requires_a_discoverable_credential() {
-    let user = spawn_app().await.create_user().await;
+    let app = spawn_app().await;
+    let user = app.create_user().await;
 
     let challenge = request_challenge(&user, REGISTER_PATH).await;
 
@@ -168,7 +169,7 @@ async fn registration_requires_a_discoverable_credential() {
 
 #[actix_web::test]
 async fn registration_excludes_existing_passkeys() {
-    let (_, user, authenticator) = create_user_with_passkey().await;
+    let (_app, user, authenticator) = create_user_with_passkey().await;
 
     let challenge = request_challenge(&user, REGISTER_PATH).await;
 
@@ -178,7 +179,8 @@ async fn registration_excludes_existing_passkeys() {
 
 #[actix_web::test]
 async fn registration_challenge_is_single_use() {
-    let user = spawn_app().await.create_user().await;
+    let app = spawn_app().await;
+    let user = app.create_user().await;
     let registration = Authenticator::new().create_registration(&user).await;
     user.post(REGISTER_PATH, registration.clone()).await.expect_success();
 
@@ -197,7 +199,8 @@ async fn registration_challenge_of_another_user_is_refused() {
 
 #[actix_web::test]
 async fn user_has_at_most_20_passkeys() {
-    let user = spawn_app().await.create_user().await;
+    let app = spawn_app().await;
+    let user = app.create_user().await;
     for _ in 0..20 {
         user.register_passkey().await;
     }
@@ -242,7 +245,8 @@ async fn another_user_cannot_remove_a_passkey() {
 
 #[actix_web::test]
 async fn apple_association_names_the_configured_app() {
-    let client = spawn_app().await.create_anonymous_client();
+    let app = spawn_app().await;
+    let client = app.create_anonymous_client();
 
     let response = client.get("/.well-known/apple-app-site-association").await;
 
@@ -260,7 +264,8 @@ async fn apple_association_names_the_configured_app() {
 
 #[actix_web::test]
 async fn asset_links_name_the_configured_app() {
-    let client = spawn_app().await.create_anonymous_client();
+    let app = spawn_app().await;
+    let client = app.create_anonymous_client();
 
     let asset_links = client.get("/.well-known/assetlinks.json").await.expect_success();
 
