@@ -5,6 +5,9 @@ import { Controller, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { applyServerError } from '../api/formErrors';
+import { useMeQuery } from '../auth/useMeQuery';
+import { useRenameUserMutation } from '../features/account/accountMutations';
+import { displayNameSchema, getChosenName } from '../features/account/displayName';
 import { FormError } from '../features/forms/FormError';
 import { FormIntro } from '../features/forms/FormIntro';
 import { teamNameSchema } from '../features/teams/teamNameSchema';
@@ -14,35 +17,44 @@ import { getDeviceTimeZone } from '../lib/dates';
 import { listTimeZoneOptions } from '../lib/timeZones';
 import { Button, FormTextField, OptionPickerField, Screen, useUnsavedChangesGuard } from '../ui';
 
-const newTeamSchema = z.object({ name: teamNameSchema, timeZone: z.string() });
+const newTeamSchema = z.object({
+  name: teamNameSchema,
+  displayName: displayNameSchema,
+  timeZone: z.string(),
+});
 
 export function NewTeamScreen(): ReactElement {
   const openTeam = useOpenTeam();
   const createTeam = useCreateTeamMutation();
+  const renameUser = useRenameUserMutation();
+  const user = useMeQuery().data?.user;
+  const [needsDisplayName] = useState(user !== undefined && getChosenName(user) === undefined);
   // One id for all attempts, so that a retry after a lost response creates no second team.
   const [teamId] = useState(() => randomUUID());
   const form = useForm({
     resolver: zodResolver(newTeamSchema),
-    defaultValues: { name: '', timeZone: getDeviceTimeZone() },
+    defaultValues: { name: '', displayName: '', timeZone: getDeviceTimeZone() },
   });
   const { allowLeave } = useUnsavedChangesGuard(form.formState.isDirty);
 
-  const submitForm = form.handleSubmit((values) =>
-    createTeam.mutate(
-      { id: teamId, ...values },
-      {
-        onSuccess: () => {
-          allowLeave();
-          openTeam(teamId);
-        },
-        onError: (error) => applyServerError(form, error),
-      },
-    ),
-  );
+  const submitForm = form.handleSubmit(async ({ displayName, ...team }) => {
+    try {
+      if (displayName !== '') {
+        await renameUser.mutateAsync(displayName);
+      }
+      await createTeam.mutateAsync({ id: teamId, ...team });
+      allowLeave();
+      openTeam(teamId);
+    } catch (error) {
+      applyServerError(form, error);
+    }
+  });
 
   return (
     <Screen
-      footer={<Button label="Create team" loading={createTeam.isPending} onPress={submitForm} />}
+      footer={
+        <Button label="Create team" loading={form.formState.isSubmitting} onPress={submitForm} />
+      }
     >
       <FormIntro
         icon="shield-outline"
@@ -56,9 +68,21 @@ export function NewTeamScreen(): ReactElement {
         placeholder="For example, U18"
         autoCapitalize="words"
         autoFocus
-        enterKeyHint="done"
-        onSubmitEditing={submitForm}
+        enterKeyHint={needsDisplayName ? 'next' : 'done'}
+        onSubmitEditing={needsDisplayName ? () => form.setFocus('displayName') : submitForm}
       />
+      {needsDisplayName && (
+        <FormTextField
+          control={form.control}
+          name="displayName"
+          label="Your name"
+          hint="So that players know who invited them."
+          autoComplete="name"
+          autoCapitalize="words"
+          enterKeyHint="done"
+          onSubmitEditing={submitForm}
+        />
+      )}
       <Controller
         control={form.control}
         name="timeZone"

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useCurrentPlayerId } from '../auth/currentTeam';
 import { SyncStatusBanner } from '../features/outbox/SyncStatusBanner';
+import { PasskeyOffer } from '../features/passkeys/PasskeyOffer';
 import { Greeting } from '../features/playerHome/Greeting';
 import {
   isAwaitingFirstResponse,
@@ -34,6 +35,7 @@ export function PlayerHomeScreen(): ReactElement {
       ) : (
         <TodayWellnessCard playerId={playerId} />
       )}
+      <PasskeyOffer />
       <QueryContent query={homeQuery} skeleton={<Skeleton height={160} />}>
         {() => (
           <>

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import type { Schemas } from '../api/types';
 import { useMeQuery } from '../auth/useMeQuery';
 import { SyncStatusBanner } from '../features/outbox/SyncStatusBanner';
+import { PasskeyOffer } from '../features/passkeys/PasskeyOffer';
 import { TeamCard } from '../features/teams/TeamCard';
 import { useTeamCardsQuery } from '../features/teams/teamQueries';
 import { Button, EmptyState, NavigationCard, QueryScreen, SectionLabel, SkeletonList } from '../ui';
@@ -37,6 +38,7 @@ export function TeamListScreen(): ReactElement {
     >
       {({ memberships }) => (
         <>
+          <PasskeyOffer />
           {memberships.length === 0 && (
             <EmptyState
               icon="shield-outline"
