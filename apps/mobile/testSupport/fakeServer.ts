@@ -28,7 +28,7 @@ export interface RecordedRequest {
   method: string;
   url: URL;
   headers: Headers;
-  /** The parsed JSON body, or undefined. */
+  /** The parsed JSON body, the parts of a form by name, or undefined. */
   body: unknown;
 }
 
@@ -92,13 +92,16 @@ export function createErrorResponse(
 
 async function recordRequest(request: Request): Promise<RecordedRequest> {
   const { method, headers } = request;
-  const isJson = headers.get('Content-Type') === 'application/json';
-  return {
-    method,
-    headers,
-    url: new URL(request.url),
-    body: isJson ? await request.json() : undefined,
-  };
+  return { method, headers, url: new URL(request.url), body: await parseBody(request) };
+}
+
+async function parseBody(request: Request): Promise<unknown> {
+  const contentType = request.headers.get('Content-Type');
+  if (contentType?.startsWith('multipart/form-data')) {
+    const form: unknown = await request.formData();
+    return Object.fromEntries(form as Iterable<[string, unknown]>);
+  }
+  return contentType === 'application/json' ? request.json() : undefined;
 }
 
 function matchesRoute({ method, url }: RecordedRequest, route: string): boolean {

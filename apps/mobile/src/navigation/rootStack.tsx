@@ -4,6 +4,7 @@ import { useIsSignedIn, useIsSignedOut } from '../auth/AuthProvider';
 import { useHasTeam, useIsStaff } from '../auth/currentTeam';
 import { accountRoutes } from './routes/accountRoutes';
 import { alertRoutes } from './routes/alertRoutes';
+import { importRoutes } from './routes/importRoutes';
 import { joinRoutes } from './routes/joinRoutes';
 import { playerRoutes } from './routes/playerRoutes';
 import { signInRoutes } from './routes/signInRoutes';
@@ -44,6 +45,7 @@ export const rootStack = createNativeStackNavigator({
       if: useIsStaff,
       screens: {
         ...alertRoutes,
+        ...importRoutes,
         ...playerRoutes,
         ...teamSettingsRoutes,
       },

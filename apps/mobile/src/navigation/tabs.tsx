@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 
 import { useHasNoTeam, useIsPlayer, useIsStaff, useOptionalMembership } from '../auth/currentTeam';
+import { ImportHeaderButton } from '../features/import/ImportLinks';
 import { AddPlayerButton } from '../features/players/AddPlayerButton';
 import { SwitchTeamButton } from '../features/teams/SwitchTeamButton';
 import { TeamTitleButton } from '../features/teams/TeamTitleButton';
@@ -43,7 +44,11 @@ export const tabs = createBottomTabNavigator({
     Players: {
       if: useIsStaff,
       screen: PlayersScreen,
-      options: { ...createTabOptions('Players', 'people'), headerRight: () => <AddPlayerButton /> },
+      options: {
+        ...createTabOptions('Players', 'people'),
+        headerLeft: () => <ImportHeaderButton />,
+        headerRight: () => <AddPlayerButton />,
+      },
       linking: 'players',
     },
     History: {

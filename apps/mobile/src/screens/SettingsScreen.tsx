@@ -5,6 +5,7 @@ import { useHasTeam, useIsOwner, useIsStaff } from '../auth/currentTeam';
 import { AccountCard } from '../features/account/AccountCard';
 import { SignOutRow } from '../features/account/SignOutRow';
 import { AppearanceRow } from '../features/appearance/AppearanceRow';
+import { ImportSettingsRow } from '../features/import/ImportLinks';
 import { SyncSettingsRow } from '../features/outbox/SyncSettingsRow';
 import { ReadOnlyBanner } from '../features/teams/ReadOnlyBanner';
 import { TeamSwitchRow } from '../features/teams/TeamSwitchRow';
@@ -38,6 +39,7 @@ export function SettingsScreen(): ReactElement {
         {isStaff && <TagsRow />}
         {isStaff && <InvitePlayersRow />}
         {isStaff && <StaffRow />}
+        {isStaff && <ImportSettingsRow />}
         <TeamSwitchRow />
       </RowGroup>
 

@@ -27,6 +27,7 @@ export * from './NavigationCard';
 export * from './NextPageFooter';
 export * from './OptionPickerField';
 export * from './OptionRow';
+export * from './OptionSheet';
 export * from './PickerField';
 export * from './ProgressBar';
 export * from './QueryContent';

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import type { Schemas } from '../../api/types';
 import { formatCount } from '../../lib/format';
 import { Button, Card, type IconName, IconTile, Stack, Text } from '../../ui';
+import { ImportLinkButton } from '../import/ImportLinks';
 import { useIsTeamWritable } from '../teams/useIsTeamWritable';
 
 type StepProps = { icon: IconName; title: string; description: string; isDone?: boolean };
@@ -59,6 +60,7 @@ export function GettingStartedCard({ dashboard }: { dashboard: Schemas['Dashboar
             disabled={!isWritable}
             onPress={() => navigation.navigate('AddPlayer')}
           />
+          <ImportLinkButton />
         </Stack>
       </Stack>
     </Card>
