@@ -53,7 +53,9 @@ test("a player's profile and photo", async ({ page }) => {
 test('a team logo', async ({ page }) => {
   const { coach, teamId } = await createTeam('Riverside U18');
   await openApp(page, coach, { teamId, path: '/settings' });
-  await getButton(page, /Riverside U18/).first().click();
+  await getButton(page, /Riverside U18/)
+    .first()
+    .click();
   await getButton(page, 'Add logo').click();
   await chooseFromLibrary(page, await drawLogo(page));
   await expect(getButton(page, /^Change logo$/)).toBeVisible();

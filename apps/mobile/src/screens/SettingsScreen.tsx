@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useHasTeam, useIsOwner, useIsStaff } from '../auth/currentTeam';
 import { AccountCard } from '../features/account/AccountCard';
-import { SignOutRow } from '../features/account/SignOutRow';
+import { AccountSection } from '../features/account/AccountSection';
 import { AppearanceRow } from '../features/appearance/AppearanceRow';
 import { ImportSettingsRow } from '../features/import/ImportLinks';
 import { SyncSettingsRow } from '../features/outbox/SyncSettingsRow';
@@ -59,10 +59,7 @@ export function SettingsScreen(): ReactElement {
         </>
       )}
 
-      <SectionLabel title="Account" />
-      <RowGroup>
-        <SignOutRow />
-      </RowGroup>
+      <AccountSection />
 
       <Text variant="caption" color="textMuted" align="center">
         Squadwell {Constants.expoConfig?.version}

@@ -9,6 +9,7 @@ import { useCurrentTeam } from '../auth/currentTeam';
 import { FormError } from '../features/forms/FormError';
 import { OptionalPastDateField } from '../features/forms/OptionalPastDateField';
 import { createTextSchema } from '../features/forms/textSchema';
+import { TeamLogoPicker } from '../features/photos/TeamLogoPicker';
 import { ReadOnlyBanner } from '../features/teams/ReadOnlyBanner';
 import { teamNameSchema } from '../features/teams/teamNameSchema';
 import { useIsTeamWritable } from '../features/teams/useIsTeamWritable';
@@ -62,6 +63,7 @@ export function TeamDetailsScreen(): ReactNode {
     return (
       <Screen>
         <ReadOnlyBanner />
+        <TeamLogoPicker />
         <TeamDetailsSummary />
       </Screen>
     );
@@ -70,6 +72,7 @@ export function TeamDetailsScreen(): ReactNode {
   return (
     <Screen footer={<Button label="Save" loading={updateTeam.isPending} onPress={submitForm} />}>
       <Stack gap="lg">
+        <TeamLogoPicker />
         <FormError errors={form.formState.errors} />
         <FormTextField
           control={form.control}

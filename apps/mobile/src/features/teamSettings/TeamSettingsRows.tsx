@@ -3,14 +3,15 @@ import type { ReactNode } from 'react';
 
 import { useCurrentTeam } from '../../auth/currentTeam';
 import { formatTimeZone } from '../../lib/timeZones';
-import { Avatar, ListRow } from '../../ui';
+import { ListRow } from '../../ui';
+import { TeamLogo } from '../photos/TeamLogo';
 
 export function TeamDetailsRow(): ReactNode {
   const navigation = useNavigation();
   const team = useCurrentTeam();
   return (
     <ListRow
-      leading={<Avatar name={team.name} />}
+      leading={<TeamLogo team={team} />}
       title={team.name}
       subtitle={[team.sport, formatTimeZone(team.timeZone)].filter(Boolean).join(' · ')}
       accessibilityLabel={`${team.name}, team details`}

@@ -26,7 +26,10 @@ beforeEach(() => {
 });
 
 async function openSignIn(overrides = {}) {
-  await renderSignedOutApp({ ...createFakeServices(), passkeys: { ...fakePasskeys, ...overrides } });
+  await renderSignedOutApp({
+    ...createFakeServices(),
+    passkeys: { ...fakePasskeys, ...overrides },
+  });
   await pressButton('Sign in');
 }
 

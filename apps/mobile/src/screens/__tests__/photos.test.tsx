@@ -64,7 +64,9 @@ test('an uploaded photo replaces its local copy', async () => {
 
   await choosePhoto();
 
-  await waitFor(() => expect(getPhotoSource()?.uri).toBe('https://api.squadwell.test/media/photo-1'));
+  await waitFor(() =>
+    expect(getPhotoSource()?.uri).toBe('https://api.squadwell.test/media/photo-1'),
+  );
   expect(fileNames.size).toBe(0);
 });
 
@@ -122,7 +124,9 @@ test('a refused upload is explained and gives initials', async () => {
 });
 
 test('denied camera access gives initials and a link to the system settings', async () => {
-  await openProfile(null, { photoPicker: { pickImage: () => Promise.resolve({ status: 'denied' }) } });
+  await openProfile(null, {
+    photoPicker: { pickImage: () => Promise.resolve({ status: 'denied' }) },
+  });
 
   await pressButton('Add photo');
   await pressButton('Take a photo');
