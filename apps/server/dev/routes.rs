@@ -8,6 +8,7 @@ use squadwell_server::domain::calendar::BoundedTimestamp;
 use squadwell_server::domain::email_address::EmailAddress;
 use squadwell_server::domain::plan::{Plan, SubscriptionStatus};
 use squadwell_server::error::{AppError, AppResult};
+use squadwell_server::jobs::notifications::{Queue, drain_queue};
 use squadwell_server::routes::auth::SignInResponse;
 use squadwell_server::routes::http::input::{JsonBody, QueryParams};
 use squadwell_server::services::auth_tokens::issue_token;
@@ -18,10 +19,12 @@ use squadwell_server::{db, jobs, services};
 use crate::demo::logins::{TEST_LOGINS, TestLogin};
 use crate::fakes::clock::AdjustableClock;
 use crate::fakes::mailer::RecordingMailer;
+use crate::fakes::push_sender::RecordingPushSender;
 
 pub fn configure_routes(config: &mut ServiceConfig) {
     config
         .service(list_emails)
+        .service(list_pushes)
         .service(list_logins)
         .service(sign_in)
         .service(set_clock)
@@ -49,6 +52,27 @@ async fn list_emails(
         EmailResponse { to: email.to.as_str().to_owned(), subject: email.subject, text: email.text }
     });
     Json(emails.collect())
+}
+
+#[derive(Serialize)]
+struct PushResponse {
+    token: String,
+    title: String,
+    body: String,
+}
+
+/// Includes the pushes of every write that has returned, without waiting for the next tick.
+#[get("/dev/pushes")]
+async fn list_pushes(
+    state: Data<AppState>,
+    push_sender: Data<RecordingPushSender>,
+) -> AppResult<Json<Vec<PushResponse>>> {
+    drain_queue(&state, Queue::CompletionChecks).await?;
+    drain_queue(&state, Queue::Pushes).await?;
+    let pushes = push_sender.list_pushes().await.into_iter();
+    let responses =
+        pushes.map(|push| PushResponse { token: push.token, title: push.title, body: push.body });
+    Ok(Json(responses.collect()))
 }
 
 #[get("/dev/logins")]

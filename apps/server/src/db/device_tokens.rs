@@ -7,7 +7,9 @@ use crate::domain::notification::{DevicePlatform, NotificationCategory};
 
 const MAX_DEVICES_PER_USER: i64 = 20;
 
-#[derive(Debug, Clone, Copy, Deserialize, ToSchema, HasQuery, QueryableByName, Insertable, AsChangeset)]
+#[derive(
+    Debug, Clone, Copy, Deserialize, ToSchema, HasQuery, QueryableByName, Insertable, AsChangeset,
+)]
 #[serde(rename_all = "camelCase")]
 #[diesel(table_name = device_tokens)]
 pub struct NotificationToggles {

@@ -30,6 +30,29 @@ diesel::table! {
 }
 
 diesel::table! {
+    completion_checks (id) {
+        id -> Int8,
+        team_id -> Uuid,
+        session_id -> Nullable<Uuid>,
+    }
+}
+
+diesel::table! {
+    device_tokens (token) {
+        token -> Text,
+        user_id -> Uuid,
+        auth_token_id -> Nullable<Uuid>,
+        platform -> Text,
+        wellness -> Bool,
+        rpe -> Bool,
+        low_wellness -> Bool,
+        sessions -> Bool,
+        weekly_summary -> Bool,
+        updated_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
     idempotency_records (user_id, key) {
         user_id -> Uuid,
         key -> Uuid,
@@ -91,6 +114,35 @@ diesel::table! {
         name -> Text,
         created_at -> Timestamptz,
         last_used_at -> Nullable<Timestamptz>,
+    notifications (id) {
+        id -> Int8,
+        user_id -> Uuid,
+        key -> Text,
+        team_id -> Uuid,
+        kind -> Text,
+        title -> Text,
+        body -> Text,
+        session_id -> Nullable<Uuid>,
+        player_id -> Nullable<Uuid>,
+        date -> Nullable<Date>,
+        created_at -> Timestamptz,
+        expires_at -> Timestamptz,
+        received_at -> Nullable<Timestamptz>,
+        read_at -> Nullable<Timestamptz>,
+    }
+}
+
+diesel::table! {
+    pending_emails (notification_id) {
+        notification_id -> Int8,
+        due_at -> Timestamptz,
+        attempt_count -> Int4,
+    }
+}
+
+diesel::table! {
+    pending_pushes (notification_id) {
+        notification_id -> Int8,
     }
 }
 
@@ -159,6 +211,14 @@ diesel::table! {
 }
 
 diesel::table! {
+    scheduled_session_reminders (session_id, kind) {
+        session_id -> Uuid,
+        kind -> Text,
+        due_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
     session_assignments (session_id, player_id) {
         session_id -> Uuid,
         player_id -> Uuid,
@@ -214,6 +274,15 @@ diesel::table! {
 }
 
 diesel::table! {
+    team_notification_schedules (team_id) {
+        team_id -> Uuid,
+        time_zone -> Text,
+        last_run_at -> Timestamptz,
+        next_run_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
     teams (id) {
         id -> Uuid,
         owner_id -> Uuid,
@@ -260,6 +329,8 @@ diesel::table! {
 }
 
 diesel::joinable!(auth_tokens -> users (user_id));
+diesel::joinable!(device_tokens -> auth_tokens (auth_token_id));
+diesel::joinable!(device_tokens -> users (user_id));
 diesel::joinable!(idempotency_records -> teams (team_id));
 diesel::joinable!(idempotency_records -> users (user_id));
 diesel::joinable!(load_evaluations -> players (player_id));
@@ -269,41 +340,56 @@ diesel::joinable!(memberships -> teams (team_id));
 diesel::joinable!(memberships -> users (user_id));
 diesel::joinable!(passkey_challenges -> users (user_id));
 diesel::joinable!(passkeys -> users (user_id));
+diesel::joinable!(notifications -> players (player_id));
+diesel::joinable!(notifications -> sessions (session_id));
+diesel::joinable!(notifications -> teams (team_id));
+diesel::joinable!(notifications -> users (user_id));
+diesel::joinable!(pending_emails -> notifications (notification_id));
+diesel::joinable!(pending_pushes -> notifications (notification_id));
 diesel::joinable!(player_active_periods -> players (player_id));
 diesel::joinable!(player_tags -> players (player_id));
 diesel::joinable!(player_tags -> tags (tag_id));
 diesel::joinable!(players -> teams (team_id));
 diesel::joinable!(purchases -> users (user_id));
 diesel::joinable!(rpe_entries -> users (entered_by));
+diesel::joinable!(scheduled_session_reminders -> sessions (session_id));
 diesel::joinable!(session_assignments -> players (player_id));
 diesel::joinable!(session_assignments -> sessions (session_id));
 diesel::joinable!(sessions -> teams (team_id));
 diesel::joinable!(sessions -> users (created_by));
 diesel::joinable!(subscriptions -> users (user_id));
 diesel::joinable!(tags -> teams (team_id));
+diesel::joinable!(team_notification_schedules -> teams (team_id));
 diesel::joinable!(teams -> users (owner_id));
 diesel::joinable!(wellness_entries -> users (entered_by));
 
 diesel::allow_tables_to_appear_in_same_query!(
     alerts,
     auth_tokens,
+    completion_checks,
+    device_tokens,
     idempotency_records,
     load_evaluations,
     media_files,
     memberships,
     passkey_challenges,
     passkeys,
+    notifications,
+    pending_emails,
+    pending_pushes,
     player_active_periods,
     player_tags,
     players,
     purchases,
     rate_limit_events,
     rpe_entries,
+    scheduled_session_reminders,
     session_assignments,
     sessions,
     sign_in_codes,
     subscriptions,
     tags,
+    team_notification_schedules,
     teams,
     users,
     wellness_entries,

@@ -18,7 +18,8 @@ const BATCH_SIZE: i64 = 5;
 /// Stops at the first batch in which every email fails. Failed emails stay queued.
 pub async fn send_due_emails(state: &AppState) -> AppResult<()> {
     loop {
-        let batch = lease_due_emails(&mut *state.pool.get().await?, state.clock.now(), BATCH_SIZE).await?;
+        let batch =
+            lease_due_emails(&mut *state.pool.get().await?, state.clock.now(), BATCH_SIZE).await?;
         let results = join_all(batch.iter().map(|email| send_pending_email(state, email))).await;
         for error in results.iter().filter_map(|result| result.as_ref().err()) {
             tracing::error!(?error, "cannot send a notification email; it stays queued");
@@ -65,7 +66,8 @@ async fn compose_email(
 /// Follows the signed-in devices or, without one, the last device. `devices` are newest first.
 fn is_email_enabled(devices: &[Device], category: NotificationCategory) -> bool {
     let is_enabled = |device: &Device| device.toggles.is_enabled(category);
-    let mut signed_in_devices = devices.iter().filter(|device| device.auth_token_id.is_some()).peekable();
+    let mut signed_in_devices =
+        devices.iter().filter(|device| device.auth_token_id.is_some()).peekable();
     match signed_in_devices.peek() {
         Some(_) => signed_in_devices.any(is_enabled),
         None => devices.first().is_none_or(is_enabled),

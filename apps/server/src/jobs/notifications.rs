@@ -25,12 +25,20 @@ pub enum Queue {
 /// again. A process waits for the batch of another, so on return all due work is done.
 pub async fn drain_queue(state: &AppState, queue: Queue) -> AppResult<()> {
     let connection = &mut *state.pool.get().await?;
-    while connection.transaction(async |connection| run_batch(state, connection, queue).await).await? > 0 {}
+    while connection
+        .transaction(async |connection| run_batch(state, connection, queue).await)
+        .await?
+        > 0
+    {}
     Ok(())
 }
 
 /// Returns the size of the batch.
-async fn run_batch(state: &AppState, connection: &mut Connection, queue: Queue) -> AppResult<usize> {
+async fn run_batch(
+    state: &AppState,
+    connection: &mut Connection,
+    queue: Queue,
+) -> AppResult<usize> {
     db::locks::acquire_transaction_lock(connection, &format!("notifications:{queue:?}")).await?;
     let now = state.clock.now();
     match queue {
@@ -41,7 +49,11 @@ async fn run_batch(state: &AppState, connection: &mut Connection, queue: Queue) 
     }
 }
 
-async fn send_pushes(state: &AppState, connection: &mut Connection, now: Timestamp) -> AppResult<usize> {
+async fn send_pushes(
+    state: &AppState,
+    connection: &mut Connection,
+    now: Timestamp,
+) -> AppResult<usize> {
     let notification_ids = take_pending_pushes(connection, PUSH_BATCH_SIZE).await?;
     if notification_ids.is_empty() {
         return Ok(0);

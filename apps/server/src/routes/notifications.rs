@@ -120,7 +120,8 @@ async fn list_notifications(
     let before_id = page.decode_cursor()?.unwrap_or(i64::MAX);
     let connection = &mut *state.pool.get().await?;
     let rows =
-        db::notifications::list_inbox(connection, caller.user_id, before_id, page.row_limit()).await?;
+        db::notifications::list_inbox(connection, caller.user_id, before_id, page.row_limit())
+            .await?;
     let items = rows.into_iter().map(|row| InboxItem::new(row, caller.now));
     Ok(Json(Page::new(items.collect(), |item| item.row_id)?))
 }
@@ -148,7 +149,8 @@ async fn mark_notifications_received(
     JsonBody(body): JsonBody<NotificationIdsRequest>,
 ) -> AppResult<HttpResponse> {
     let connection = &mut *state.pool.get().await?;
-    db::notifications::mark_received(connection, caller.user_id, &body.into_keys(), caller.now).await?;
+    db::notifications::mark_received(connection, caller.user_id, &body.into_keys(), caller.now)
+        .await?;
     Ok(HttpResponse::NoContent().finish())
 }
 

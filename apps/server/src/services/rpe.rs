@@ -9,6 +9,7 @@ use super::access::{Caller, Permission, TeamAccess, authorize_session};
 use super::load::propagate_load_changes;
 use crate::db;
 use crate::db::connection::Connection;
+use crate::db::notifications::schedules::queue_completion_check;
 use crate::db::rpe_entries::RpeEntry;
 use crate::db::sessions::Session;
 use crate::domain::membership::Role;
@@ -77,6 +78,7 @@ pub async fn save_rpe_entries(
         changed_ids.insert(player_id);
     }
 
+    queue_completion_check(connection, access.team.id, Some(session_id)).await?;
     propagate_load_changes(connection, &access.team, changed_ids, caller.now).await?;
     Ok(RpeResult { access, session, saved_entries, has_superseded_change })
 }

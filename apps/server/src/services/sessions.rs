@@ -7,6 +7,9 @@ use uuid::Uuid;
 
 use super::access::{Caller, Permission, TeamAccess, authorize_session, authorize_team};
 use super::load::{propagate_load_changes, publish_to_players};
+use super::notifications::sessions::{
+    notify_sessions_cancelled, notify_sessions_moved, schedule_reminders,
+};
 use crate::db;
 use crate::db::connection::Connection;
 use crate::db::events::{Audience, Topic, publish_event};
@@ -68,6 +71,7 @@ pub async fn create_sessions(
     let sessions = list_occurrences(&access.team, first_session, repeat)?;
     db::sessions::insert_sessions(connection, &sessions).await?;
     db::sessions::replace_assignments(connection, &list_ids(&sessions), &player_ids).await?;
+    schedule_reminders(connection, &sessions).await?;
     publish_session_change(connection, team_id, &sessions).await?;
     Ok(access)
 }
@@ -113,6 +117,10 @@ pub async fn update_sessions(
             .await?;
         publish_session_change(connection, team.id, &new_sessions).await?;
     }
+    schedule_reminders(connection, &new_sessions).await?;
+    if details.starts_at != session.starts_at {
+        notify_sessions_moved(connection, team, &new_sessions, caller.now).await?;
+    }
     propagate_load_changes(connection, team, moved_player_ids, caller.now).await?;
     Ok(access)
 }
@@ -126,6 +134,7 @@ pub async fn delete_sessions(
 ) -> AppResult<TeamAccess> {
     let (access, _, sessions) = lock_scope(connection, caller, session_id, scope).await?;
     publish_session_change(connection, access.team.id, &sessions).await?;
+    notify_sessions_cancelled(connection, &access.team, &sessions, caller.now).await?;
     db::sessions::mark_sessions_deleted(connection, &list_ids(&sessions), caller.now).await?;
     Ok(access)
 }

@@ -3,10 +3,12 @@ use jiff::civil::Date;
 use uuid::Uuid;
 
 use super::access::{Caller, Permission, TeamAccess, authorize_player};
+use super::notifications::notify_low_wellness;
 use super::wellness_alerts::update_wellness_alerts;
 use crate::db;
 use crate::db::connection::Connection;
 use crate::db::events::{Audience, Topic, publish_event};
+use crate::db::notifications::schedules::queue_completion_check;
 use crate::db::wellness_entries::WellnessEntry;
 use crate::domain::alert::WellnessTrigger;
 use crate::domain::membership::Role;
@@ -73,6 +75,7 @@ pub async fn submit_wellness(
     let (write_kind, saved_entry) = match window.current_entry {
         None => {
             db::wellness_entries::insert_entry(connection, &entry).await?;
+            queue_completion_check(connection, player.team_id, None).await?;
             (WriteKind::First, Some(entry))
         }
         Some(stored_entry) if stored_entry.captured_at > captured_at => {
@@ -88,7 +91,9 @@ pub async fn submit_wellness(
 
     let threshold = access.team.low_wellness_threshold;
     let trigger = WellnessTrigger { items, threshold, baseline: window.baseline };
-    update_wellness_alerts(connection, &player, date, &trigger, write_kind, caller.now).await?;
+    let opened_alerts =
+        update_wellness_alerts(connection, &player, date, &trigger, write_kind, caller.now).await?;
+    notify_low_wellness(connection, &access.team, &opened_alerts, caller.now).await?;
     let audience = Audience::StaffAndPlayers(vec![player_id]);
     publish_event(connection, player.team_id, Topic::Wellness, audience).await?;
     Ok(SubmissionResult { access, saved_entry })

@@ -76,7 +76,10 @@ pub async fn replace_session_reminders(
         .filter(scheduled_session_reminders::session_id.eq_any(session_ids))
         .execute(connection)
         .await?;
-    diesel::insert_into(scheduled_session_reminders::table).values(reminders).execute(connection).await
+    diesel::insert_into(scheduled_session_reminders::table)
+        .values(reminders)
+        .execute(connection)
+        .await
 }
 
 pub async fn take_due_reminders(

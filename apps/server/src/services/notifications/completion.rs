@@ -28,7 +28,10 @@ pub(super) enum Condition {
 }
 
 /// Handles one batch of the checks that new entries queued. Returns the size of the batch.
-pub async fn run_completion_checks(connection: &mut Connection, now: Timestamp) -> AppResult<usize> {
+pub async fn run_completion_checks(
+    connection: &mut Connection,
+    now: Timestamp,
+) -> AppResult<usize> {
     let checks = take_completion_checks(connection, BATCH_SIZE).await?;
     if checks.is_empty() {
         return Ok(0);
@@ -37,7 +40,8 @@ pub async fn run_completion_checks(connection: &mut Connection, now: Timestamp) 
     let teams = load_writable_teams(connection, &team_ids).await?;
 
     let wellness_checks = checks.iter().unique().filter(|check| check.session_id.is_none());
-    let wellness_teams = wellness_checks.filter_map(|check| teams.get(&check.team_id)).collect_vec();
+    let wellness_teams =
+        wellness_checks.filter_map(|check| teams.get(&check.team_id)).collect_vec();
     notify_wellness_completion(connection, &wellness_teams, Condition::WhenComplete, now).await?;
 
     let session_ids = checks.iter().filter_map(|check| check.session_id).unique().collect_vec();

@@ -53,7 +53,11 @@ pub fn build_low_wellness_warning(team: &Team, alert: &Alert) -> NotificationCon
 }
 
 /// `expires_at` is the midnight that ends `date`.
-pub fn build_wellness_reminder(team: &Team, date: Date, expires_at: Timestamp) -> NotificationContent {
+pub fn build_wellness_reminder(
+    team: &Team,
+    date: Date,
+    expires_at: Timestamp,
+) -> NotificationContent {
     let key = format!("wellnessReminder:{}:{date}", team.id);
     let text = ("how are you today?", "Your wellness form takes 20 seconds.".to_owned());
     NotificationContent {
@@ -62,7 +66,11 @@ pub fn build_wellness_reminder(team: &Team, date: Date, expires_at: Timestamp) -
     }
 }
 
-pub fn build_session_reminder(team: &Team, session: &Session, due_at: Timestamp) -> NotificationContent {
+pub fn build_session_reminder(
+    team: &Team,
+    session: &Session,
+    due_at: Timestamp,
+) -> NotificationContent {
     let key = format!("sessionReminder:{}:{}", session.id, due_at.as_second());
     let start_time = format_start(team, session, "%H:%M");
     let body = format!("Starts at {start_time} and runs for {} min.", session.planned_minutes);
@@ -91,15 +99,26 @@ fn describe_series(following_count: usize) -> String {
     }
 }
 
-pub fn build_move_notice(team: &Team, session: &Session, following_count: usize) -> NotificationContent {
+pub fn build_move_notice(
+    team: &Team,
+    session: &Session,
+    following_count: usize,
+) -> NotificationContent {
     // A session can move to the same time twice, so the key holds the time of the edit too.
     let (start, edit) = (session.starts_at.as_second(), session.captured_at.as_millisecond());
     let key = format!("sessionMoved:{}:{start}:{edit}", session.id);
     let start = format_start_day_and_time(team, session);
-    let body = format!("{} is moved to {start}.{}", session.title, describe_series(following_count));
+    let body =
+        format!("{} is moved to {start}.{}", session.title, describe_series(following_count));
     NotificationContent {
         session_id: Some(session.id),
-        ..build_content(team, NotificationKind::SessionMoved, key, ("session moved", body), session.ends_at)
+        ..build_content(
+            team,
+            NotificationKind::SessionMoved,
+            key,
+            ("session moved", body),
+            session.ends_at,
+        )
     }
 }
 
@@ -122,11 +141,17 @@ fn describe_completion(form_name: &str, completion: Completion) -> (&'static str
     match expected - completed {
         0 => ("complete", format!("all {form_name} forms are in"), count),
         1 => ("missing", format!("1 {form_name} form is missing"), count),
-        missing_count => ("missing", format!("{missing_count} {form_name} forms are missing"), count),
+        missing_count => {
+            ("missing", format!("{missing_count} {form_name} forms are missing"), count)
+        }
     }
 }
 
-pub fn build_wellness_completion(team: &Team, completion: Completion, now: Timestamp) -> NotificationContent {
+pub fn build_wellness_completion(
+    team: &Team,
+    completion: Completion,
+    now: Timestamp,
+) -> NotificationContent {
     let (status, subject, count) = describe_completion("wellness", completion);
     let date = team.time_zone.get_local_date(now);
     let key = format!("wellnessCompletion:{}:{date}:{status}", team.id);
@@ -157,6 +182,12 @@ pub fn build_weekly_summary(team: &Team, run: &TaskRun) -> NotificationContent {
     let body = format!("Wellness, load and alerts for {first_day} to {last_day}.");
     NotificationContent {
         date: Some(monday),
-        ..build_content(team, NotificationKind::WeeklySummary, key, ("your weekly summary", body), run.expires_at)
+        ..build_content(
+            team,
+            NotificationKind::WeeklySummary,
+            key,
+            ("your weekly summary", body),
+            run.expires_at,
+        )
     }
 }

@@ -34,7 +34,8 @@ pub async fn list_device_reminders(
     let mut reminders = Vec::new();
     for access in list_accessible_teams(connection, caller).await? {
         if let (Some(player_id), None) = (access.membership.player_id, access.read_only_reason) {
-            reminders.extend(list_player_reminders(connection, &access, player_id, caller.now).await?);
+            reminders
+                .extend(list_player_reminders(connection, &access, player_id, caller.now).await?);
         }
     }
     reminders.retain(|reminder| reminder.due_at > caller.now);
@@ -56,18 +57,21 @@ async fn list_player_reminders(
     };
 
     let first_date = add_days(*today, player.has_entry.into());
-    let mut reminders: Vec<_> = list_runs(&team.time_zone, first_date, add_days(*today, DAY_COUNT))?
-        .into_iter()
-        .filter(|run| run.task == TeamTask::WellnessReminder)
-        .map(|run| DeviceReminder {
-            due_at: run.due_at,
-            content: build_wellness_reminder(team, run.date, run.expires_at),
-        })
-        .collect();
+    let mut reminders: Vec<_> =
+        list_runs(&team.time_zone, first_date, add_days(*today, DAY_COUNT))?
+            .into_iter()
+            .filter(|run| run.task == TeamTask::WellnessReminder)
+            .map(|run| DeviceReminder {
+                due_at: run.due_at,
+                content: build_wellness_reminder(team, run.date, run.expires_at),
+            })
+            .collect();
 
     let last_start = now + SignedDuration::from_hours(24 * i64::from(DAY_COUNT));
     let start_range = now - MAX_RPE_FORM_DURATION..last_start;
-    for session in list_unanswered_player_sessions(connection, team.id, player_id, start_range).await? {
+    for session in
+        list_unanswered_player_sessions(connection, team.id, player_id, start_range).await?
+    {
         reminders.extend(list_session_reminders(&session).iter().map(|reminder| DeviceReminder {
             due_at: reminder.due_at,
             content: build_reminder(team, &session, reminder),

@@ -51,7 +51,10 @@ pub(super) fn build_reminder(
 }
 
 /// Call it after every save. A reminder that was sent is not repeated, because its key is taken.
-pub async fn schedule_reminders(connection: &mut Connection, sessions: &[Session]) -> AppResult<()> {
+pub async fn schedule_reminders(
+    connection: &mut Connection,
+    sessions: &[Session],
+) -> AppResult<()> {
     let session_ids = sessions.iter().map(|session| session.id).collect_vec();
     let reminders = sessions.iter().flat_map(list_session_reminders).collect_vec();
     replace_session_reminders(connection, &session_ids, &reminders).await?;
@@ -115,7 +118,8 @@ async fn notify_session_change(
     let session_ids = sessions.iter().map(|session| session.id).collect_vec();
     expire_session_notifications(connection, &session_ids, now).await?;
 
-    let upcoming_sessions = sessions.iter().filter(|session| now < session.ends_at).cloned().collect_vec();
+    let upcoming_sessions =
+        sessions.iter().filter(|session| now < session.ends_at).cloned().collect_vec();
     let Some((first_session, following_sessions)) = upcoming_sessions.split_first() else {
         return Ok(());
     };
