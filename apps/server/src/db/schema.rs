@@ -97,6 +97,25 @@ diesel::table! {
 }
 
 diesel::table! {
+    notifications (id) {
+        id -> Int8,
+        user_id -> Uuid,
+        key -> Text,
+        team_id -> Uuid,
+        kind -> Text,
+        title -> Text,
+        body -> Text,
+        session_id -> Nullable<Uuid>,
+        player_id -> Nullable<Uuid>,
+        date -> Nullable<Date>,
+        created_at -> Timestamptz,
+        expires_at -> Timestamptz,
+        received_at -> Nullable<Timestamptz>,
+        read_at -> Nullable<Timestamptz>,
+    }
+}
+
+diesel::table! {
     passkey_challenges (id) {
         id -> Uuid,
         user_id -> Nullable<Uuid>,
@@ -114,21 +133,6 @@ diesel::table! {
         name -> Text,
         created_at -> Timestamptz,
         last_used_at -> Nullable<Timestamptz>,
-    notifications (id) {
-        id -> Int8,
-        user_id -> Uuid,
-        key -> Text,
-        team_id -> Uuid,
-        kind -> Text,
-        title -> Text,
-        body -> Text,
-        session_id -> Nullable<Uuid>,
-        player_id -> Nullable<Uuid>,
-        date -> Nullable<Date>,
-        created_at -> Timestamptz,
-        expires_at -> Timestamptz,
-        received_at -> Nullable<Timestamptz>,
-        read_at -> Nullable<Timestamptz>,
     }
 }
 
@@ -338,12 +342,12 @@ diesel::joinable!(media_files -> players (player_id));
 diesel::joinable!(media_files -> teams (team_id));
 diesel::joinable!(memberships -> teams (team_id));
 diesel::joinable!(memberships -> users (user_id));
-diesel::joinable!(passkey_challenges -> users (user_id));
-diesel::joinable!(passkeys -> users (user_id));
 diesel::joinable!(notifications -> players (player_id));
 diesel::joinable!(notifications -> sessions (session_id));
 diesel::joinable!(notifications -> teams (team_id));
 diesel::joinable!(notifications -> users (user_id));
+diesel::joinable!(passkey_challenges -> users (user_id));
+diesel::joinable!(passkeys -> users (user_id));
 diesel::joinable!(pending_emails -> notifications (notification_id));
 diesel::joinable!(pending_pushes -> notifications (notification_id));
 diesel::joinable!(player_active_periods -> players (player_id));
@@ -372,9 +376,9 @@ diesel::allow_tables_to_appear_in_same_query!(
     load_evaluations,
     media_files,
     memberships,
+    notifications,
     passkey_challenges,
     passkeys,
-    notifications,
     pending_emails,
     pending_pushes,
     player_active_periods,
