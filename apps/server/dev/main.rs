@@ -29,7 +29,11 @@ use tracing_subscriber::EnvFilter;
 use crate::fakes::clock::AdjustableClock;
 use crate::fakes::mailer::RecordingMailer;
 use crate::fakes::push_sender::RecordingPushSender;
+<<<<<<< HEAD
 use crate::fakes::receipt_verifier::FakeReceiptVerifier;
+=======
+use crate::fakes::request_limiter::create_permissive_limiter;
+>>>>>>> 0b3c794 (Limit request rates, and test the production binary)
 
 #[derive(Parser)]
 struct DevConfig {
@@ -98,7 +102,7 @@ async fn main() -> anyhow::Result<()> {
     let mut scheduler = jobs::start_scheduler(state.clone()).await?;
     let state = web::Data::new(state);
     let http_server = HttpServer::new(move || {
-        server::create_app(state.clone())
+        server::create_app(state.clone(), create_permissive_limiter())
             .app_data(web::Data::from(clock.clone()))
             .app_data(web::Data::from(mailer.clone()))
             .app_data(web::Data::from(push_sender.clone()))

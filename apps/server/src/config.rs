@@ -1,10 +1,11 @@
 //! Settings of the production server, read from the environment and validated at start-up.
 
 use std::net::IpAddr;
-use std::num::NonZeroUsize;
+use std::num::{NonZeroU32, NonZeroUsize};
 use std::path::PathBuf;
 
 use clap::Args;
+use ipnet::IpNet;
 use lettre::message::Mailbox;
 use url::Url;
 
@@ -53,12 +54,15 @@ pub struct ServerConfig {
     /// Sender of all email, such as "Squadwell <no-reply@example.com>".
     #[arg(long, env)]
     pub mail_from: Mailbox,
+    #[command(flatten)]
+    pub request_limits: RequestLimitConfig,
     /// Log filter in the syntax of `tracing_subscriber::EnvFilter`.
     #[arg(long, env, default_value = "info")]
     pub log_filter: String,
 }
 
 #[derive(Args)]
+<<<<<<< HEAD
 pub struct SetPlanConfig {
     #[command(flatten)]
     pub database: DatabaseConfig,
@@ -68,4 +72,22 @@ pub struct SetPlanConfig {
     /// The date (YYYY-MM-DD, UTC) on which the 7-day grace period starts. Default: never.
     #[arg(long)]
     pub renews_on: Option<BoundedDate>,
+=======
+pub struct RequestLimitConfig {
+    /// Sustained request rate per client address. A burst of 30 seconds' worth is allowed.
+    #[arg(long, env, default_value = "100")]
+    pub requests_per_second: NonZeroU32,
+    /// Sign-in code emails per client address.
+    #[arg(long, env, default_value = "300")]
+    pub code_requests_per_hour: NonZeroU32,
+    /// Networks of the reverse proxies whose X-Forwarded-For is trusted, such as 10.0.0.0/8.
+    #[arg(long, env, value_delimiter = ',', value_parser = parse_proxy_network)]
+    pub trusted_proxies: Vec<IpNet>,
+}
+
+fn parse_proxy_network(text: &str) -> anyhow::Result<IpNet> {
+    let network: IpNet = text.trim().parse()?;
+    anyhow::ensure!(network.prefix_len() > 0, "must not cover every address");
+    Ok(network)
+>>>>>>> 0b3c794 (Limit request rates, and test the production binary)
 }

@@ -13,6 +13,7 @@ use squadwell_server::adapters::smtp_mailer::SmtpMailer;
 use squadwell_server::config::{DatabaseConfig, ServerConfig, SetPlanConfig};
 use squadwell_server::db::connection::Connector;
 use squadwell_server::db::migrations::run_migrations;
+use squadwell_server::routes::http::request_limiter::RequestLimiter;
 use squadwell_server::services::passkeys::configure_webauthn;
 use squadwell_server::services::subscriptions::set_plan;
 use squadwell_server::state::AppState;
@@ -69,7 +70,7 @@ async fn serve_api(config: ServerConfig) -> anyhow::Result<()> {
         .with_context(|| format!("cannot listen on {}:{}", config.host, config.port))?;
     let mut scheduler = jobs::start_scheduler(state.clone()).await?;
     tracing::info!(address = %listener.local_addr()?, "listening");
-    server::start_server(listener, state)?.await?;
+    server::start_server(listener, state, RequestLimiter::new(config.request_limits))?.await?;
     Ok(scheduler.shutdown().await?)
 }
 

@@ -9,11 +9,16 @@ use utoipa_actix_web::AppExt;
 
 use crate::routes;
 use crate::routes::http::request_context::track_request;
+use crate::routes::http::request_limiter::{RequestLimiter, limit_request_rate};
 use crate::state::AppState;
+
+/// The app gives up on a request after 15 s.
+const SHUTDOWN_TIMEOUT_SECONDS: u64 = 15;
 
 /// Builds the API with its middleware.
 pub fn create_app(
     state: web::Data<AppState>,
+    limiter: web::Data<RequestLimiter>,
 ) -> App<
     impl ServiceFactory<
         ServiceRequest,
@@ -28,7 +33,9 @@ pub fn create_app(
         .configure(routes::configure_routes)
         .into_app()
         .app_data(state)
+        .app_data(limiter)
         .configure(routes::http::configure_error_handlers)
+        .wrap(from_fn(limit_request_rate))
         .wrap(from_fn(track_request))
         .wrap(
             DefaultHeaders::new()
@@ -37,7 +44,15 @@ pub fn create_app(
         )
 }
 
-pub fn start_server(listener: TcpListener, state: AppState) -> io::Result<Server> {
-    let state = web::Data::new(state);
-    Ok(HttpServer::new(move || create_app(state.clone())).listen(listener)?.run())
+/// On SIGTERM the server stops accepting connections and lets running requests finish.
+pub fn start_server(
+    listener: TcpListener,
+    state: AppState,
+    limiter: RequestLimiter,
+) -> io::Result<Server> {
+    let (state, limiter) = (web::Data::new(state), web::Data::new(limiter));
+    Ok(HttpServer::new(move || create_app(state.clone(), limiter.clone()))
+        .shutdown_timeout(SHUTDOWN_TIMEOUT_SECONDS)
+        .listen(listener)?
+        .run())
 }

@@ -3,10 +3,10 @@ use std::time::Duration;
 
 use anyhow::{Context, anyhow};
 use diesel::{ConnectionError, ConnectionResult};
-use diesel_async::AsyncPgConnection;
 use diesel_async::pooled_connection::{
     AsyncDieselConnectionManager, ManagerConfig, RecyclingMethod, deadpool as diesel_deadpool,
 };
+use diesel_async::{AsyncPgConnection, SimpleAsyncConnection};
 use futures_util::FutureExt;
 use tokio_postgres::NoTls;
 use tokio_postgres::config::{Host, SslMode};
@@ -16,6 +16,12 @@ use crate::domain::host::is_loopback_host;
 
 const CONNECT_TIMEOUT: Duration = Duration::from_secs(5);
 const POOL_WAIT_TIMEOUT: Duration = Duration::from_secs(5);
+/// How long a silent peer may take before its connection counts as dead.
+const PEER_TIMEOUT: Duration = Duration::from_secs(30);
+/// The timeouts free a connection and its locks when a query or a process hangs. JIT compilation
+/// costs more than it saves on queries of this size.
+const POOLED_CONNECTION_SETTINGS: &str =
+    "SET statement_timeout = '60s'; SET idle_in_transaction_session_timeout = '60s'; SET jit = off";
 
 pub type Connection = AsyncPgConnection;
 pub type Pool = diesel_deadpool::Pool<Connection>;
@@ -40,7 +46,10 @@ impl Connector {
                 || config.get_hostaddrs().iter().any(|address| !address.is_loopback());
             config.ssl_mode(if has_remote_host { SslMode::Require } else { SslMode::Disable });
         }
-        config.connect_timeout(CONNECT_TIMEOUT);
+        config
+            .connect_timeout(CONNECT_TIMEOUT)
+            .keepalives_idle(PEER_TIMEOUT)
+            .tcp_user_timeout(PEER_TIMEOUT);
 
         if config.get_ssl_mode() == SslMode::Disable {
             return Ok(Self { config, tls: None });
@@ -86,7 +95,15 @@ impl Connector {
         manager_config.recycling_method = RecyclingMethod::Fast;
         manager_config.custom_setup = Box::new(move |_| {
             let connector = connector.clone();
-            async move { connector.connect().await }.boxed()
+            async move {
+                let mut connection = connector.connect().await?;
+                connection
+                    .batch_execute(POOLED_CONNECTION_SETTINGS)
+                    .await
+                    .map_err(ConnectionError::CouldntSetupConfiguration)?;
+                Ok(connection)
+            }
+            .boxed()
         });
         // `custom_setup` has the address, so the manager needs none.
         let manager = AsyncDieselConnectionManager::new_with_config("", manager_config);

@@ -16,6 +16,7 @@ mod notifications;
 mod passkeys;
 mod plans;
 mod players;
+mod production;
 mod queued_writes;
 mod reports;
 mod rpe;

@@ -7,6 +7,7 @@ pub mod multipart;
 pub mod pagination;
 pub mod queued_write;
 pub mod request_context;
+pub mod request_limiter;
 
 use actix_web::{HttpResponse, web};
 

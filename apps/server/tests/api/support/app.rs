@@ -23,7 +23,11 @@ use super::database::TestDatabase;
 use super::get_string;
 use super::mailer::RecordingMailer;
 use super::push_sender::RecordingPushSender;
+<<<<<<< HEAD
 use super::receipt_verifier::FakeReceiptVerifier;
+=======
+use super::request_limiter::create_permissive_limiter;
+>>>>>>> 0b3c794 (Limit request rates, and test the production binary)
 
 /// A Friday. Teams are in UTC unless a test chooses a zone.
 pub const START_TIME: &str = "2027-01-15T07:00:00Z";
@@ -98,7 +102,8 @@ pub fn start_http_server(state: &AppState) -> String {
     let listener = TcpListener::bind("127.0.0.1:0").unwrap();
     let base_url = format!("http://{}", listener.local_addr().unwrap());
     let state = web::Data::new(state.clone());
-    let http_server = HttpServer::new(move || server::create_app(state.clone()));
+    let http_server =
+        HttpServer::new(move || server::create_app(state.clone(), create_permissive_limiter()));
     actix_web::rt::spawn(http_server.workers(1).disable_signals().listen(listener).unwrap().run());
     base_url
 }

@@ -3,10 +3,13 @@ pub mod client;
 pub mod database;
 #[path = "../../../dev/fakes/mailer.rs"]
 pub mod mailer;
+pub mod process;
 #[path = "../../../dev/fakes/push_sender.rs"]
 pub mod push_sender;
 #[path = "../../../dev/fakes/receipt_verifier.rs"]
 pub mod receipt_verifier;
+#[path = "../../../dev/fakes/request_limiter.rs"]
+pub mod request_limiter;
 pub mod smtp_server;
 pub mod team;
 

@@ -34,6 +34,10 @@ impl SmtpServer {
     pub async fn receive_message(&mut self) -> String {
         self.messages.recv().await.unwrap()
     }
+
+    pub async fn receive_sign_in_code(&mut self) -> String {
+        self.receive_message().await.split_once("code is ").unwrap().1[..6].to_owned()
+    }
 }
 
 async fn serve_connection(
