@@ -7,6 +7,7 @@ import { alertRoutes } from './routes/alertRoutes';
 import { importRoutes } from './routes/importRoutes';
 import { joinRoutes } from './routes/joinRoutes';
 import { playerRoutes } from './routes/playerRoutes';
+import { sessionRoutes, staffSessionRoutes } from './routes/sessionRoutes';
 import { signInRoutes } from './routes/signInRoutes';
 import { teamRoutes } from './routes/teamRoutes';
 import { teamSettingsRoutes } from './routes/teamSettingsRoutes';
@@ -38,6 +39,7 @@ export const rootStack = createNativeStackNavigator({
     TeamMember: {
       if: useHasTeam,
       screens: {
+        ...sessionRoutes,
         ...wellnessRoutes,
       },
     },
@@ -47,6 +49,7 @@ export const rootStack = createNativeStackNavigator({
         ...alertRoutes,
         ...importRoutes,
         ...playerRoutes,
+        ...staffSessionRoutes,
         ...teamSettingsRoutes,
       },
     },

@@ -1,7 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 
-import { useHasNoTeam, useIsPlayer, useIsStaff, useOptionalMembership } from '../auth/currentTeam';
+import {
+  useHasNoTeam,
+  useHasTeam,
+  useIsPlayer,
+  useIsStaff,
+  useOptionalMembership,
+} from '../auth/currentTeam';
 import { ImportHeaderButton } from '../features/import/ImportLinks';
 import { AddPlayerButton } from '../features/players/AddPlayerButton';
 import { SwitchTeamButton } from '../features/teams/SwitchTeamButton';
@@ -9,6 +15,7 @@ import { TeamTitleButton } from '../features/teams/TeamTitleButton';
 import { HistoryScreen } from '../screens/HistoryScreen';
 import { PlayerHomeScreen } from '../screens/PlayerHomeScreen';
 import { PlayersScreen } from '../screens/PlayersScreen';
+import { SessionsScreen } from '../screens/SessionsScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { TeamDashboardScreen } from '../screens/TeamDashboardScreen';
 import { TeamListScreen } from '../screens/TeamListScreen';
@@ -50,6 +57,12 @@ export const tabs = createBottomTabNavigator({
         headerRight: () => <AddPlayerButton />,
       },
       linking: 'players',
+    },
+    Sessions: {
+      if: useHasTeam,
+      screen: SessionsScreen,
+      options: createTabOptions('Sessions', 'calendar'),
+      linking: 'sessions',
     },
     History: {
       if: useIsPlayer,

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useCurrentPlayerId } from '../auth/currentTeam';
+import { WeekLoadCard } from '../features/load/WeekLoadCard';
 import { SyncStatusBanner } from '../features/outbox/SyncStatusBanner';
 import { PasskeyOffer } from '../features/passkeys/PasskeyOffer';
 import { Greeting } from '../features/playerHome/Greeting';
@@ -8,6 +9,8 @@ import {
   isAwaitingFirstResponse,
   usePlayerHomeQuery,
 } from '../features/playerHome/usePlayerHomeQuery';
+import { OpenRpeForms } from '../features/rpe/OpenRpeForms';
+import { UpcomingSessions } from '../features/sessions/UpcomingSessions';
 import { ReadOnlyBanner } from '../features/teams/ReadOnlyBanner';
 import { TodayWellnessCard } from '../features/wellness/TodayWellnessCard';
 import { WellnessWeekCard } from '../features/wellness/WellnessWeekCard';
@@ -16,6 +19,7 @@ import { Banner, LastSyncedLabel, QueryContent, Screen, SectionLabel, Skeleton }
 export function PlayerHomeScreen(): ReactElement {
   const playerId = useCurrentPlayerId();
   const homeQuery = usePlayerHomeQuery(playerId);
+  const updatedAt = homeQuery.dataUpdatedAt;
 
   return (
     <Screen onRefresh={homeQuery.refetch}>
@@ -37,11 +41,19 @@ export function PlayerHomeScreen(): ReactElement {
       )}
       <PasskeyOffer />
       <QueryContent query={homeQuery} skeleton={<Skeleton height={160} />}>
-        {() => (
+        {({ active, sessions, load }) => (
           <>
+            {active && <OpenRpeForms sessions={sessions} updatedAt={updatedAt} />}
             <SectionLabel title="Your week" />
             <WellnessWeekCard playerId={playerId} />
-            <LastSyncedLabel updatedAt={homeQuery.dataUpdatedAt} />
+            <WeekLoadCard playerId={playerId} trend={load} updatedAt={updatedAt} />
+            <UpcomingSessions
+              title="Coming up"
+              sessions={sessions}
+              updatedAt={updatedAt}
+              maxCount={3}
+            />
+            <LastSyncedLabel updatedAt={updatedAt} />
           </>
         )}
       </QueryContent>

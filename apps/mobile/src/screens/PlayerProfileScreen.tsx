@@ -4,6 +4,8 @@ import type { ReactNode } from 'react';
 import type { Schemas } from '../api/types';
 import { PlayerAlertList } from '../features/alerts/PlayerAlertList';
 import { useMarkSeen } from '../features/alerts/useMarkSeen';
+import { PlayerLoadCard } from '../features/load/PlayerLoadCard';
+import { RecentRpeEntries } from '../features/load/RecentRpeEntries';
 import { NewCommentCards } from '../features/players/NewCommentCards';
 import { PlayerActionButton } from '../features/players/PlayerActionButton';
 import { PlayerHeader } from '../features/players/PlayerHeader';
@@ -39,7 +41,7 @@ export function PlayerProfileScreen({ route }: StaticScreenProps<{ playerId: str
 type ProfileContentProps = { profile: Schemas['PlayerProfile']; updatedAt: number };
 
 function ProfileContent({ profile, updatedAt }: ProfileContentProps): ReactNode {
-  const { player, alerts, wellness, generatedAt } = profile;
+  const { player, alerts, wellness, load, generatedAt } = profile;
   useMarkSeen('/players/{id}/seen', player.id, generatedAt);
 
   return (
@@ -50,7 +52,9 @@ function ProfileContent({ profile, updatedAt }: ProfileContentProps): ReactNode 
       <PlayerAlertList alerts={alerts} />
       <NewCommentCards entries={wellness.entries} />
       <WellnessChartCard playerId={player.id} trend={wellness} updatedAt={updatedAt} />
+      <PlayerLoadCard playerId={player.id} trend={load} updatedAt={updatedAt} />
       <RecentWellnessEntries playerId={player.id} trend={wellness} updatedAt={updatedAt} />
+      <RecentRpeEntries playerId={player.id} trend={load} updatedAt={updatedAt} />
     </>
   );
 }

@@ -9,6 +9,7 @@ import { TodayCard } from '../features/dashboard/TodayCard';
 import { UnreadCommentSection } from '../features/dashboard/UnreadCommentSection';
 import { SyncStatusBanner } from '../features/outbox/SyncStatusBanner';
 import { PasskeyOffer } from '../features/passkeys/PasskeyOffer';
+import { UpcomingSessions } from '../features/sessions/UpcomingSessions';
 import { ReadOnlyBanner } from '../features/teams/ReadOnlyBanner';
 import { QueryScreen, Skeleton, SkeletonList } from '../ui';
 
@@ -39,9 +40,16 @@ export function TeamDashboardScreen(): ReactNode {
             <>
               <TodayCard dashboard={dashboard} updatedAt={updatedAt}>
                 <CompletionBar label="Wellness" completion={dashboard.wellnessCompletion} />
+                <CompletionBar label="RPE" completion={dashboard.rpeCompletion} />
               </TodayCard>
               <AttentionSection dashboard={dashboard} />
               <UnreadCommentSection comments={dashboard.unreadComments} />
+              <UpcomingSessions
+                title="Next session"
+                sessions={dashboard.upcomingSessions}
+                updatedAt={updatedAt}
+                maxCount={1}
+              />
               <MissingPlayerSection dashboard={dashboard} updatedAt={updatedAt} />
             </>
           )}

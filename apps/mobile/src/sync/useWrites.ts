@@ -51,6 +51,6 @@ function isNewerThan(write: Write, timestamp: number): boolean {
   return write.status === 'pending' || (write.status === 'synced' && write.syncedAt > timestamp);
 }
 
-function isOfKind<Payload>(write: Write, kind: WriteKind<Payload>): write is Write<Payload> {
+export function isOfKind<Payload>(write: Write, kind: WriteKind<Payload>): write is Write<Payload> {
   return write.kindName === kind.name;
 }

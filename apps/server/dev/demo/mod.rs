@@ -2,6 +2,7 @@
 
 pub mod logins;
 mod roster;
+mod sessions;
 mod teams;
 mod wellness;
 
@@ -15,6 +16,7 @@ pub async fn seed_demo_data(state: &AppState) -> anyhow::Result<()> {
     let connection = &mut *state.pool.get().await?;
     let team = teams::seed_teams(connection, now).await?;
     wellness::seed_wellness(connection, &team, now).await?;
+    sessions::seed_sessions(connection, &team, now).await?;
     Ok(())
 }
 

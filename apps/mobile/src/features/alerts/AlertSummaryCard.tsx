@@ -5,9 +5,10 @@ import type { Schemas } from '../../api/types';
 import { formatRelativeDate } from '../../lib/format';
 import { useToday } from '../../sync/useNow';
 import { Badge, BadgeRow, Card, Divider, ListRow, ScoreRing, Stack, Text } from '../../ui';
+import { formatRatio } from '../load/loadText';
 import { PlayerAvatar } from '../players/PlayerAvatar';
 import { AlertBadge } from './AlertBadge';
-import { explainAlert, formatHighLoadRatio } from './alertText';
+import { explainAlert } from './alertText';
 
 export function AlertSummaryCard({ alert }: { alert: Schemas['Alert'] }): ReactNode {
   const navigation = useNavigation();
@@ -30,7 +31,7 @@ export function AlertSummaryCard({ alert }: { alert: Schemas['Alert'] }): ReactN
         {alert.trigger.type === 'load' ? (
           <Stack gap="none" align="center">
             <Text variant="display" color="highLoad">
-              {formatHighLoadRatio(alert.value)}
+              {formatRatio(alert.value)}
             </Text>
             <Text variant="caption" color="textMuted">
               acute:chronic

@@ -1,25 +1,15 @@
 import type { Schemas } from '../../api/types';
 import type { CalendarDate } from '../../lib/dates';
 import { formatNumber, formatRelativeDate } from '../../lib/format';
+import { formatRatio } from '../load/loadText';
 import { describeDifference, describeWorstAnswers } from '../wellnessHistory/wellnessText';
 
 type Alert = Schemas['Alert'];
 
-const HIGH_LOAD_RATIO = 1.5;
-const FRACTION_DIGIT_COUNTS = [1, 2, 3, 4];
-
-/** Uses one decimal, or as many as it takes to show that `ratio` is above the limit. */
-export function formatHighLoadRatio(ratio: number): string {
-  const digitCount = FRACTION_DIGIT_COUNTS.find(
-    (count) => Number(ratio.toFixed(count)) > HIGH_LOAD_RATIO,
-  );
-  return formatNumber(ratio, digitCount ?? FRACTION_DIGIT_COUNTS.length);
-}
-
 /** Returns the reason in one line: "Score 65 · 17 below usual, slept badly". */
 export function describeAlert({ kind, value, trigger }: Alert): string {
   if (trigger.type === 'load') {
-    return `Load ratio ${formatHighLoadRatio(value)} · ${formatNumber(trigger.acuteLoad)} AU in 7 days`;
+    return `Load ratio ${formatRatio(value)} · ${formatNumber(trigger.acuteLoad)} AU in 7 days`;
   }
   const { items, baseline } = trigger;
   const answers = describeWorstAnswers(items, baseline);

@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { useEnqueueWrite } from '../../sync/useWrites';
+import type { WriteKind } from '../../sync/writeKind';
+import { playSuccessHaptic, useSnackbar, useUnsavedChangesGuard } from '../../ui';
+import { ENQUEUE_FAILURE_MESSAGE } from './enqueueFailureMessage';
+
+interface QueuedSave<Payload> {
+  /** Queues `payload`, closes the form and shows `successMessage`. */
+  save: (payload: Payload, successMessage: string) => Promise<void>;
+  isSaving: boolean;
+  /** Set when the device could not store the write. The form then stays open. */
+  errorMessage: string | undefined;
+}
+
+/** Saves a form through the outbox, and asks before the form closes with unsaved changes. */
+export function useQueuedSave<Payload>(
+  kind: WriteKind<Payload>,
+  hasUnsavedChanges: boolean,
+): QueuedSave<Payload> {
+  const navigation = useNavigation();
+  const showSnackbar = useSnackbar();
+  const enqueueWrite = useEnqueueWrite(kind);
+  const { allowLeave } = useUnsavedChangesGuard(hasUnsavedChanges);
+  const [status, setStatus] = useState<'idle' | 'saving' | 'failed'>('idle');
+
+  async function save(payload: Payload, successMessage: string): Promise<void> {
+    setStatus('saving');
+    try {
+      await enqueueWrite(payload);
+    } catch {
+      setStatus('failed');
+      return;
+    }
+    playSuccessHaptic();
+    showSnackbar({ message: successMessage });
+    allowLeave();
+    navigation.goBack();
+  }
+
+  return {
+    save,
+    isSaving: status === 'saving',
+    errorMessage: status === 'failed' ? ENQUEUE_FAILURE_MESSAGE : undefined,
+  };
+}

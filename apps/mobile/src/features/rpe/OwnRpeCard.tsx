@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+
+import { useNow } from '../../sync/useNow';
+import { NavigationCard, SectionLabel } from '../../ui';
+import type { LocalSession } from '../sessions/sessionOverlay';
+import { hasStarted, isRpeFormOpen } from '../sessions/sessionPhase';
+import { describeTimeLeft } from '../sessions/sessionText';
+import { describeAnswer, formatLoad, getAnswer } from './rpeAnswer';
+
+/** The player's answer for a session, or the state of its form. */
+export function OwnRpeCard({ session }: { session: LocalSession }): ReactNode {
+  const now = useNow();
+  const { ownEntry } = session;
+
+  function describeFormState(): string {
+    if (isRpeFormOpen(session, now)) return describeTimeLeft(session.closesAt, now);
+    return hasStarted(session, now) ? 'The form has closed' : 'Opens when the session starts';
+  }
+
+  return (
+    <>
+      <SectionLabel title="Your effort" />
+      <NavigationCard
+        icon={ownEntry ? 'checkmark-circle-outline' : 'speedometer-outline'}
+        tone={ownEntry ? 'accent' : 'neutral'}
+        title={ownEntry ? describeAnswer(getAnswer(ownEntry)) : 'Not rated'}
+        subtitle={ownEntry ? undefined : describeFormState()}
+        value={ownEntry?.load == null ? undefined : formatLoad(ownEntry.load)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,94 @@
+import { type ReactNode, useState } from 'react';
+
+import { useCurrentPlayerId, useCurrentTeam } from '../../auth/currentTeam';
+import { useNow, useToday } from '../../sync/useNow';
+import { Banner, Button, Screen, Stepper, Text } from '../../ui';
+import { useQueuedSave } from '../outbox/useQueuedSave';
+import type { LocalSession } from '../sessions/sessionOverlay';
+import { hasStarted, isRpeFormOpen } from '../sessions/sessionPhase';
+import { formatSessionDateTime } from '../sessions/sessionText';
+import { MINUTES_RANGE } from '../sessions/sessionTypes';
+import { ReadOnlyBanner } from '../teams/ReadOnlyBanner';
+import { useIsTeamWritable } from '../teams/useIsTeamWritable';
+import { PrivacyNote } from '../wellness/PrivacyNote';
+import { calculateLoad, type Effort, formatLoad, getAnswer, type RpeAnswer } from './rpeAnswer';
+import { RpeScale } from './RpeScale';
+import { createRpePayload, rpeWrite } from './rpeWrite';
+import { useRefusedRpe } from './useRefusedRpe';
+
+/** The signed-in player's form. It starts from their entry, or from an answer that was refused. */
+export function RpeForm({ session }: { session: LocalSession }): ReactNode {
+  const playerId = useCurrentPlayerId();
+  const { timeZone } = useCurrentTeam();
+  const today = useToday();
+  const now = useNow();
+  const isOpen = isRpeFormOpen(session, now);
+  const canSubmit = useIsTeamWritable() && isOpen;
+  const refusal = useRefusedRpe(session.id);
+  const [edits, setEdits] = useState<Partial<Effort>>({});
+  const { save, isSaving, errorMessage } = useQueuedSave(rpeWrite, Object.keys(edits).length > 0);
+
+  const previousAnswer = session.ownEntry
+    ? getAnswer(session.ownEntry)
+    : refusal?.changes[0]?.answer;
+  const previousEffort = previousAnswer === 'absent' ? null : previousAnswer;
+  const { rpe, minutes = session.plannedMinutes } = { ...previousEffort, ...edits };
+  const effort = rpe === undefined ? undefined : { rpe, minutes };
+
+  function submitAnswer(answer: RpeAnswer): void {
+    void save(
+      createRpePayload(session, timeZone, [{ playerId, answer }]),
+      answer === 'absent' ? 'Marked as absent' : `Logged ${formatLoad(calculateLoad(answer))}`,
+    );
+  }
+
+  const footer = (
+    <>
+      {errorMessage ? <Banner tone="error" message={errorMessage} /> : null}
+      <Stepper
+        label="Minutes"
+        {...MINUTES_RANGE}
+        value={minutes}
+        onChange={(value) => setEdits({ ...edits, minutes: value })}
+      />
+      <Button
+        label={effort ? `Submit · ${formatLoad(calculateLoad(effort))}` : 'Choose a rating'}
+        disabled={!effort || !canSubmit}
+        loading={isSaving}
+        onPress={() => effort && submitAnswer(effort)}
+      />
+    </>
+  );
+
+  return (
+    <Screen footer={footer}>
+      <Text color="textMuted" align="center">
+        {session.title} · {formatSessionDateTime(session.startsAt, timeZone, today)}
+      </Text>
+      <ReadOnlyBanner />
+      {refusal && !session.ownEntry && (
+        <Banner tone="error" title="Your answer wasn't saved" message={refusal.reason} />
+      )}
+      {!isOpen && (
+        <Banner
+          tone="neutral"
+          icon="time-outline"
+          message={
+            hasStarted(session, now)
+              ? 'This form closed 48 hours after the session.'
+              : 'This form opens when the session starts.'
+          }
+        />
+      )}
+      <RpeScale value={rpe ?? null} onChange={(value) => setEdits({ ...edits, rpe: value })} />
+      <Button
+        label="I didn't take part"
+        variant="text"
+        compact
+        disabled={!canSubmit || isSaving}
+        onPress={() => submitAnswer('absent')}
+      />
+      <PrivacyNote>{"Your team's staff see this. Teammates never do."}</PrivacyNote>
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import type { Schemas } from '../../api/types';
+import { useRosterQuery } from '../players/playerQueries';
+import type { LocalSessionDetail } from '../sessions/useSessionDetail';
+import { applyRpeChanges, type LocalRpeEntry, useLocalRpeChanges } from './rpeOverlay';
+
+export interface Participant {
+  player: Schemas['PlayerSummary'];
+  entry: LocalRpeEntry | undefined;
+}
+
+/**
+ * Returns the session's players by name, with this device's RPE changes. Until the server has sent
+ * them, they come from the cached roster, so that staff can enter RPE offline. For staff only.
+ */
+export function useParticipants(detail: LocalSessionDetail): Participant[] | undefined {
+  const { session, participants, updatedAt } = detail;
+  const roster = useRosterQuery().data;
+  const entries = applyRpeChanges(
+    participants?.flatMap(({ entry }) => entry ?? []) ?? [],
+    useLocalRpeChanges(updatedAt).filter(({ sessionId }) => sessionId === session.id),
+  );
+  const players =
+    participants?.map(({ player }) => player) ??
+    roster?.players.filter(
+      ({ id, active }) => active && (session.allPlayers || session.playerIds.includes(id)),
+    );
+
+  return players?.map((player) => ({
+    player,
+    entry: entries.find(({ playerId }) => playerId === player.id),
+  }));
+}

@@ -1,0 +1,15 @@
+import { isOfKind, useRejectedWrites } from '../../sync/useWrites';
+import { type RpeChange, rpeWrite } from './rpeWrite';
+
+export type RefusedRpe = { reason: string; changes: RpeChange[] };
+
+/** Returns the latest RPE write for the session that is under "Not saved". */
+export function useRefusedRpe(sessionId: string): RefusedRpe | undefined {
+  return useRejectedWrites()
+    .flatMap((write) =>
+      isOfKind(write, rpeWrite) && write.payload.sessionId === sessionId
+        ? [{ reason: write.reason, changes: write.payload.changes }]
+        : [],
+    )
+    .at(-1);
+}

@@ -1,0 +1,111 @@
+import type { ReactNode } from 'react';
+import { Controller } from 'react-hook-form';
+
+import { useCurrentTeam } from '../../auth/currentTeam';
+import { useNow } from '../../sync/useNow';
+import { Field, FormTextField, OptionPickerField, SegmentedControl, Stack } from '../../ui';
+import { DateField, TimeField } from '../../ui/pickers';
+import { AssignmentField } from './AssignmentField';
+import { MinutesCard } from './MinutesCard';
+import { RepeatField } from './RepeatField';
+import {
+  MAX_NOTES_LENGTH,
+  MAX_TITLE_LENGTH,
+  type SessionFormControl,
+  sessionFormSchema,
+} from './sessionForm';
+import { describeForeignZone, describeReminder } from './sessionText';
+import { SESSION_TYPES } from './sessionTypes';
+
+const TYPE_OPTIONS = sessionFormSchema.shape.type.options.map((value) => ({
+  value,
+  label: SESSION_TYPES[value].label,
+}));
+const REMINDER_OPTIONS = [null, 15, 30, 60, 120].map((value) => ({
+  value,
+  label: describeReminder(value),
+}));
+
+type Props = { control: SessionFormControl; canRepeat: boolean };
+
+export function SessionEditorFields({ control, canRepeat }: Props): ReactNode {
+  const zoneHint = describeForeignZone(useNow(), useCurrentTeam().timeZone);
+
+  return (
+    <Stack gap="lg">
+      <FormTextField
+        control={control}
+        name="title"
+        label="Title"
+        placeholder="Pressing and transitions"
+        maxCodePoints={MAX_TITLE_LENGTH}
+        autoCapitalize="sentences"
+        returnKeyType="done"
+      />
+      <Controller
+        control={control}
+        name="type"
+        render={({ field: { value, onChange } }) => (
+          <Field label="Type">
+            <SegmentedControl
+              accessibilityLabel="Type"
+              options={TYPE_OPTIONS}
+              value={value}
+              onChange={onChange}
+            />
+          </Field>
+        )}
+      />
+      <Stack direction="row" align="flex-start" wrap>
+        <Stack style={{ flexGrow: 1, flexBasis: 170 }}>
+          <Controller
+            control={control}
+            name="date"
+            render={({ field: { value, onChange } }) => (
+              <DateField label="Date" value={value} onChange={onChange} />
+            )}
+          />
+        </Stack>
+        <Stack style={{ flexGrow: 1, flexBasis: 130 }}>
+          <Controller
+            control={control}
+            name="time"
+            render={({ field: { value, onChange } }) => (
+              <TimeField label="Start" hint={zoneHint} value={value} onChange={onChange} />
+            )}
+          />
+        </Stack>
+      </Stack>
+      <Controller
+        control={control}
+        name="plannedMinutes"
+        render={({ field: { value, onChange } }) => (
+          <MinutesCard label="Planned minutes" value={value} onChange={onChange} />
+        )}
+      />
+      {canRepeat && <RepeatField control={control} />}
+      <AssignmentField control={control} />
+      <Controller
+        control={control}
+        name="reminderMinutes"
+        render={({ field: { value, onChange } }) => (
+          <OptionPickerField
+            label="Reminder"
+            options={REMINDER_OPTIONS}
+            value={value}
+            onChange={onChange}
+          />
+        )}
+      />
+      <FormTextField
+        control={control}
+        name="notes"
+        label="Notes"
+        placeholder="Where to meet, what to bring (optional)"
+        hint="The session's players see these notes."
+        maxCodePoints={MAX_NOTES_LENGTH}
+        multiline
+      />
+    </Stack>
+  );
+}

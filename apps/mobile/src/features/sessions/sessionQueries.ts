@@ -1,0 +1,116 @@
+import {
+  type InfiniteData,
+  type QueryClient,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useQueries,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { useApi } from '../../api/ApiContext';
+import { unwrap } from '../../api/client';
+import { PAGING_OPTIONS, selectPageItems } from '../../api/paging';
+import { teamKey } from '../../api/queryKeys';
+import type { Schemas } from '../../api/types';
+import { useCurrentTeamId } from '../../auth/currentTeam';
+import { addDays, type CalendarDate } from '../../lib/dates';
+
+type Session = Schemas['Session'];
+type SessionPage = { items: Session[] };
+
+export type SessionPeriod = 'upcoming' | 'past';
+
+export function useSessionListQuery(period: SessionPeriod): UseInfiniteQueryResult<Session[]> {
+  const api = useApi();
+  const id = useCurrentTeamId();
+  const queryClient = useQueryClient();
+
+  // A refetch requests every loaded page in turn, and all of them would fill the offline cache.
+  useEffect(() => () => keepFirstPage(queryClient, id, period), [id, period, queryClient]);
+
+  return useInfiniteQuery({
+    queryKey: teamKey(id, 'sessions', 'list', period),
+    queryFn: ({ pageParam: cursor, signal }) =>
+      unwrap(
+        api.GET('/teams/{id}/sessions', {
+          params: { path: { id }, query: { period, cursor } },
+          signal,
+        }),
+      ),
+    ...PAGING_OPTIONS,
+    select: selectPageItems,
+  });
+}
+
+function keepFirstPage(queryClient: QueryClient, teamId: string, period: SessionPeriod): void {
+  const queryKey = teamKey(teamId, 'sessions', 'list', period);
+  const state = queryClient.getQueryState<InfiniteData<SessionPage>>(queryKey);
+  if (state?.data && state.data.pages.length > 1) {
+    const { pages, pageParams } = state.data;
+    const firstPageData = { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) };
+    queryClient.setQueryData(queryKey, firstPageData, { updatedAt: state.dataUpdatedAt });
+  }
+}
+
+export function getMonthStart(date: CalendarDate): CalendarDate {
+  return `${date.slice(0, 7)}-01`;
+}
+
+/** Returns one query for each first day of a month in `monthStarts`. */
+export function useMonthQueries(monthStarts: CalendarDate[]): UseQueryResult<SessionPage>[] {
+  const api = useApi();
+  const id = useCurrentTeamId();
+  return useQueries({
+    queries: monthStarts.map((from) => {
+      const query = { from, to: addDays(getMonthStart(addDays(from, 31)), -1) };
+      return {
+        queryKey: teamKey(id, 'sessions', 'month', from),
+        queryFn: ({ signal }: { signal: AbortSignal }) =>
+          unwrap(api.GET('/teams/{id}/calendar', { params: { path: { id }, query }, signal })),
+      };
+    }),
+  });
+}
+
+export function useSessionDetailQuery(id: string): UseQueryResult<Schemas['SessionDetail']> {
+  const api = useApi();
+  return useQuery({
+    queryKey: teamKey(useCurrentTeamId(), 'sessions', 'detail', id),
+    queryFn: ({ signal }) =>
+      unwrap(api.GET('/sessions/{id}', { params: { path: { id } }, signal })),
+  });
+}
+
+/** The fields in which a cached response of a team can list sessions. */
+type SessionSource = Partial<
+  SessionPage &
+    InfiniteData<SessionPage> &
+    Pick<Schemas['PlayerHome'], 'sessions'> &
+    Pick<Schemas['Dashboard'], 'upcomingSessions'>
+>;
+
+export type CachedSession = { session: Session; updatedAt: number };
+
+/** Returns the newest cached copy of a session from any list, so that it opens without a request. */
+export function findCachedSession(
+  queryClient: QueryClient,
+  teamId: string,
+  sessionId: string,
+): CachedSession | undefined {
+  const copies = queryClient
+    .getQueriesData<SessionSource>({ queryKey: teamKey(teamId) })
+    .flatMap(([queryKey, data]) => {
+      const sessions =
+        data?.sessions ??
+        data?.upcomingSessions ??
+        data?.items ??
+        data?.pages?.flatMap(({ items }) => items);
+      const session = sessions?.find(({ id }) => id === sessionId);
+      const updatedAt = queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0;
+      return session ? [{ session, updatedAt }] : [];
+    });
+  return copies.sort((left, right) => right.updatedAt - left.updatedAt)[0];
+}
