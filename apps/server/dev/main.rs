@@ -29,11 +29,8 @@ use tracing_subscriber::EnvFilter;
 use crate::fakes::clock::AdjustableClock;
 use crate::fakes::mailer::RecordingMailer;
 use crate::fakes::push_sender::RecordingPushSender;
-<<<<<<< HEAD
 use crate::fakes::receipt_verifier::FakeReceiptVerifier;
-=======
 use crate::fakes::request_limiter::create_permissive_limiter;
->>>>>>> 0b3c794 (Limit request rates, and test the production binary)
 
 #[derive(Parser)]
 struct DevConfig {

@@ -62,7 +62,6 @@ pub struct ServerConfig {
 }
 
 #[derive(Args)]
-<<<<<<< HEAD
 pub struct SetPlanConfig {
     #[command(flatten)]
     pub database: DatabaseConfig,
@@ -72,7 +71,9 @@ pub struct SetPlanConfig {
     /// The date (YYYY-MM-DD, UTC) on which the 7-day grace period starts. Default: never.
     #[arg(long)]
     pub renews_on: Option<BoundedDate>,
-=======
+}
+
+#[derive(Args)]
 pub struct RequestLimitConfig {
     /// Sustained request rate per client address. A burst of 30 seconds' worth is allowed.
     #[arg(long, env, default_value = "100")]
@@ -89,5 +90,4 @@ fn parse_proxy_network(text: &str) -> anyhow::Result<IpNet> {
     let network: IpNet = text.trim().parse()?;
     anyhow::ensure!(network.prefix_len() > 0, "must not cover every address");
     Ok(network)
->>>>>>> 0b3c794 (Limit request rates, and test the production binary)
 }

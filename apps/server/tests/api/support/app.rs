@@ -23,11 +23,8 @@ use super::database::TestDatabase;
 use super::get_string;
 use super::mailer::RecordingMailer;
 use super::push_sender::RecordingPushSender;
-<<<<<<< HEAD
 use super::receipt_verifier::FakeReceiptVerifier;
-=======
 use super::request_limiter::create_permissive_limiter;
->>>>>>> 0b3c794 (Limit request rates, and test the production binary)
 
 /// A Friday. Teams are in UTC unless a test chooses a zone.
 pub const START_TIME: &str = "2027-01-15T07:00:00Z";
