@@ -4,7 +4,9 @@ import { Platform } from 'react-native';
 import { createDeviceServices } from '../src/platform/deviceServices';
 import type { Services } from '../src/platform/services';
 import { browserPhotoFiles } from './standIns/browserPhotoFiles';
+import { browserFileSharing } from './standIns/browserFileSharing';
 import { browserSecureStorage } from './standIns/browserSecureStorage';
+import { fakeBilling } from './standIns/fakeBilling';
 
 declare global {
   /** Set by the browser tests, so that one export works with a dev server on any port. */
@@ -20,10 +22,12 @@ function getDevApiUrl(): string {
 /** Replace the modules that exist only on iOS and Android. */
 const browserStandIns: Partial<Services> = {
   photoFiles: browserPhotoFiles,
+  fileSharing: browserFileSharing,
   secureStorage: browserSecureStorage,
 };
 
 export const devServices: Services = {
   ...createDeviceServices(getDevApiUrl()),
+  billing: fakeBilling,
   ...(Platform.OS === 'web' && browserStandIns),
 };

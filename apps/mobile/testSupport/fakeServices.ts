@@ -1,3 +1,4 @@
+import { operatorBilling } from '../src/platform/billing';
 import type { SecureStorage, Services } from '../src/platform/services';
 import { createFakePhotoFiles, fakePasskeys, fakePhotoPicker } from './accountFakes';
 
@@ -7,6 +8,8 @@ export function createFakeServices(): Services {
     passkeys: fakePasskeys,
     photoFiles: createFakePhotoFiles(),
     photoPicker: fakePhotoPicker,
+    billing: operatorBilling,
+    fileSharing: { shareFile: jest.fn(() => Promise.resolve()), deleteSharedFiles: jest.fn() },
     secureStorage: createMemoryStorage(),
   };
 }

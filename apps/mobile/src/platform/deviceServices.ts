@@ -1,3 +1,5 @@
+import { operatorBilling } from './billing';
+import { fileSharing } from './fileSharing';
 import { passkeys } from './passkeys';
 import { photoFiles } from './photoFiles';
 import { photoPicker } from './photoPicker';
@@ -8,6 +10,8 @@ import type { Services } from './services';
 export function createDeviceServices(apiUrl: string): Services {
   return {
     apiUrl,
+    billing: operatorBilling,
+    fileSharing,
     passkeys,
     photoFiles,
     photoPicker,

@@ -1,6 +1,8 @@
 import { createContext } from 'react';
 
 import { useRequiredContext } from '../lib/useRequiredContext';
+import type { Billing } from './billing';
+import type { FileSharing } from './fileSharing';
 import type { Passkeys } from './passkeys';
 import type { PhotoFiles } from './photoFiles';
 import type { PhotoPicker } from './photoPicker';
@@ -15,6 +17,8 @@ export interface SecureStorage {
 export interface Services {
   /** Base URL of the API server. */
   apiUrl: string;
+  billing: Billing;
+  fileSharing: FileSharing;
   passkeys: Passkeys;
   photoFiles: PhotoFiles;
   photoPicker: PhotoPicker;
