@@ -1,54 +1,11 @@
-use std::pin::Pin;
-use std::time::Duration;
-
-use awc::error::WsProtocolError;
-use awc::ws::{Frame, Message};
-use futures_util::{Sink, SinkExt, Stream, StreamExt};
 use squadwell_server::adapters::live::LiveHub;
 use squadwell_server::state::AppState;
 
 use crate::support::app::start_http_server;
+use crate::support::socket::Socket;
 use crate::support::*;
 
-const RECEIVE_TIMEOUT: Duration = Duration::from_secs(30);
-
-pub struct Socket {
-    sink: Pin<Box<dyn Sink<Message, Error = WsProtocolError>>>,
-    stream: Pin<Box<dyn Stream<Item = Result<Frame, WsProtocolError>>>>,
-}
-
-impl Socket {
-    async fn open(base_url: &str, first_message: Value) -> Self {
-        let http_client = awc::Client::builder().timeout(RECEIVE_TIMEOUT).finish();
-        let (_, connection) = http_client.ws(format!("{base_url}/live")).connect().await.unwrap();
-        let (sink, stream) = connection.split();
-        let mut socket = Self { sink: Box::pin(sink), stream: Box::pin(stream) };
-        socket.sink.send(Message::Text(first_message.to_string().into())).await.unwrap();
-        socket
-    }
-
-    /// Returns the next message other than a heartbeat, or "closed".
-    pub async fn receive_message(&mut self) -> Value {
-        loop {
-            match tokio::time::timeout(RECEIVE_TIMEOUT, self.stream.next()).await.unwrap() {
-                Some(Ok(Frame::Text(text))) if text == r#"{"type":"heartbeat"}"# => {}
-                Some(Ok(Frame::Text(text))) => return serde_json::from_slice(&text).unwrap(),
-                Some(Ok(Frame::Ping(payload))) => {
-                    self.sink.send(Message::Pong(payload)).await.unwrap();
-                }
-                _ => return json!("closed"),
-            }
-        }
-    }
-}
-
 impl Client {
-    pub async fn open_socket(&self) -> Socket {
-        let mut socket = Socket::open(&self.base_url, json!({ "token": self.token })).await;
-        assert_eq!(socket.receive_message().await, json!({ "type": "ready" }));
-        socket
-    }
-
     /// Causes a `membershipsChanged` message. Messages arrive in commit order, so receiving it next
     /// shows that the socket got nothing for earlier writes.
     async fn publish_marker(&self) {

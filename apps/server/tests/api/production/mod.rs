@@ -1,5 +1,6 @@
 //! Tests of the production binary, which runs as a child process on the real clock.
 
+mod faults;
 mod main_flow;
 mod request_limits;
 mod settings;

@@ -11,6 +11,7 @@ pub mod receipt_verifier;
 #[path = "../../../dev/fakes/request_limiter.rs"]
 pub mod request_limiter;
 pub mod smtp_server;
+pub mod socket;
 pub mod team;
 
 pub use serde_json::{Value, json};
