@@ -28,11 +28,6 @@ export class ApiError extends Error {
   }
 }
 
-/** Returns whether the request failed without a response. */
-export function isConnectionError(error: unknown): boolean {
-  return error instanceof ApiError && error.status === undefined;
-}
-
 /** Returns whether the server refused the request, so that repeating it would fail again. */
 export function isRejection(error: unknown): error is ApiError {
   if (!(error instanceof ApiError) || error.status === undefined) {

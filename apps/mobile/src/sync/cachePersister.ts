@@ -1,6 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { type DehydratedState, hashKey } from '@tanstack/react-query';
 import type { PersistedClient, Persister } from '@tanstack/react-query-persist-client';
+
+import { meKey } from '../api/queryKeys';
 
 /**
  * Android reads at most 2 MB per AsyncStorage value and stores 6 MB in total, which the cache
@@ -34,11 +37,11 @@ export function createCachePersister(userId: string): CachePersister {
   };
 }
 
-/** Keeps the most recently fetched queries that fit in `MAX_CACHE_LENGTH`. */
+/** Keeps the queries with the highest priority that fit in `MAX_CACHE_LENGTH`. */
 function serializeWithinLimit(client: PersistedClient): string {
   let remainingLength = MAX_CACHE_LENGTH;
   const queries = [...client.clientState.queries]
-    .sort((left, right) => right.state.dataUpdatedAt - left.state.dataUpdatedAt)
+    .sort((left, right) => getPriority(right) - getPriority(left))
     .filter((query) => {
       const { length } = JSON.stringify(query);
       const fits = length <= remainingLength;
@@ -46,4 +49,9 @@ function serializeWithinLimit(client: PersistedClient): string {
       return fits;
     });
   return JSON.stringify({ ...client, clientState: { ...client.clientState, queries } });
+}
+
+/** No team opens offline without the memberships. Among the other queries, the newest wins. */
+function getPriority({ queryHash, state }: DehydratedState['queries'][number]): number {
+  return queryHash === hashKey(meKey) ? Infinity : state.dataUpdatedAt;
 }
