@@ -18,12 +18,12 @@ pub struct Authenticator {
 }
 
 impl Authenticator {
-    fn new() -> Self {
+    pub fn new() -> Self {
         Self { soft_passkey: SoftPasskey::new(true), credential_id: Value::Null }
     }
 
     /// Returns the body for `REGISTER_PATH`.
-    async fn create_registration(&mut self, user: &Client) -> Value {
+    pub async fn create_registration(&mut self, user: &Client) -> Value {
         let mut challenge = request_challenge(user, REGISTER_PATH).await;
         challenge["options"]["authenticatorSelection"]["requireResidentKey"] = json!(false);
         let options = serde_json::from_value(json!({ "publicKey": challenge["options"] })).unwrap();
@@ -34,7 +34,7 @@ impl Authenticator {
     }
 
     /// Returns the body for `ASSERT_PATH`.
-    async fn create_assertion(&mut self, app: &TestApp, origin: &str) -> Value {
+    pub async fn create_assertion(&mut self, app: &TestApp, origin: &str) -> Value {
         let mut challenge = request_challenge(&app.create_anonymous_client(), ASSERT_PATH).await;
         challenge["options"]["allowCredentials"] =
             json!([{ "type": "public-key", "id": self.credential_id }]);
