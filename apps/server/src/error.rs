@@ -67,6 +67,10 @@ pub enum Conflict {
     PasskeyLimitReached,
     #[error("the player is archived")]
     PlayerArchived,
+    #[error("the purchase is bound to another account")]
+    PurchaseInUse,
+    #[error("the store does not confirm the receipt")]
+    ReceiptNotValid,
     #[error("the team is archived")]
     TeamArchived,
     #[error("the user must first delete or transfer each team that they own")]

@@ -6,9 +6,9 @@ import { recordServerTime } from './serverClock';
 import type { Schemas } from './types';
 
 const REQUEST_TIMEOUT_MS = 15_000;
-/** An import uploads up to 10 MB. */
-const IMPORT_TIMEOUT_MS = 120_000;
-const IMPORT_URL_PATTERN = /\/imports(\/preview)?$/;
+/** An import uploads up to 10 MB, and an export downloads a few. */
+const FILE_TRANSFER_TIMEOUT_MS = 120_000;
+const FILE_TRANSFER_URL_PATTERN = /\/imports(\/preview)?$|\/export\.xlsx\?/;
 
 export type ApiClient = Client<paths>;
 
@@ -53,7 +53,9 @@ export async function unwrap<Result extends { data?: unknown; error?: unknown }>
 }
 
 async function fetchWithTimeout(request: Request): Promise<Response> {
-  const timeoutMs = IMPORT_URL_PATTERN.test(request.url) ? IMPORT_TIMEOUT_MS : REQUEST_TIMEOUT_MS;
+  const timeoutMs = FILE_TRANSFER_URL_PATTERN.test(request.url)
+    ? FILE_TRANSFER_TIMEOUT_MS
+    : REQUEST_TIMEOUT_MS;
   const timeoutSignal = AbortSignal.timeout(timeoutMs);
   try {
     return await fetch(request, { signal: AbortSignal.any([request.signal, timeoutSignal]) });

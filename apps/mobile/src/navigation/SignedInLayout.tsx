@@ -3,6 +3,9 @@ import type { ReactNode } from 'react';
 import { useAccessErrorHandler } from '../auth/useAccessErrorHandler';
 import { useRejectedWriteNotice } from '../features/outbox/useRejectedWriteNotice';
 import { useImageCleanup } from '../features/photos/useImageCleanup';
+import { usePaywallOnRefusal } from '../features/plans/usePaywallOnRefusal';
+import { useReceiptSync } from '../features/plans/useReceiptSync';
+import { useSharedFileCleanup } from '../features/reports/useSharedFileCleanup';
 import { useLostTeamNotice } from '../features/staff/useLostTeamNotice';
 import { useResumeInvite } from '../features/teams/pendingInvite';
 import { useRefetchOnNewDay } from '../sync/useRefetchOnNewDay';
@@ -12,8 +15,11 @@ export function SignedInLayout({ children }: { children: ReactNode }): ReactNode
   useAccessErrorHandler();
   useImageCleanup();
   useLostTeamNotice();
+  usePaywallOnRefusal();
+  useReceiptSync();
   useRefetchOnNewDay();
   useRejectedWriteNotice();
   useResumeInvite();
+  useSharedFileCleanup();
   return children;
 }

@@ -6,7 +6,9 @@ import { accountRoutes } from './routes/accountRoutes';
 import { alertRoutes } from './routes/alertRoutes';
 import { importRoutes } from './routes/importRoutes';
 import { joinRoutes } from './routes/joinRoutes';
+import { planRoutes } from './routes/planRoutes';
 import { playerRoutes } from './routes/playerRoutes';
+import { reportRoutes } from './routes/reportRoutes';
 import { sessionRoutes, staffSessionRoutes } from './routes/sessionRoutes';
 import { signInRoutes } from './routes/signInRoutes';
 import { teamRoutes } from './routes/teamRoutes';
@@ -33,6 +35,7 @@ export const rootStack = createNativeStackNavigator({
           options: { headerShown: false, title: 'Home' },
         },
         ...accountRoutes,
+        ...planRoutes,
         ...teamRoutes,
       },
     },
@@ -49,6 +52,7 @@ export const rootStack = createNativeStackNavigator({
         ...alertRoutes,
         ...importRoutes,
         ...playerRoutes,
+        ...reportRoutes,
         ...staffSessionRoutes,
         ...teamSettingsRoutes,
       },

@@ -15,6 +15,7 @@ import { TeamTitleButton } from '../features/teams/TeamTitleButton';
 import { HistoryScreen } from '../screens/HistoryScreen';
 import { PlayerHomeScreen } from '../screens/PlayerHomeScreen';
 import { PlayersScreen } from '../screens/PlayersScreen';
+import { ReportsScreen } from '../screens/ReportsScreen';
 import { SessionsScreen } from '../screens/SessionsScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { TeamDashboardScreen } from '../screens/TeamDashboardScreen';
@@ -63,6 +64,12 @@ export const tabs = createBottomTabNavigator({
       screen: SessionsScreen,
       options: createTabOptions('Sessions', 'calendar'),
       linking: 'sessions',
+    },
+    Reports: {
+      if: useIsStaff,
+      screen: ReportsScreen,
+      options: createTabOptions('Reports', 'bar-chart'),
+      linking: 'reports',
     },
     History: {
       if: useIsPlayer,

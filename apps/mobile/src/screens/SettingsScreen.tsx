@@ -7,6 +7,7 @@ import { AccountSection } from '../features/account/AccountSection';
 import { AppearanceRow } from '../features/appearance/AppearanceRow';
 import { ImportSettingsRow } from '../features/import/ImportLinks';
 import { SyncSettingsRow } from '../features/outbox/SyncSettingsRow';
+import { OwnPlanRow, TeamPlanRow } from '../features/plans/PlanRow';
 import { ReadOnlyBanner } from '../features/teams/ReadOnlyBanner';
 import { TeamSwitchRow } from '../features/teams/TeamSwitchRow';
 import { ArchiveTeamRow } from '../features/teamSettings/ArchiveTeamRow';
@@ -40,6 +41,8 @@ export function SettingsScreen(): ReactElement {
         {isStaff && <InvitePlayersRow />}
         {isStaff && <StaffRow />}
         {isStaff && <ImportSettingsRow />}
+        {(isOwner || !hasTeam) && <OwnPlanRow />}
+        {isStaff && !isOwner && <TeamPlanRow />}
         <TeamSwitchRow />
       </RowGroup>
 

@@ -5,9 +5,10 @@ import type { Schemas } from '../api/types';
 import { useMeQuery } from '../auth/useMeQuery';
 import { SyncStatusBanner } from '../features/outbox/SyncStatusBanner';
 import { PasskeyOffer } from '../features/passkeys/PasskeyOffer';
+import { NewTeamButton } from '../features/plans/NewTeamButton';
 import { TeamCard } from '../features/teams/TeamCard';
 import { useTeamCardsQuery } from '../features/teams/teamQueries';
-import { Button, EmptyState, NavigationCard, QueryScreen, SectionLabel, SkeletonList } from '../ui';
+import { EmptyState, NavigationCard, QueryScreen, SectionLabel, SkeletonList } from '../ui';
 
 function isArchived({ team }: Schemas['Membership']): boolean {
   return team.readOnlyReason === 'archived';
@@ -32,9 +33,7 @@ export function TeamListScreen(): ReactElement {
       header={<SyncStatusBanner />}
       skeleton={<SkeletonList rowCount={2} />}
       onRefresh={() => Promise.all([meQuery.refetch(), cardsQuery.refetch()])}
-      footer={() => (
-        <Button label="New team" icon="add" onPress={() => navigation.navigate('NewTeam')} />
-      )}
+      footer={({ memberships }) => <NewTeamButton memberships={memberships} />}
     >
       {({ memberships }) => (
         <>

@@ -5,6 +5,7 @@ mod expired_records;
 mod load_evaluation;
 mod notification_emails;
 pub mod notifications;
+mod subscriptions;
 
 use std::sync::Arc;
 
@@ -26,6 +27,7 @@ pub async fn run_due_jobs(state: &AppState) -> AppResult<()> {
 
 async fn run_database_jobs(state: &AppState) -> AppResult<()> {
     log_failures([
+        ("subscriptions", subscriptions::advance_subscriptions(state).await),
         ("session_reminders", drain_queue(state, Queue::SessionReminders).await),
         ("team_tasks", drain_queue(state, Queue::TeamTasks).await),
         ("completion_checks", drain_queue(state, Queue::CompletionChecks).await),

@@ -1,6 +1,7 @@
 use super::prelude::*;
 use crate::db::connection::Connection;
 use crate::domain::plan::{GRACE_PERIOD, Plan, PlanLimits, Receipt, SubscriptionStatus};
+use crate::error::Conflict;
 use crate::services::plans::get_effective_plan;
 
 pub fn configure_routes(config: &mut ServiceConfig) {
@@ -88,7 +89,7 @@ async fn submit_receipt(
     JsonBody(body): JsonBody<ReceiptRequest>,
 ) -> AppResult<Json<SubscriptionResponse>> {
     let purchase = state.receipt_verifier.verify_receipt(body.receipt.as_str()).await?;
-    let purchase = purchase.ok_or(AppError::invalid_input("receipt", "is not confirmed"))?;
+    let purchase = purchase.ok_or(Conflict::ReceiptNotValid)?;
 
     let connection = &mut *state.pool.get().await?;
     services::subscriptions::apply_purchase(connection, caller, purchase).await?;

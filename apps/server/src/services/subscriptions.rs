@@ -28,7 +28,7 @@ pub async fn apply_purchase(
             if db::subscriptions::claim_purchase(connection, &purchase.id, user_id).await?
                 != user_id
             {
-                return Err(Conflict::AlreadyExists.into());
+                return Err(Conflict::PurchaseInUse.into());
             }
             let purchased =
                 Subscription::new(user_id, purchase.plan, Some(purchase.renews_at), now);

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { useCurrentTeam, useIsOwner } from '../../auth/currentTeam';
@@ -6,6 +7,7 @@ import { Banner } from '../../ui';
 /** Renders nothing while the current team accepts writes. */
 export function ReadOnlyBanner(): ReactElement | null {
   const { name, readOnlyReason } = useCurrentTeam();
+  const navigation = useNavigation();
   const isOwner = useIsOwner();
   if (readOnlyReason === null) {
     return null;
@@ -14,12 +16,17 @@ export function ReadOnlyBanner(): ReactElement | null {
   const isArchived = readOnlyReason === 'archived';
   const cause = isArchived ? 'It has been archived.' : "It's over its plan's team limit.";
   const ownerAdvice = isArchived ? 'Restore it in Settings.' : 'Upgrade to add to it again.';
+  const plansAction = {
+    label: 'See plans',
+    onPress: () => navigation.navigate('Paywall', { limit: 'readOnlyTeam' }),
+  };
   return (
     <Banner
       tone="neutral"
       icon="lock-closed-outline"
       title={`${name} is read-only`}
       message={`${cause} Nothing is deleted. ${isOwner ? ownerAdvice : 'Its owner can reopen it.'}`}
+      action={isOwner && !isArchived ? plansAction : undefined}
     />
   );
 }

@@ -84,7 +84,8 @@ export function WellnessChartCard({ playerId, trend, updatedAt }: WellnessTrendP
           <WellnessItemTrend
             key={item.key}
             label={item.label}
-            latestValue={latestEntry[item.key]}
+            value={latestEntry[item.key]}
+            statistic="latest"
             values={dailyEntries
               .slice(-ITEM_TREND_DAY_COUNT)
               .map((entry) => entry?.[item.key] ?? null)}

@@ -1,12 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { formatNumber } from '../../lib/format';
 import { radius, spacing, useTheme } from '../../theme';
 import { Sparkline, Text, Touchable } from '../../ui';
 
 type Props = {
   label: string;
-  latestValue: number;
+  value: number;
+  /** What `value` is of `values`. */
+  statistic: 'latest' | 'mean';
   values: readonly (number | null)[];
   selected: boolean;
   onPress: () => void;
@@ -14,19 +17,21 @@ type Props = {
 
 export function WellnessItemTrend({
   label,
-  latestValue,
+  value,
+  statistic,
   values,
   selected,
   onPress,
 }: Props): ReactNode {
   const { colors } = useTheme();
-  const isLowest = latestValue === 1;
+  const isLowest = value === 1;
+  const valueText = formatNumber(value, statistic === 'mean' ? 1 : 0);
 
   return (
     <Touchable
       role="checkbox"
       aria-checked={selected}
-      aria-label={`Chart ${label}, latest ${latestValue} of 5`}
+      aria-label={`Chart ${label}, ${statistic} ${valueText} of 5`}
       onPress={onPress}
       style={[
         styles.item,
@@ -44,7 +49,7 @@ export function WellnessItemTrend({
         tone={isLowest ? 'lowWellness' : 'accent'}
       />
       <Text variant="bodyStrong" color={isLowest ? 'lowWellness' : 'text'}>
-        {latestValue}
+        {valueText}
       </Text>
     </Touchable>
   );

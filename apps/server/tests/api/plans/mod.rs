@@ -1,4 +1,5 @@
 mod limits;
+mod subscriptions;
 
 use squadwell_server::domain::plan::{Plan, SubscriptionStatus};
 

@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Schemas } from '../../api/types';
+import { spacing } from '../../theme';
+import { Icon, Stack, Text, Touchable } from '../../ui';
+import { AlertBadge } from '../alerts/AlertBadge';
+import { PlayerAvatar } from '../players/PlayerAvatar';
+import { describeRatioCaveats, PLAYER_COLUMNS, type PlayerColumn } from './playerColumns';
+import { RosterStatusBadge } from './RosterStatusBadge';
+
+type Props = { row: Schemas['ReportRow']; sortedColumn?: PlayerColumn; onPress: () => void };
+
+/** The name has a line of its own, so that all six figures fit a narrow phone. */
+export function PlayerTableRow({ row, sortedColumn, onPress }: Props): ReactNode {
+  const isHighLoad = row.loadMetrics.status === 'high';
+  const ratioCaveats = describeRatioCaveats(row);
+  const cells = Object.values(PLAYER_COLUMNS).map((column: PlayerColumn) => ({
+    column,
+    text: column.formatValue(column.getValue(row)),
+  }));
+  const spokenCells = cells.map(({ column, text }) => `${column.label} ${text}`);
+
+  return (
+    <Touchable
+      aria-label={[row.name, ...spokenCells, isHighLoad && 'High load', ratioCaveats]
+        .filter(Boolean)
+        .join(', ')}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <Stack direction="row" gap="sm" style={styles.nameLine}>
+        <PlayerAvatar player={row} size={32} />
+        <Stack gap="none" flex>
+          <Text variant="bodyStrong" numberOfLines={1}>
+            {row.name}
+          </Text>
+          {ratioCaveats && (
+            <Text variant="caption" color="textMuted">
+              {ratioCaveats}
+            </Text>
+          )}
+        </Stack>
+        <RosterStatusBadge row={row} />
+        {isHighLoad && <AlertBadge kind="highLoad" />}
+        <Icon name="chevron-forward" size={16} />
+      </Stack>
+      <Stack direction="row" gap="none">
+        {cells.map(({ column, text }) => (
+          <Text
+            key={column.label}
+            variant={column === sortedColumn ? 'bodyStrong' : 'body'}
+            color={isHighLoad && column === PLAYER_COLUMNS.ratio ? 'highLoad' : 'text'}
+            align="center"
+            tabular
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={{ flex: column.flex }}
+          >
+            {text}
+          </Text>
+        ))}
+      </Stack>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: spacing.xs, paddingVertical: spacing.sm },
+  nameLine: { paddingHorizontal: spacing.sm },
+});
