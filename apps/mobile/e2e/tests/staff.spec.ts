@@ -89,6 +89,32 @@ test('an archived player is left out of the count until they are restored', asyn
   await expect(getText(page, '0/2 · 0%')).toBeVisible();
 });
 
+test.describe('on a device far behind UTC', () => {
+  test.use({ timezoneId: 'America/Los_Angeles' });
+
+  test('a picked birth date keeps its day', async ({ page }) => {
+    const team = await createTeam();
+    const { playerId } = await addJoinedPlayer(team, 'Maya Okafor');
+    const params = { path: { id: playerId } };
+    await team.coach.api.PUT('/players/{id}', {
+      params,
+      body: { name: 'Maya Okafor', birthDate: '2009-05-20', tagIds: [] },
+    });
+    await openApp(page, team.coach, team);
+    await getButton(page, /Maya Okafor/).click();
+    await getButton(page, 'Player options').click();
+    await getButton(page, 'Edit player').click();
+
+    await getButton(page, /^Birth date/).click();
+    await page.getByTestId('react-native-paper-dates-day-2009-4-15').click();
+    await getButton(page, 'Save changes').click();
+
+    await expect(getText(page, 'Changes saved')).toBeVisible();
+    const { player } = await getBody(team.coach.api.GET('/players/{id}/profile', { params }));
+    expect(player.birthDate).toBe('2009-05-15');
+  });
+});
+
 test('closing the player form asks before it discards typed text', async ({ page }) => {
   const { coach, teamId } = await createTeam();
   await openApp(page, coach, { teamId });

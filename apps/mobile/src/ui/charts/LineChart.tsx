@@ -11,7 +11,7 @@ function toAreaPath(segment: readonly Point[], baselineY: number): string {
   return `${toLinePath(segment)}V${baselineY}H${segment[0]?.x}Z`;
 }
 
-/** Marks the last value, the touched value and each value for which `getColor` gives a colour. */
+/** Marks the last, touched and isolated values, and each for which `getColor` gives a colour. */
 export function LineChart(chart: ChartProps): ReactNode {
   const { colors } = useTheme();
   const allValues = chart.series.flatMap(({ values }) => values.map((value) => value ?? 0));
@@ -53,7 +53,9 @@ export function LineChart(chart: ChartProps): ReactNode {
               {values.map((value, index) => {
                 if (value === null || isReference) return null;
                 const markerColor = getColor?.(index);
-                if (!markerColor && index !== lastIndex && index !== selectedIndex) return null;
+                const isIsolated = (values[index - 1] ?? values[index + 1] ?? null) === null;
+                const isEmphasized = index === lastIndex || index === selectedIndex;
+                if (!markerColor && !isIsolated && !isEmphasized) return null;
                 const center = { x: getX(index), y: getY(value) };
                 return (
                   <Group key={index}>

@@ -1,9 +1,12 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { type ReactNode, useState } from 'react';
-import { DatePickerModal } from 'react-native-paper-dates';
+import { StyleSheet, View } from 'react-native';
+import { Calendar } from 'react-native-paper-dates';
 
 import type { CalendarDate } from '../../lib/dates';
 import { formatDate } from '../../lib/format';
+import { spacing } from '../../theme';
+import { BottomSheet } from '../BottomSheet';
 import type { FieldProps } from '../Field';
 import { PickerField } from '../PickerField';
 import { PICKER_LOCALE } from './locale';
@@ -32,22 +35,31 @@ export function DateField({ value, onChange, minDate, maxDate, ...fieldProps }: 
         valueText={value ? formatDate(value, 'full') : undefined}
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && (
-        <DatePickerModal
-          visible
-          mode="single"
-          locale={PICKER_LOCALE}
-          label={fieldProps.label}
-          startWeekOnMonday
-          date={toPickerDate(value)}
-          validRange={{ startDate: toPickerDate(minDate), endDate: toPickerDate(maxDate) }}
-          onDismiss={() => setIsOpen(false)}
-          onConfirm={({ date }) => {
-            setIsOpen(false);
-            if (date) onChange(lightFormat(date, 'yyyy-MM-dd'));
-          }}
-        />
-      )}
+      <BottomSheet
+        visible={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={fieldProps.label}
+        scrollable={false}
+      >
+        <View style={styles.calendar}>
+          <Calendar
+            mode="single"
+            locale={PICKER_LOCALE}
+            startWeekOnMonday
+            date={toPickerDate(value)}
+            validRange={{ startDate: toPickerDate(minDate), endDate: toPickerDate(maxDate) }}
+            onChange={({ date }) => {
+              setIsOpen(false);
+              if (date) onChange(lightFormat(date, 'yyyy-MM-dd'));
+            }}
+          />
+        </View>
+      </BottomSheet>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // The height fits the month header and six weeks.
+  calendar: { height: 420, flexShrink: 1, marginHorizontal: -spacing.sm },
+});
