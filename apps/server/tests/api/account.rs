@@ -1,5 +1,7 @@
 use std::collections::BTreeSet;
+use std::io::Cursor;
 
+use calamine::{Reader, Xlsx};
 use diesel::QueryableByName;
 use diesel::sql_types::Text;
 use diesel_async::RunQueryDsl;
@@ -42,7 +44,7 @@ async fn put_commented_entry(client: &Client, player: &TestPlayer) {
 }
 
 /// Returns a player whose name, address, comments and birth date have reached every table that can
-/// hold them. They have the scores 55 yesterday and today; a teammate has 75 today.
+/// hold them. They have the scores 55 yesterday and today, and 630 AU; a teammate has 75 today.
 async fn create_player_with_history() -> (TestTeam, TestPlayer) {
     let app = spawn_app().await;
     let team = app.create_team().await;
@@ -55,7 +57,15 @@ async fn create_player_with_history() -> (TestTeam, TestPlayer) {
     player.upload_photo().await;
 
     put_commented_entry(&team.owner, &player).await;
+    let device = json!({ "token": "installation-1", "platform": "ios" });
+    player.client.post("/device-tokens", device).await.expect_success();
     app.advance_days(1);
+    team.owner.post(&team.format_path("remind-missing"), json!({})).await.expect_success();
+    let assignment = json!({ "allPlayers": false, "playerIds": [player.id] });
+    let queued_owner = team.owner.with_header("Idempotency-Key", Uuid::new_v4());
+    let request = team.build_session_request(assignment);
+    queued_owner.post(&team.format_path("sessions"), request).await.expect_success();
+    team.schedule_session(json!({ "title": "Gym" })).await.submit_rpe(&player, 7, 90).await;
     put_commented_entry(&player.client, &player).await;
     team.add_player("Teammate").await.submit_wellness(create_items(75)).await;
 
@@ -117,6 +127,10 @@ async fn export_holds_the_players_own_data() {
     assert_eq!(data["account"]["email"], EMAIL);
     assert_eq!(pluck_field(&data["players"], "birthDate"), json!([BIRTH_DATE]));
     assert_eq!(pluck_field(&data["wellnessEntries"], "comment"), json!([COMMENT, COMMENT]));
+    assert_eq!(pluck_field(&data["rpeEntries"], "load"), json!([630]));
+    assert_eq!(pluck_field(&data["sessions"], "plannedMinutes"), json!([90, 90]));
+    assert_eq!(pluck_field(&data["notifications"], "kind"), json!(["wellnessReminder"]));
+    assert_eq!(pluck_field(&data["devices"], "platform"), json!(["ios"]));
     assert_eq!(pluck_field(&data["passkeys"], "name"), json!(["iPhone"]));
     assert_eq!(pluck_field(&data["pendingInvites"], "role"), json!(["staff", "player"]));
 }
@@ -244,6 +258,32 @@ async fn deletion_leaves_todays_team_mean_unchanged() {
     player.client.delete("/me").await.expect_success();
 
     assert_eq!(team.get_dashboard().await["averageScore"], 65.0);
+}
+
+#[actix_web::test]
+async fn deletion_leaves_the_teams_report_unchanged() {
+    let (team, player) = create_player_with_history().await;
+    team.app.advance_days(3);
+    let path = team.format_path("report?range=week");
+    let report_before = team.owner.get(&path).await.expect_success();
+
+    player.client.delete("/me").await.expect_success();
+
+    let report_after = team.owner.get(&path).await.expect_success();
+    assert_eq!(report_after["team"], report_before["team"]);
+}
+
+#[actix_web::test]
+async fn workbook_holds_no_personal_data_after_deletion() {
+    let (team, player) = create_player_with_history().await;
+
+    player.client.delete("/me").await.expect_success();
+
+    let path = format!("/reports/export.xlsx?teamId={}&range=week&includeComments=true", team.id);
+    let bytes = team.owner.get(&path).await.bytes;
+    let cells = format!("{:?}", Xlsx::new(Cursor::new(bytes)).unwrap().worksheets());
+    let texts = ["Okafor", EMAIL, COMMENT, "Former player"];
+    assert_eq!(texts.map(|text| cells.contains(text)), [false, false, false, true]);
 }
 
 #[actix_web::test]

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { ListRow, RowGroup, SectionLabel } from '../../ui';
+import { DownloadDataRow } from './DownloadDataRow';
 import { SignOutAllDevicesRow } from './SignOutAllDevicesRow';
 import { SignOutRow } from './SignOutRow';
 
@@ -24,6 +25,7 @@ export function AccountSection(): ReactElement {
           subtitle="Who sees what"
           onPress={() => navigation.navigate('Privacy')}
         />
+        <DownloadDataRow />
         <SignOutAllDevicesRow />
       </RowGroup>
       <RowGroup>

@@ -5,6 +5,7 @@ import { unwrap } from '../../api/client';
 import { meKey } from '../../api/queryKeys';
 import type { Schemas } from '../../api/types';
 import { useAuth } from '../../auth/AuthProvider';
+import { useServices } from '../../platform/services';
 import { useOutbox } from '../../sync/OutboxProvider';
 import { useImageOutbox } from '../photos/ImageOutboxProvider';
 import { useDiscardImageWrite } from '../photos/imageWrites';
@@ -16,6 +17,21 @@ export function useRenameUserMutation(): UseMutationResult<Schemas['User'], Erro
     mutationFn: (displayName) => unwrap(api.PUT('/me', { body: { displayName } })),
     onSuccess: (user) =>
       void queryClient.setQueryData<Schemas['Me']>(meKey, (me) => me && { ...me, user }),
+  });
+}
+
+export function useSharePersonalDataMutation(): UseMutationResult<void, Error, void> {
+  const api = useApi();
+  const { fileSharing } = useServices();
+  return useMutation({
+    mutationFn: async () => {
+      const personalData = await unwrap(api.GET('/me/export'));
+      await fileSharing.shareFile({
+        name: 'squadwell-my-data.json',
+        mimeType: 'application/json',
+        bytes: new TextEncoder().encode(JSON.stringify(personalData, null, 2)),
+      });
+    },
   });
 }
 

@@ -70,6 +70,18 @@ test('a new coach gives their name with their first team', async () => {
   expect(server.getRequestBodies('PUT /me')).toEqual([{ displayName: 'Alex Kim' }]);
 });
 
+test('a failed download is explained and shares nothing', async () => {
+  const shareFile = jest.fn();
+  server.on('GET /me/export', createErrorResponse(503, 'unavailable'));
+  await renderApp({ services: { fileSharing: { shareFile, deleteSharedFiles: jest.fn() } } });
+  await openTab('Settings');
+
+  await pressButton(/Download my data/);
+
+  expect(await screen.findByText(/Squadwell is unavailable/)).toBeOnTheScreen();
+  expect(shareFile).not.toHaveBeenCalled();
+});
+
 test('signing out on all devices also signs this one out', async () => {
   server.on('POST /auth/signout/all', null);
   await renderApp();

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
 import { createFakePhotoFiles } from '../../../testSupport/accountFakes';
@@ -149,9 +149,9 @@ test('sign-out clears the image cache', async () => {
   const clearDiskCache = jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
   await renderApp();
   await openTab('Settings');
+  await pressButton(/Sign out$/);
 
-  await pressButton('Sign out');
-  await pressButton('Sign out');
+  fireEvent.press(within(screen.getByLabelText('Sign out?')).getByText('Sign out'));
 
   await waitFor(() => expect(clearDiskCache).toHaveBeenCalledTimes(1));
 });

@@ -23,6 +23,23 @@ SELECT jsonb_build_object(
         SELECT jsonb_build_object('name', name, 'createdAt', created_at, 'lastUsedAt', last_used_at)
         FROM passkeys WHERE user_id = $1 ORDER BY created_at, id
     ),
+    'devices', ARRAY(
+        SELECT jsonb_build_object(
+            'platform', platform, 'updatedAt', updated_at,
+            'notificationToggles', jsonb_build_object(
+                'wellness', wellness, 'rpe', rpe, 'lowWellness', low_wellness,
+                'sessions', sessions, 'weeklySummary', weekly_summary
+            )
+        )
+        FROM device_tokens WHERE user_id = $1 ORDER BY updated_at, token
+    ),
+    'notifications', ARRAY(
+        SELECT jsonb_build_object(
+            'teamId', team_id, 'kind', kind, 'title', title, 'body', body,
+            'createdAt', created_at, 'receivedAt', received_at, 'readAt', read_at
+        )
+        FROM notifications WHERE user_id = $1 ORDER BY id
+    ),
     'subscription', (
         SELECT jsonb_build_object('plan', plan, 'status', status, 'renewsAt', renews_at)
         FROM subscriptions WHERE user_id = $1
