@@ -95,6 +95,7 @@ pub async fn load_report_data(
 }
 
 /// A player is on the roster from the date of their addition to the day before their archiving.
+/// The day of a removal still counts, so that deleting an account changes no team mean.
 /// Imported entries from before the addition extend the first period back to the earliest one.
 fn convert_active_periods(
     intervals: &[ActivePeriod],
@@ -105,9 +106,11 @@ fn convert_active_periods(
         .iter()
         .map(|interval| Period {
             from: time_zone.get_local_date(interval.starts_at),
-            to: interval
-                .ends_at
-                .map_or(Date::MAX, |end| add_days(time_zone.get_local_date(end), -1)),
+            to: match interval.ends_at {
+                None => Date::MAX,
+                Some(end) if player.player.removed_at == Some(end) => time_zone.get_local_date(end),
+                Some(end) => add_days(time_zone.get_local_date(end), -1),
+            },
         })
         .collect();
     if let Some(first_period) = periods.first_mut() {
