@@ -70,6 +70,7 @@ test('a team logo', async ({ page }) => {
 test('privacy and deletion', async ({ page }) => {
   const player = await addJoinedPlayer(await createTeam(), 'Maya Okafor');
   await openApp(page, player, { path: '/settings' });
+  await expect(getButton(page, /Maya Okafor/)).toBeVisible();
   await getButton(page, 'Delete account').scrollIntoViewIfNeeded();
   await captureScreen(page, 'settings-account');
 
