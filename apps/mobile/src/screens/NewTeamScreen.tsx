@@ -76,6 +76,7 @@ export function NewTeamScreen(): ReactElement {
           control={form.control}
           name="displayName"
           label="Your name"
+          placeholder="First and last name"
           hint="So that players know who invited them."
           autoComplete="name"
           autoCapitalize="words"

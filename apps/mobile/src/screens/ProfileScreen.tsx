@@ -53,6 +53,7 @@ export function ProfileScreen(): ReactElement {
         control={form.control}
         name="displayName"
         label="Your name"
+        placeholder="First and last name"
         hint={
           isPlayer
             ? 'For your account. Your coach sets your name in the team.'

@@ -55,7 +55,8 @@ export function SignInScreen({ route }: Props): ReactElement {
         autoComplete="email"
         autoCapitalize="none"
         autoCorrect={false}
-        autoFocus
+        // On a small phone, the keyboard would cover a returning user's passkey button.
+        autoFocus={route.params.purpose !== 'return'}
         enterKeyHint="send"
         onSubmitEditing={submitForm}
       />

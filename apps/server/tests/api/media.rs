@@ -9,6 +9,7 @@ use rand::rngs::StdRng;
 use rand::{RngExt, SeedableRng};
 use squadwell_server::adapters::media_store::MediaStore;
 
+use crate::sessions::create_team_with_player;
 use crate::support::app::spawn_app_with;
 use crate::support::client::Response;
 use crate::support::*;
@@ -63,12 +64,6 @@ impl TestTeam {
     async fn list_photo_urls(&self) -> Value {
         pluck_field(&self.get_dashboard().await["missingPlayers"], "photoUrl")
     }
-}
-
-async fn create_team_with_player() -> (TestTeam, TestPlayer) {
-    let team = spawn_app().await.create_team().await;
-    let player = team.add_joined_player("Maya Okafor").await;
-    (team, player)
 }
 
 /// Fails every operation while `is_failing` is set.

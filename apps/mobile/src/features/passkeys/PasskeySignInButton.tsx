@@ -22,7 +22,7 @@ export function PasskeySignInButton(): ReactElement | null {
       <Button
         label="Use a passkey"
         icon="finger-print"
-        variant="text"
+        variant="secondary"
         loading={isPending}
         onPress={() => {
           Keyboard.dismiss();
