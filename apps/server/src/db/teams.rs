@@ -3,7 +3,7 @@ use diesel::pg::{Pg, PgValue};
 use diesel::serialize::{self, Output, ToSql};
 
 use super::prelude::*;
-use super::schema::{players, teams, wellness_entries};
+use super::schema::{completion_checks, players, teams, wellness_entries};
 use crate::domain::calendar::TeamTimeZone;
 use crate::domain::wellness::ItemScores;
 
@@ -102,6 +102,10 @@ pub async fn delete_team(connection: &mut Connection, team_id: Uuid) -> QueryRes
     // An entry write locks its player and then references the team. The same order here avoids a
     // deadlock with it.
     diesel::delete(players::table.filter(players::team_id.eq(team_id))).execute(connection).await?;
+    // This queue has no foreign key.
+    diesel::delete(completion_checks::table.filter(completion_checks::team_id.eq(team_id)))
+        .execute(connection)
+        .await?;
     diesel::delete(teams::table.find(team_id)).execute(connection).await
 }
 

@@ -148,7 +148,13 @@ async fn delete_team(
     id: Path<Uuid>,
     JsonBody(body): JsonBody<DeleteTeamRequest>,
 ) -> AppResult<HttpResponse> {
-    let connection = &mut *state.pool.get().await?;
-    services::team_settings::delete_team(connection, caller, *id, &body.confirmation).await?;
+    services::team_settings::delete_team(
+        &mut *state.pool.get().await?,
+        caller,
+        *id,
+        &body.confirmation,
+    )
+    .await?;
+    services::media::delete_detached_files(&state).await;
     Ok(HttpResponse::NoContent().finish())
 }

@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import type { Schemas } from '../../api/types';
 import { formatCount } from '../../lib/format';
+import { spacing } from '../../theme';
 import { Banner } from '../../ui';
 
-/** Renders nothing once every active player has joined. */
+/** The header of the roster list. Renders nothing once every active player has joined. */
 export function NotJoinedBanner({ roster }: { roster: Schemas['Roster'] }): ReactNode {
   const navigation = useNavigation();
   const pendingCount = roster.players.filter(
@@ -14,10 +16,12 @@ export function NotJoinedBanner({ roster }: { roster: Schemas['Roster'] }): Reac
   if (pendingCount === 0) return null;
 
   return (
-    <Banner
-      icon="ticket-outline"
-      message={`${formatCount(pendingCount, "player hasn't", "players haven't")} joined`}
-      action={{ label: 'Invite', onPress: () => navigation.navigate('InvitePlayers') }}
-    />
+    <View style={{ marginBottom: spacing.md }}>
+      <Banner
+        icon="ticket-outline"
+        message={`${formatCount(pendingCount, "player hasn't", "players haven't")} joined`}
+        action={{ label: 'Invite', onPress: () => navigation.navigate('InvitePlayers') }}
+      />
+    </View>
   );
 }

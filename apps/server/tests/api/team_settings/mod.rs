@@ -1,3 +1,4 @@
+mod deletion;
 mod invite_delivery;
 mod tags;
 
