@@ -81,7 +81,8 @@ test('player invites', async ({ page }) => {
     params: { path: { id: teamId } },
     body: { id: randomUUID(), name: 'Bea Ibáñez', email: 'bea@example.com' },
   });
-  await openApp(page, coach, { teamId, path: '/players' });
+  await openApp(page, coach, { teamId });
+  await openTab(page, 'Players');
   await expect(getText(page, "3 players haven't joined")).toBeVisible();
   await captureScreen(page, 'players-not-joined');
 

@@ -65,7 +65,7 @@ test('a removed staff member is taken out of the team, and its cache is cleared'
   const team = await createTeam();
   await addPlayer(team, 'Maya Okafor');
   const member = await addStaffMember(team);
-  await openApp(secondPage, member, { teamId: team.teamId, path: '/players' });
+  await openApp(secondPage, member, { teamId: team.teamId });
   await waitForCachedText(secondPage, 'Maya Okafor');
   await openApp(page, team.coach, { teamId: team.teamId, path: '/settings' });
 

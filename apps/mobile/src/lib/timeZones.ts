@@ -1,10 +1,11 @@
 // The names in the IANA database's zone.tab. Hermes has no `Intl.supportedValuesOf`.
 import timeZoneNames from './timeZoneNames.json';
 
-/** Returns "Buenos Aires, America" for `America/Argentina/Buenos_Aires`. */
+/** Returns "Buenos Aires, America" for `America/Argentina/Buenos_Aires`, and "UTC" for `Etc/UTC`. */
 export function formatTimeZone(timeZone: string): string {
   const [region, ...locations] = timeZone.replace(/_/g, ' ').split('/');
-  return locations.length > 0 ? `${locations.at(-1)}, ${region}` : timeZone;
+  const location = locations.at(-1) ?? timeZone;
+  return locations.length === 0 || region === 'Etc' ? location : `${location}, ${region}`;
 }
 
 /** Returns picker options. `currentTimeZone` comes first, also when it is a legacy alias. */

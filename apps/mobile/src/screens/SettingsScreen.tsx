@@ -37,14 +37,22 @@ export function SettingsScreen(): ReactElement {
       <RowGroup>
         {isStaff && <TeamDetailsRow />}
         {isStaff && <ThresholdRow />}
-        {isStaff && <TagsRow />}
-        {isStaff && <InvitePlayersRow />}
-        {isStaff && <StaffRow />}
-        {isStaff && <ImportSettingsRow />}
         {(isOwner || !hasTeam) && <OwnPlanRow />}
         {isStaff && !isOwner && <TeamPlanRow />}
         <TeamSwitchRow />
       </RowGroup>
+
+      {isStaff && (
+        <>
+          <SectionLabel title="Players and staff" />
+          <RowGroup>
+            <InvitePlayersRow />
+            <StaffRow />
+            <TagsRow />
+            <ImportSettingsRow />
+          </RowGroup>
+        </>
+      )}
 
       <SectionLabel title="This phone" />
       <RowGroup>

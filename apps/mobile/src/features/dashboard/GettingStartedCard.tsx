@@ -50,7 +50,7 @@ export function GettingStartedCard({ dashboard }: { dashboard: Schemas['Dashboar
             <Button
               label="Share invite codes"
               icon="ticket-outline"
-              onPress={() => navigation.navigate('Tabs', { screen: 'Players' })}
+              onPress={() => navigation.navigate('InvitePlayers')}
             />
           )}
           <Button

@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { useCurrentTeam } from '../../auth/currentTeam';
 import { ListRow, useConfirm, useSnackbar } from '../../ui';
 import { useErrorSnackbar } from '../forms/useErrorSnackbar';
-import { useArchiveTeamMutation, useRestoreTeamMutation } from './teamSettingsQueries';
+import { useRestoreTeam } from '../teams/useRestoreTeam';
+import { useArchiveTeamMutation } from './teamSettingsQueries';
 
 /** Archives the current team, or restores it when it is archived. */
 export function ArchiveTeamRow(): ReactNode {
@@ -12,7 +13,7 @@ export function ArchiveTeamRow(): ReactNode {
   const showSnackbar = useSnackbar();
   const showError = useErrorSnackbar();
   const archiveTeam = useArchiveTeamMutation();
-  const restoreTeam = useRestoreTeamMutation();
+  const restoreTeam = useRestoreTeam();
 
   if (readOnlyReason === 'archived') {
     return (
@@ -21,13 +22,7 @@ export function ArchiveTeamRow(): ReactNode {
         title="Restore team"
         subtitle="Players can send forms again"
         showChevron={false}
-        disabled={restoreTeam.isPending}
-        onPress={() =>
-          restoreTeam.mutate(undefined, {
-            onSuccess: () => showSnackbar({ message: `${name} restored` }),
-            onError: showError,
-          })
-        }
+        onPress={restoreTeam}
       />
     );
   }

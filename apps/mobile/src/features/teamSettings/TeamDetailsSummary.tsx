@@ -13,12 +13,12 @@ export function TeamDetailsSummary(): ReactNode {
 
   return (
     <RowGroup>
-      <ListRow title="Team name" value={name} />
-      <ListRow title="Sport" value={sport ?? 'Not set'} />
-      <ListRow title="Time zone" value={formatTimeZone(timeZone)} />
+      <ListRow title="Team name" subtitle={name} />
+      <ListRow title="Sport" subtitle={sport ?? 'Not set'} />
+      <ListRow title="Time zone" subtitle={formatTimeZone(timeZone)} />
       <ListRow
         title="Season start"
-        value={seasonStart === null ? 'Not set' : formatRelativeDate(seasonStart, today)}
+        subtitle={seasonStart === null ? 'Not set' : formatRelativeDate(seasonStart, today)}
       />
     </RowGroup>
   );

@@ -22,11 +22,12 @@ export function TeamDetailsRow(): ReactNode {
 
 export function ThresholdRow(): ReactNode {
   const navigation = useNavigation();
+  const { lowWellnessThreshold } = useCurrentTeam();
   return (
     <ListRow
       icon="speedometer-outline"
       title="Low-wellness threshold"
-      value={String(useCurrentTeam().lowWellnessThreshold)}
+      subtitle={`Alerts below ${lowWellnessThreshold}`}
       onPress={() => navigation.navigate('Threshold')}
     />
   );

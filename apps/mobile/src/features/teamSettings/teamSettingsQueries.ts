@@ -33,10 +33,6 @@ export function useArchiveTeamMutation(): TeamMutation {
   return useTeamMutation((api, params) => api.POST('/teams/{id}/archive', { params }));
 }
 
-export function useRestoreTeamMutation(): TeamMutation {
-  return useTeamMutation((api, params) => api.POST('/teams/{id}/restore', { params }));
-}
-
 export function useLeaveTeamMutation(): TeamMutation {
   return useTeamMutation((api, params) => api.POST('/teams/{id}/leave', { params }));
 }

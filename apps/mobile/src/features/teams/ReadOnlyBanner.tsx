@@ -3,30 +3,33 @@ import type { ReactElement } from 'react';
 
 import { useCurrentTeam, useIsOwner } from '../../auth/currentTeam';
 import { Banner } from '../../ui';
+import { useRestoreTeam } from './useRestoreTeam';
 
 /** Renders nothing while the current team accepts writes. */
 export function ReadOnlyBanner(): ReactElement | null {
   const { name, readOnlyReason } = useCurrentTeam();
   const navigation = useNavigation();
   const isOwner = useIsOwner();
+  const restoreTeam = useRestoreTeam();
   if (readOnlyReason === null) {
     return null;
   }
 
   const isArchived = readOnlyReason === 'archived';
   const cause = isArchived ? 'It has been archived.' : "It's over its plan's team limit.";
-  const ownerAdvice = isArchived ? 'Restore it in Settings.' : 'Upgrade to add to it again.';
+  const ownerAdvice = isArchived ? 'Restore it to add to it again.' : 'Upgrade to add to it again.';
   const plansAction = {
     label: 'See plans',
     onPress: () => navigation.navigate('Paywall', { limit: 'readOnlyTeam' }),
   };
+  const ownerAction = isArchived ? { label: 'Restore', onPress: restoreTeam } : plansAction;
   return (
     <Banner
       tone="neutral"
       icon="lock-closed-outline"
       title={`${name} is read-only`}
       message={`${cause} Nothing is deleted. ${isOwner ? ownerAdvice : 'Its owner can reopen it.'}`}
-      action={isOwner && !isArchived ? plansAction : undefined}
+      action={isOwner ? ownerAction : undefined}
     />
   );
 }

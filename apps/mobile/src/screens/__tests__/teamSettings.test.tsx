@@ -135,6 +135,16 @@ describe('archiving, deletion and leaving', () => {
     expect(await screen.findByText('U18 is read-only')).toBeOnTheScreen();
   });
 
+  test('the read-only notice lets the owner restore the team', async () => {
+    server.on('POST /teams/{id}/restore', null);
+    await renderApp({ membership: ARCHIVED_MEMBERSHIP });
+    serveMemberships([buildMembership('owner')]);
+
+    await pressButton('Restore');
+
+    expect(await screen.findByText('U18 restored')).toBeOnTheScreen();
+  });
+
   test('deletion stays disabled until the name is typed', async () => {
     await openSettings();
 
