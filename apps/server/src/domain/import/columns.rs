@@ -197,13 +197,13 @@ fn infer_roster_columns(rows: &[Row]) -> ColumnMap {
     let mut columns = ColumnMap::default();
     let mut text_fields = [Field::Name, Field::Position, Field::Tags].into_iter();
     for (column_index, texts) in texts_by_column.into_iter().sorted() {
-        let is_majority = |predicate: fn(&str) -> bool| {
-            texts.iter().filter(|text| predicate(text)).count() * 2 > texts.len()
+        let is_common = |predicate: fn(&str) -> bool| {
+            texts.iter().filter(|text| predicate(text)).count() * 2 >= texts.len()
         };
-        if is_majority(|text| text.contains('@') && !text.contains(' ')) {
+        if is_common(|text| text.contains('@') && !text.contains(' ')) {
             let email_index = columns.get_index(Field::Email).unwrap_or(column_index);
             columns.assign_field(email_index, Some(Field::Email));
-        } else if is_majority(has_letter) {
+        } else if is_common(has_letter) {
             columns.assign_field(column_index, text_fields.next());
         }
     }

@@ -1,9 +1,9 @@
 //! Whole numbers and durations as people and forms write them. Nothing is rounded.
 
 use jiff::SignedDuration;
+use unicode_normalization::UnicodeNormalization;
 
 use super::problems::ProblemCode;
-use super::text::is_digits;
 
 /// Accepts `4`, `4.0` and `4,0`, also with a label as in `4 - Slept well` or `Hard (7)`.
 pub fn parse_rating(text: &str) -> Result<i64, ProblemCode> {
@@ -23,24 +23,23 @@ fn is_label(text: &str) -> bool {
 }
 
 fn parse_whole_number(text: &str) -> Result<i64, ProblemCode> {
-    let text = text.trim_start_matches('\'');
-    let (integer, fraction) = text.split_once(['.', ',']).unwrap_or((text, ""));
+    // NFKC turns full-width digits into ASCII.
+    let text = text.trim_start_matches('\'').nfkc().collect::<String>().replace(',', ".");
     // In 1,000 and 1.000 the separator can group thousands.
-    if fraction.len() == 3 || !(fraction.is_empty() || is_digits(fraction)) {
-        return Err(ProblemCode::NotANumber);
-    }
-    let number = integer.parse().map_err(|_| ProblemCode::NotANumber)?;
-    if fraction.bytes().any(|digit| digit != b'0') {
+    let may_have_grouping = text.split_once('.').is_some_and(|(_, fraction)| fraction.len() == 3);
+    let number = text.parse::<f64>().ok().filter(|number| number.is_finite() && !may_have_grouping);
+    let number = number.ok_or(ProblemCode::NotANumber)?;
+    if number.fract() != 0.0 {
         return Err(ProblemCode::NotAWholeNumber);
     }
-    Ok(number)
+    number.to_string().parse().map_err(|_| ProblemCode::OutOfRange)
 }
 
 /// Accepts `90`, `90 min`, `90'`, `1:30`, `01:30:00`, `1h30` and `1.5 hours`. A number without a
 /// unit is in hours when `is_hours_column` is set.
 pub fn parse_minutes(text: &str, is_hours_column: bool) -> Result<i64, ProblemCode> {
     let text = text.trim_end_matches(['\'', '’', '.']).replace('\u{A0}', " ").to_lowercase();
-    let has_unit = text.contains(|c: char| c == ':' || c.is_alphabetic());
+    let has_unit = text.contains(|c: char| matches!(c, ':' | 'h' | 'm' | 's'));
     let duration_text = match (has_unit, text.matches(':').count()) {
         (false, _) if is_hours_column => format!("{text}h"),
         (false, _) => return parse_whole_number(&text),

@@ -157,7 +157,7 @@ fn read_table(
         .max_by_key(|name| {
             let table = workbook.read_sheet(name, HEADER_SEARCH_ROW_COUNT).unwrap_or_default();
             let layout = detect_layout(&table.rows, kind);
-            (sheet_name == Some(name), !layout.data_rows.is_empty(), layout.header_score)
+            (sheet_name == Some(name), layout.header_score, !layout.data_rows.is_empty())
         })
         .ok_or(ImportFileError::FileEmpty)?
         .clone();

@@ -63,6 +63,7 @@ pub fn count_names(records: &[Record]) -> Vec<(&PlayerName, usize)> {
         .collect()
 }
 
+/// Each player in `choices` must be one of `known_players`.
 pub fn match_players(
     names: &[(&PlayerName, usize)],
     known_players: &[KnownPlayer],
@@ -89,12 +90,9 @@ pub fn match_players(
         let (status, player_id) = match (target, find_candidates(name.as_str())) {
             (Some(PlayerTarget::Skip), _) => (MatchStatus::Skipped, None),
             (Some(PlayerTarget::New), _) => (MatchStatus::New, Some(Uuid::now_v7())),
-            (Some(PlayerTarget::Existing { id }), _)
-                if known_players.iter().any(|player| player.id == *id) =>
-            {
+            (Some(PlayerTarget::Existing { id }), _) | (None, [id]) => {
                 (MatchStatus::Matched, Some(*id))
             }
-            (None, [id]) => (MatchStatus::Matched, Some(*id)),
             (None, []) => {
                 let id = new_ids.entry(get_loose_key(name.as_str())).or_insert_with(Uuid::now_v7);
                 (MatchStatus::New, Some(*id))

@@ -229,7 +229,8 @@ fn parse_name(text: &str) -> Result<PlayerName, ProblemCode> {
         && words.iter().skip(1).all(|word| is_digits(word) || word == "players");
     let is_comment_or_cell_error =
         text.strip_prefix('#').is_some_and(|rest| !rest.starts_with(|c: char| c.is_ascii_digit()));
-    if is_summary || is_comment_or_cell_error {
+    let is_markup = text.starts_with("```") || text.chars().all(|c| c.is_ascii_punctuation());
+    if is_summary || is_comment_or_cell_error || is_markup {
         return Err(ProblemCode::NotAName);
     }
     text.parse().map_err(|_| ProblemCode::InvalidText)

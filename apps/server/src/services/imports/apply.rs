@@ -1,6 +1,5 @@
 //! Writes an `ImportPlan`. The caller has locked the team and its players.
 
-use itertools::Itertools;
 use uuid::Uuid;
 
 use super::ImportPlan;
@@ -16,7 +15,7 @@ use crate::domain::import::records::{RosterValues, RpeValues, WellnessValues};
 use crate::domain::wellness_alert::WriteKind;
 use crate::error::{AppError, AppResult};
 use crate::services::access::{Caller, TeamAccess};
-use crate::services::load::evaluate_high_load;
+use crate::services::load::propagate_load_changes;
 use crate::services::plans::require_player_capacity;
 use crate::services::players::{PlayerDetails, insert_invited_player};
 use crate::services::wellness::load_wellness_window;
@@ -56,7 +55,6 @@ pub async fn apply_plan(
     }
     if !changes.rpe.is_empty() {
         apply_rpe(connection, origin, &changes.rpe).await?;
-        publish_event(connection, team_id, Topic::Load, Audience::WholeTeam).await?;
     }
     Ok(())
 }
@@ -138,9 +136,6 @@ async fn apply_rpe(
     changes: &[Change<RpeValues>],
 ) -> AppResult<()> {
     db::imports::insert_rpe_entries(connection, origin, changes).await?;
-    let player_ids: Vec<_> = changes.iter().map(|change| change.player_id).unique().collect();
-    for player in db::players::list_players_by_id(connection, &player_ids).await? {
-        evaluate_high_load(connection, origin.team, &player, origin.now).await?;
-    }
-    Ok(())
+    let player_ids = changes.iter().map(|change| change.player_id).collect();
+    propagate_load_changes(connection, origin.team, player_ids, origin.now).await
 }

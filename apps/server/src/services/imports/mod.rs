@@ -15,7 +15,7 @@ use crate::db;
 use crate::db::connection::Connection;
 use crate::db::players::Player;
 use crate::domain::import::changes::{Changes, StoredData, plan_changes};
-use crate::domain::import::options::ImportOptions;
+use crate::domain::import::options::{ImportOptions, PlayerChoice, PlayerTarget};
 use crate::domain::import::parse::{ParsedFile, parse_file};
 use crate::domain::import::players::{
     KnownPlayer, MatchStatus, PlayerMatch, count_names, match_players,
@@ -130,6 +130,7 @@ async fn plan_import(
         .filter(|player| kind != ImportKind::Roster || player.removed_at.is_none())
         .map(|player| KnownPlayer { id: player.id, name: player.name })
         .collect();
+    check_player_choices(&options, &known_players)?;
 
     let task = spawn_blocking(move || {
         let names = count_names(&file.records);
@@ -140,6 +141,17 @@ async fn plan_import(
         ImportPlan { file, date_range, known_players, matches, has_too_many_names, changes }
     });
     Ok(task.await.context("the planning task failed")?)
+}
+
+fn check_player_choices(options: &ImportOptions, known_players: &[KnownPlayer]) -> AppResult<()> {
+    let is_valid = |choice: &PlayerChoice| match choice.target {
+        PlayerTarget::Existing { id } => known_players.iter().any(|player| player.id == id),
+        PlayerTarget::New | PlayerTarget::Skip => true,
+    };
+    if !options.players.iter().all(is_valid) {
+        return Err(AppError::invalid_input("options", "must name only players of this team"));
+    }
+    Ok(())
 }
 
 async fn load_stored_data(

@@ -13,7 +13,7 @@ async fn get_load(player: &TestPlayer, date: &str) -> Value {
 }
 
 /// Logs RPE 7 for 90 minutes on 15 January.
-async fn log_session(team: &TestTeam, player: &TestPlayer) {
+pub async fn log_session(team: &TestTeam, player: &TestPlayer) {
     let id = Uuid::new_v4();
     let session = json!({
         "id": id, "title": "Pressing", "type": "training", "startsAt": team.app.now(),

@@ -67,6 +67,13 @@ fn total_row_is_not_a_player() {
 }
 
 #[test]
+fn code_fence_and_rule_are_not_players() {
+    let file = parse_bytes(Roster, "```text\nMaya\n-----\n```");
+
+    assert_eq!(format_records(&file), ["Maya|||"]);
+}
+
+#[test]
 fn answers_above_5_raise_a_question_instead_of_passing_in_part() {
     let rows = "A,2027-01-04,8,4,4,4,4\nB,2027-01-04,7,4,4,4,4\nC,2027-01-04,3,4,4,4,4";
 

@@ -77,21 +77,25 @@ fn unambiguous_dates_need_no_order() {
 
 #[test]
 fn spellings_of_one_rating_agree() {
-    for text in ["4", "04", "4.0", "4,00", "'4", "4 - Slept well", "4: good", "Good (4)"] {
+    for text in
+        ["4", "04", "4.0", "4,00", "4E+00", "４", "'4", "4 - Slept well", "4: good", "Good (4)"]
+    {
         assert_eq!(parse_rating(text), Ok(4), "{text}");
     }
 }
 
 #[test]
 fn rating_is_never_rounded_or_cut() {
-    for text in ["4.5", "4-5", "4 or 5", "4/10", "4.000", "40%", "four"] {
+    for text in ["4.5", "4-5", "4 or 5", "4/10", "4.000", "40%", "four", "inf"] {
         assert!(parse_rating(text).is_err(), "{text}");
     }
 }
 
 #[test]
 fn spellings_of_one_duration_agree() {
-    for text in ["90", "90.0", "90 min", "90mins", "90'", "1:30", "01:30:00", "1h30", "1.5 Hours"] {
+    for text in
+        ["90", "90.0", "9E+01", "90 min", "90mins", "90'", "1:30", "01:30:00", "1h30", "1.5 Hours"]
+    {
         assert_eq!(parse_minutes(text, false), Ok(90), "{text}");
     }
 }
