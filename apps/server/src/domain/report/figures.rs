@@ -43,8 +43,10 @@ impl Figures {
         let items: Vec<_> = wellness_records.map(|record| record.items).collect();
         let rpe_records: Vec<_> =
             players.iter().flat_map(|player| player.list_rpe(period)).collect();
-        let expected_day_count =
+        let expected_day_count: usize =
             players.iter().map(|player| player.count_expected_days(period)).sum();
+        let expected_entry_count =
+            players.iter().map(|player| player.count_expected_wellness_days(period)).sum();
         let player_count = players.iter().filter(|player| player.is_present_in(period)).count();
 
         let total_load: i64 = rpe_records.iter().map(|record| i64::from(record.load)).sum();
@@ -54,7 +56,7 @@ impl Figures {
         };
         Self {
             wellness: calculate_means(&items),
-            wellness_completion: Completion::new(items.len(), expected_day_count),
+            wellness_completion: Completion::new(items.len(), expected_entry_count),
             mean_rpe: calculate_mean(rpe_records.iter().map(|record| record.rpe)),
             load: divide(total_load, player_count).unwrap_or(0.0),
             load_by_type: LoadByType {

@@ -41,6 +41,8 @@ pub struct PlayerRecords {
     pub photo_url: Option<String>,
     pub is_active: bool,
     pub is_removed: bool,
+    /// When the player was added to the team. Imported entries can be older.
+    pub added_date: Date,
     /// The dates on which the player was on the roster, oldest first and without overlap.
     pub active_periods: Vec<Period>,
     /// Oldest first.
@@ -74,6 +76,14 @@ impl PlayerRecords {
             .filter(|record| !active_periods().any(|active| active.contains(record.date)))
             .count();
         usize::try_from(active_day_count).unwrap_or(0) + inactive_entry_count
+    }
+
+    /// Before `added_date` only days with an entry count, so imported history is never incomplete.
+    pub fn count_expected_wellness_days(&self, period: Period) -> usize {
+        let records = self.list_wellness(period);
+        let earlier_entry_count = records.partition_point(|record| record.date < self.added_date);
+        let later_period = period.intersect(Period { from: self.added_date, to: Date::MAX });
+        earlier_entry_count + later_period.map_or(0, |period| self.count_expected_days(period))
     }
 
     pub fn is_present_in(&self, period: Period) -> bool {

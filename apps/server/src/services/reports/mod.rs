@@ -76,6 +76,7 @@ pub async fn load_report_data(
         let intervals = active_periods.remove(&id).unwrap_or_default();
         let mut records = PlayerRecords {
             id,
+            added_date: team.time_zone.get_local_date(row.player.created_at),
             active_periods: convert_active_periods(&intervals, &row, &team.time_zone),
             is_active: row.player.is_active(),
             is_removed: row.player.removed_at.is_some(),

@@ -51,12 +51,12 @@ async fn entry_on_day_of_archiving_is_expected() {
 }
 
 #[actix_web::test]
-async fn entry_from_before_addition_starts_expected_days() {
+async fn only_days_with_an_entry_are_expected_before_addition() {
     let (team, player) = create_team_days_ago(0).await;
     player.submit_wellness([4; 5]).await;
     team.app.database.execute_sql("UPDATE wellness_entries SET date = '2027-01-12'").await;
 
-    assert_eq!(get_wellness_counts(&team).await, json!([1, 4, 25]));
+    assert_eq!(get_wellness_counts(&team).await, json!([1, 2, 50]));
 }
 
 #[actix_web::test]
