@@ -39,7 +39,7 @@ fn parse_whole_number(text: &str) -> Result<i64, ProblemCode> {
 /// unit is in hours when `is_hours_column` is set.
 pub fn parse_minutes(text: &str, is_hours_column: bool) -> Result<i64, ProblemCode> {
     let text = text.trim_end_matches(['\'', '’', '.']).replace('\u{A0}', " ").to_lowercase();
-    let has_unit = text.contains(|c: char| matches!(c, ':' | 'h' | 'm' | 's'));
+    let has_unit = text.contains([':', 'h', 'm', 's']);
     let duration_text = match (has_unit, text.matches(':').count()) {
         (false, _) if is_hours_column => format!("{text}h"),
         (false, _) => return parse_whole_number(&text),
