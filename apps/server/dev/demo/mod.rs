@@ -1,5 +1,6 @@
 //! Demo data, created through the real services. Each start extends it up to today.
 
+mod imports;
 pub mod logins;
 mod roster;
 mod sessions;
@@ -16,6 +17,7 @@ pub async fn seed_demo_data(state: &AppState) -> anyhow::Result<()> {
     let connection = &mut *state.pool.get().await?;
     let team = teams::seed_teams(connection, now).await?;
     wellness::seed_wellness(connection, &team, now).await?;
+    imports::seed_imports(connection, &team).await?;
     sessions::seed_sessions(connection, &team, now).await?;
     Ok(())
 }
