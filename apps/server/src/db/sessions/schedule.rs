@@ -200,26 +200,14 @@ pub async fn count_player_forms(
     Ok(counts.to_completion())
 }
 
-#[derive(QueryableByName)]
-pub struct Participant {
-    #[diesel(embed)]
-    pub player: Player,
-    #[diesel(sql_type = sql_types::Bool)]
-    pub is_expected: bool,
-}
-
 /// Lists by name the players that the session covers, and those with an entry for it.
 pub async fn list_participants(
     connection: &mut Connection,
     session_id: Uuid,
     now: Timestamp,
-) -> QueryResult<Vec<Participant>> {
+) -> QueryResult<Vec<Player>> {
     prepare_sql(
-        "SELECT players.*, id IN (
-             SELECT player_id FROM expected_session_players
-             WHERE session_id = $1 AND (is_player_active OR rpe_closes_at < $2)
-         ) AS is_expected
-         FROM players WHERE id IN (
+        "SELECT * FROM players WHERE id IN (
              SELECT player_id FROM session_players
              WHERE session_id = $1 AND (is_player_active OR rpe_closes_at < $2)
              UNION SELECT player_id FROM rpe_entries WHERE session_id = $1

@@ -101,8 +101,6 @@ struct SessionDetail {
 #[serde(rename_all = "camelCase")]
 struct SessionParticipant {
     player: PlayerSummary,
-    /// Whether the player counts towards the session's completion.
-    is_expected: bool,
     #[schema(required)]
     entry: Option<RpeEntryResponse>,
 }
@@ -132,10 +130,9 @@ async fn get_session(
     let participants = db::sessions::schedule::list_participants(connection, *id, caller.now)
         .await?
         .into_iter()
-        .map(|participant| SessionParticipant {
-            player: (&participant.player).into(),
-            is_expected: participant.is_expected,
-            entry: (entries.iter().find(|entry| entry.player_id == participant.player.id))
+        .map(|player| SessionParticipant {
+            player: (&player).into(),
+            entry: (entries.iter().find(|entry| entry.player_id == player.id))
                 .map(|entry| RpeEntryResponse::new(entry.clone(), Some(session.title.clone()))),
         })
         .collect();
