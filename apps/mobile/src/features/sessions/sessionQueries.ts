@@ -84,7 +84,9 @@ export function useSessionDetailQuery(id: string): UseQueryResult<Schemas['Sessi
   });
 }
 
-/** The fields in which a cached response of a team can list sessions. */
+const SOURCE_KEY_SEGMENTS = ['sessions', 'home', 'dashboard'];
+
+/** The fields in which the queries of `SOURCE_KEY_SEGMENTS` list sessions. */
 type SessionSource = Partial<
   SessionPage &
     InfiniteData<SessionPage> &
@@ -92,7 +94,7 @@ type SessionSource = Partial<
     Pick<Schemas['Dashboard'], 'upcomingSessions'>
 >;
 
-export type CachedSession = { session: Session; updatedAt: number };
+type CachedSession = { session: Session; updatedAt: number };
 
 /** Returns the newest cached copy of a session from any list, so that it opens without a request. */
 export function findCachedSession(
@@ -101,7 +103,11 @@ export function findCachedSession(
   sessionId: string,
 ): CachedSession | undefined {
   const copies = queryClient
-    .getQueriesData<SessionSource>({ queryKey: teamKey(teamId) })
+    .getQueriesData<SessionSource>({
+      queryKey: teamKey(teamId),
+      predicate: ({ queryKey }) =>
+        SOURCE_KEY_SEGMENTS.some((segment) => queryKey.includes(segment)),
+    })
     .flatMap(([queryKey, data]) => {
       const sessions =
         data?.sessions ??
