@@ -117,7 +117,8 @@ test('empty, offline and long-text states', async ({ page, context }) => {
   await setServerClock('2027-03-11T20:00:00Z');
   const team = await createTeam('U18', 'America/Argentina/Buenos_Aires');
   const player = await addJoinedPlayer(team, 'Bea Ibáñez');
-  await openApp(page, team.coach, { teamId: team.teamId, path: '/sessions' });
+  await openApp(page, team.coach, { teamId: team.teamId });
+  await openTab(page, 'Sessions');
   await getText(page, 'No sessions scheduled').waitFor();
   await captureScreen(page, 'sessions-empty');
 
@@ -125,7 +126,8 @@ test('empty, offline and long-text states', async ({ page, context }) => {
     title: 'Regional under-18 cup semi-final against Wolverhampton Wanderers Academy, away',
     notes: 'The coach leaves from the north car park. Bring both kits, a packed lunch and your ID.',
   });
-  await openApp(page, player, { path: '/sessions' });
+  await openApp(page, player);
+  await openTab(page, 'Sessions');
   await getButton(page, /Regional/).waitFor();
   await context.setOffline(true);
   await captureScreen(page, 'sessions-long-text');

@@ -69,7 +69,8 @@ test('acceptance check 7: the calendar marks days, lists one, and survives a res
 test('scrolling the date strip selects the same weekday of the next week', async ({ page }) => {
   const team = await createTeam();
   await scheduleSession(team, '2027-03-08T17:00:00Z');
-  await openApp(page, team.coach, { teamId: team.teamId, path: '/sessions' });
+  await openApp(page, team.coach, { teamId: team.teamId });
+  await openTab(page, 'Sessions');
   await getButton(page, 'Show calendar').click();
   await expect(page.getByRole('radio', { name: /^Monday,? 1 March/ })).toBeInViewport();
 
@@ -85,7 +86,8 @@ test('a series that is created and edited offline reaches the player', async ({
 }) => {
   const team = await createTeam();
   const player = await addJoinedPlayer(team, 'Bea Ibáñez');
-  await openApp(page, team.coach, { teamId: team.teamId, path: '/sessions' });
+  await openApp(page, team.coach, { teamId: team.teamId });
+  await openTab(page, 'Sessions');
   await getButton(page, 'Add a session').click();
   await context.setOffline(true);
   await page.getByLabel('Title').fill('Passing');
@@ -112,8 +114,11 @@ test('a series that is created and edited offline reaches the player', async ({
 test('staff enter RPE and absence for the whole team', async ({ page }) => {
   const team = await createTeam();
   await Promise.all(['Amir', 'Bea', 'Chloé'].map((name) => addPlayer(team, name)));
-  const sessionId = await scheduleSession(team, '2027-03-01T09:00:00Z');
-  await openApp(page, team.coach, { teamId: team.teamId, path: `/sessions/${sessionId}` });
+  await scheduleSession(team, '2027-03-01T09:00:00Z');
+  await openApp(page, team.coach, { teamId: team.teamId });
+  await openTab(page, 'Sessions');
+  await page.getByRole('radio', { name: 'Past' }).click();
+  await getButton(page, /Pressing/).click();
 
   await getButton(page, 'Enter RPE and absence').click();
   await page.getByLabel('RPE of Amir').fill('8');
@@ -125,6 +130,6 @@ test('staff enter RPE and absence for the whole team', async ({ page }) => {
   await response;
 
   await expect(getText(page, '420 AU')).toBeVisible();
-  await page.goto('/dashboard');
+  await page.goto('/');
   await expect(getText(page, '2/2 · 100%')).toBeVisible();
 });

@@ -48,7 +48,8 @@ export function describeReliability({ metrics, forms }: Schemas['LoadTrend']): s
   const sentences = [
     metrics.isProvisional &&
       `Provisional: day ${metrics.historyDayCount} of 28, so the ratio reads high.`,
-    forms.expected > 0 &&
+    forms.expected > 0 && missingCount === 0 && 'No RPE forms missing in these 28 days.',
+    missingCount > 0 &&
       `${missingCount} of ${formatCount(forms.expected, 'RPE form')} missing in these 28 days.`,
   ];
   return sentences.filter(Boolean).join(' ');

@@ -7,10 +7,10 @@ import { formatCount, formatDate } from '../../lib/format';
 import { useToday } from '../../sync/useNow';
 import { spacing } from '../../theme';
 import {
-  Chip,
   FLOATING_BUTTON_CLEARANCE,
   HeaderIconButton,
   QueryContent,
+  SectionLabel,
   SkeletonList,
   Stack,
   Text,
@@ -65,7 +65,6 @@ export function SessionCalendar({ selectedDate, onSelect }: Props): ReactNode {
         <Text variant="heading" role="heading" style={styles.month}>
           {formatDate(selectedDate, 'month')}
         </Text>
-        {selectedDate !== today && <Chip label="Today" onPress={() => onSelect(today)} />}
         <HeaderIconButton
           icon="chevron-back"
           label="Previous week"
@@ -83,10 +82,13 @@ export function SessionCalendar({ selectedDate, onSelect }: Props): ReactNode {
         getSessionCount={(date) => sessionsByDate.get(date)?.length ?? 0}
         onSelect={onSelect}
       />
+      <SectionLabel
+        title={headingParts.filter(Boolean).join(' · ')}
+        action={
+          selectedDate === today ? undefined : { label: 'Today', onPress: () => onSelect(today) }
+        }
+      />
       <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.day}>
-        <Text variant="label" role="heading">
-          {headingParts.filter(Boolean).join(' · ')}
-        </Text>
         {sessions.map((session) => (
           <SessionCard key={session.id} session={session} />
         ))}
@@ -102,5 +104,5 @@ export function SessionCalendar({ selectedDate, onSelect }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   month: { flex: 1 },
-  day: { gap: spacing.sm, paddingTop: spacing.xs, paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  day: { gap: spacing.sm, paddingBottom: FLOATING_BUTTON_CLEARANCE },
 });

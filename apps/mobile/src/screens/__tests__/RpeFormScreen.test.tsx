@@ -98,7 +98,9 @@ test('an RPE submitted offline shows as pending on Player home', async () => {
 
   await pressButton('Submit · 630 AU');
 
-  expect(await screen.findByRole('button', { name: /RPE 7 · 90 min/ })).toHaveTextContent(/Pending sync/);
+  expect(await screen.findByRole('button', { name: /RPE 7 · 90 min/ })).toHaveTextContent(
+    /Pending sync/,
+  );
 });
 
 test('an RPE submitted offline is on the load chart', async () => {
