@@ -50,7 +50,7 @@ CREATE TABLE notifications (
     read_at timestamptz,
     UNIQUE (user_id, key)
 );
-CREATE INDEX notifications_inbox ON notifications (user_id, id);
+CREATE INDEX notifications_inbox ON notifications (user_id, created_at, id);
 CREATE INDEX notifications_created_at ON notifications (created_at);
 CREATE INDEX notifications_team ON notifications (team_id);
 CREATE INDEX notifications_session ON notifications (session_id) WHERE session_id IS NOT NULL;

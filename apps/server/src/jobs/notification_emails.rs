@@ -2,14 +2,19 @@
 
 use anyhow::Context;
 use futures_util::future::join_all;
+use jiff::Timestamp;
 
 use crate::adapters::mailer::Email;
 use crate::db;
 use crate::db::connection::Connection;
 use crate::db::device_tokens::Device;
+use crate::db::notifications::Notification;
 use crate::db::notifications::deliveries::{PendingEmail, delete_pending_email, lease_due_emails};
+use crate::domain::membership::Role;
 use crate::domain::notification::{NotificationCategory, NotificationKind};
 use crate::error::{AppError, AppResult};
+use crate::services::access::{Caller, Permission, authorize_team};
+use crate::services::notifications::weekly_summary::{format_team_figures, load_week};
 use crate::state::AppState;
 
 /// The emails of a batch are sent concurrently, so a batch ends well within its lease.
@@ -31,7 +36,8 @@ pub async fn send_due_emails(state: &AppState) -> AppResult<()> {
 }
 
 async fn send_pending_email(state: &AppState, pending_email: &PendingEmail) -> AppResult<()> {
-    let email = compose_email(&mut *state.pool.get().await?, pending_email).await?;
+    let email =
+        compose_email(&mut *state.pool.get().await?, pending_email, state.clock.now()).await?;
     if let Some(email) = email {
         state.mailer.send_email(email).await.map_err(AppError::EmailUnavailable)?;
     }
@@ -42,23 +48,36 @@ async fn send_pending_email(state: &AppState, pending_email: &PendingEmail) -> A
 /// Returns `None` when the email is no longer needed or the user has switched it off.
 async fn compose_email(
     connection: &mut Connection,
-    PendingEmail { notification, address, is_staff_member }: &PendingEmail,
+    PendingEmail { notification, address }: &PendingEmail,
+    now: Timestamp,
 ) -> AppResult<Option<Email>> {
-    let is_received = notification.received_at.or(notification.read_at).is_some();
-    if !is_staff_member || (notification.kind == NotificationKind::LowWellness && is_received) {
+    let Notification { user_id, team_id, kind, title, body, .. } = notification;
+    let caller = Caller { user_id: *user_id, now };
+    let access =
+        match authorize_team(connection, caller, *team_id, Permission::Read(Role::Staff)).await {
+            Err(AppError::NotFound | AppError::Forbidden | AppError::MembershipRemoved) => {
+                return Ok(None);
+            }
+            result => result?,
+        };
+    let devices = db::device_tokens::list_devices(connection, *user_id).await?;
+    if !is_email_enabled(&devices, kind.get_category()) {
         return Ok(None);
     }
-    let devices = db::device_tokens::list_devices(connection, notification.user_id).await?;
-    if !is_email_enabled(&devices, notification.kind.get_category()) {
-        return Ok(None);
-    }
+
+    let details = match (kind, notification.date) {
+        (NotificationKind::WeeklySummary, Some(monday)) => {
+            format_team_figures(&load_week(connection, access, monday, now).await?)
+        }
+        _ if notification.received_at.or(notification.read_at).is_some() => return Ok(None),
+        _ => "You get this email because none of your phones has shown the warning.".to_owned(),
+    };
     Ok(Some(Email {
         to: address.parse().context("the stored email address is invalid")?,
-        subject: notification.title.clone(),
+        subject: title.clone(),
         text: format!(
-            "{}\n\n{}\nYou will find it under the bell in the app.\n\n\
-             To stop these emails, open Settings in Squadwell, then Notifications.\n",
-            notification.title, notification.body
+            "{title}\n{body}\n\n{details}\n\n\
+             To stop these emails, open Settings in Squadwell, then Notifications.\n"
         ),
     }))
 }

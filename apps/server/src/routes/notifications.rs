@@ -3,11 +3,15 @@ use super::http::pagination::{Page, PageQuery};
 use super::prelude::*;
 use crate::db::device_tokens::{Device, NotificationToggles};
 use crate::db::notifications::InboxRow;
+use crate::domain::calendar::{BoundedDate, BoundedTimestamp};
 use crate::domain::notification::{
     DevicePlatform, DeviceToken, NotificationCategory, NotificationId, NotificationKind,
 };
+use crate::domain::report::period::Period;
+use crate::domain::report::{ReportRow, ReportSeries};
 use crate::services::notifications::device_reminders::{DeviceReminder, list_device_reminders};
 use crate::services::notifications::remind_missing::{ReminderResult, remind_missing_players};
+use crate::services::notifications::weekly_summary::load_week;
 
 pub fn configure_routes(config: &mut ServiceConfig) {
     config
@@ -16,7 +20,8 @@ pub fn configure_routes(config: &mut ServiceConfig) {
         .service(mark_notifications_received)
         .service(mark_notifications_read)
         .service(list_reminders)
-        .service(remind_missing);
+        .service(remind_missing)
+        .service(get_weekly_summary);
 }
 
 #[derive(Deserialize, ToSchema)]
@@ -117,13 +122,14 @@ async fn list_notifications(
     caller: Caller,
     QueryParams(page): QueryParams<PageQuery>,
 ) -> AppResult<Json<Page<InboxItem>>> {
-    let before_id = page.decode_cursor()?.unwrap_or(i64::MAX);
+    let cursor: Option<(BoundedTimestamp, i64)> = page.decode_cursor()?;
+    let before = cursor.map_or((Timestamp::MAX, 0), |(time, id)| (time.get(), id));
     let connection = &mut *state.pool.get().await?;
     let rows =
-        db::notifications::list_inbox(connection, caller.user_id, before_id, page.row_limit())
+        db::notifications::list_inbox(connection, caller.user_id, before, page.row_limit())
             .await?;
     let items = rows.into_iter().map(|row| InboxItem::new(row, caller.now));
-    Ok(Json(Page::new(items.collect(), |item| item.row_id)?))
+    Ok(Json(Page::new(items.collect(), |item| (item.created_at, item.row_id))?))
 }
 
 #[derive(Deserialize, ToSchema)]
@@ -213,4 +219,32 @@ async fn remind_missing(
     id: Path<Uuid>,
 ) -> AppResult<Json<ReminderResult>> {
     Ok(Json(remind_missing_players(&mut *state.pool.get().await?, caller, *id).await?))
+}
+
+#[derive(Serialize, ToSchema)]
+struct WeeklySummary {
+    period: Period,
+    /// Its buckets are the 7 days.
+    team: ReportSeries,
+    players: Vec<ReportRow>,
+}
+
+#[utoipa::path(responses(
+    (status = 200, description = "One finished week, Monday to Sunday", body = WeeklySummary)
+))]
+#[get("/teams/{id}/weekly-summaries/{monday}")]
+async fn get_weekly_summary(
+    state: Data<AppState>,
+    caller: Caller,
+    path: Path<(Uuid, BoundedDate)>,
+) -> AppResult<Json<WeeklySummary>> {
+    let (id, monday) = *path;
+    let connection = &mut *state.pool.get().await?;
+    let access = authorize_team(connection, caller, id, Permission::Read(Role::Staff)).await?;
+    let week = load_week(connection, access, monday.get(), caller.now).await?;
+    Ok(Json(WeeklySummary {
+        period: week.scope.period,
+        team: week.calculate_series(&week.players),
+        players: week.calculate_rows(),
+    }))
 }

@@ -63,8 +63,6 @@ pub struct PendingEmail {
     pub notification: Notification,
     #[diesel(sql_type = sql_types::Text)]
     pub address: String,
-    #[diesel(sql_type = sql_types::Bool)]
-    pub is_staff_member: bool,
 }
 
 /// Returns up to `limit` due emails, warnings first, and postpones each by a minute per attempt, up
@@ -86,11 +84,7 @@ pub async fn lease_due_emails(
              ))
              RETURNING notification_id
          )
-         SELECT notifications.*, users.email AS address, EXISTS (
-             SELECT FROM memberships
-             WHERE team_id = notifications.team_id AND user_id = users.id
-                 AND status = 'active' AND role <> 'player'
-         ) AS is_staff_member
+         SELECT notifications.*, users.email AS address
          FROM leased
          JOIN notifications ON notifications.id = leased.notification_id
          JOIN users ON users.id = notifications.user_id",

@@ -104,11 +104,12 @@ pub struct InboxRow {
     pub is_answered: bool,
 }
 
-/// Lists the notifications of the user's current teams with an id below `before_id`, newest first.
+/// Lists the notifications of the user's current teams that sort before the given creation time and
+/// id, newest first.
 pub async fn list_inbox(
     connection: &mut Connection,
     user_id: Uuid,
-    before_id: i64,
+    (before_time, before_id): (Timestamp, i64),
     limit: i64,
 ) -> QueryResult<Vec<InboxRow>> {
     prepare_sql(
@@ -127,10 +128,11 @@ pub async fn list_inbox(
              AND memberships.user_id = $1 AND memberships.status = 'active'
              -- Former staff who rejoin as a player lose the warnings about their teammates.
              AND (memberships.role <> 'player' OR notifications.player_id IS NULL)
-         WHERE notifications.user_id = $1 AND notifications.id < $2
-         ORDER BY notifications.id DESC LIMIT $3",
+         WHERE notifications.user_id = $1 AND (notifications.created_at, notifications.id) < ($2, $3)
+         ORDER BY notifications.created_at DESC, notifications.id DESC LIMIT $4",
     )
     .bind::<sql_types::Uuid, _>(user_id)
+    .bind::<sql_types::Timestamptz, _>(before_time)
     .bind::<sql_types::BigInt, _>(before_id)
     .bind::<sql_types::BigInt, _>(limit)
     .load(connection)
@@ -178,7 +180,6 @@ pub async fn expire_session_notifications(
         .await
 }
 
-/// Keeps a notification whose email is still pending.
 pub async fn delete_notifications_created_before(
     connection: &mut Connection,
     cutoff: Timestamp,
@@ -187,7 +188,7 @@ pub async fn delete_notifications_created_before(
     prepare_sql(
         "DELETE FROM notifications WHERE id = ANY (ARRAY(
              SELECT id FROM notifications
-             WHERE created_at < $1 AND id NOT IN (SELECT notification_id FROM pending_emails)
+             WHERE created_at < $1
              ORDER BY created_at LIMIT 5000 FOR UPDATE SKIP LOCKED
          ))",
     )

@@ -6,6 +6,7 @@ pub mod device_reminders;
 pub mod remind_missing;
 pub mod sessions;
 pub mod team_tasks;
+pub mod weekly_summary;
 
 use std::collections::HashMap;
 

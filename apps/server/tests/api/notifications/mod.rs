@@ -4,6 +4,7 @@ mod emails;
 mod inbox;
 mod remind_missing;
 mod sessions;
+mod weekly_summary;
 mod wellness;
 
 use crate::support::*;
