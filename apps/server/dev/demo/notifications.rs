@@ -16,7 +16,10 @@ pub async fn seed_notifications(
 ) -> anyhow::Result<()> {
     let today = team.time_zone.get_local_date(now);
     let due_teams = list_due_teams(connection, now, i64::MAX).await?;
-    if due_teams.iter().any(|(due_team, last_run_at)| due_team.id == team.id && last_run_at.is_none()) {
+    if due_teams
+        .iter()
+        .any(|(due_team, last_run_at)| due_team.id == team.id && last_run_at.is_none())
+    {
         for run in list_runs(&team.time_zone, add_days(today, -7), today)? {
             run_team_tasks(connection, run.due_at.min(now)).await?;
         }

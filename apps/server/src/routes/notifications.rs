@@ -126,8 +126,7 @@ async fn list_notifications(
     let before = cursor.map_or((Timestamp::MAX, 0), |(time, id)| (time.get(), id));
     let connection = &mut *state.pool.get().await?;
     let rows =
-        db::notifications::list_inbox(connection, caller.user_id, before, page.row_limit())
-            .await?;
+        db::notifications::list_inbox(connection, caller.user_id, before, page.row_limit()).await?;
     let items = rows.into_iter().map(|row| InboxItem::new(row, caller.now));
     Ok(Json(Page::new(items.collect(), |item| (item.created_at, item.row_id))?))
 }
