@@ -5,6 +5,7 @@ import { createDeviceServices } from '../src/platform/deviceServices';
 import type { Services } from '../src/platform/services';
 import { browserPhotoFiles } from './standIns/browserPhotoFiles';
 import { browserFileSharing } from './standIns/browserFileSharing';
+import { browserPush } from './standIns/browserPush';
 import { browserSecureStorage } from './standIns/browserSecureStorage';
 import { fakeBilling } from './standIns/fakeBilling';
 
@@ -23,6 +24,7 @@ function getDevApiUrl(): string {
 const browserStandIns: Partial<Services> = {
   photoFiles: browserPhotoFiles,
   fileSharing: browserFileSharing,
+  push: browserPush,
   secureStorage: browserSecureStorage,
 };
 

@@ -5,6 +5,13 @@ import { registerRootComponent } from 'expo';
 import { createElement, lazy, Suspense } from 'react';
 import { Platform } from 'react-native';
 
+import { checkInbox } from '../src/features/notifications/delivery';
+import { defineInboxTask } from '../src/platform/inboxTask';
+
+if (Platform.OS !== 'web') {
+  defineInboxTask(async () => checkInbox((await import('./devServices')).devServices));
+}
+
 // In a browser, CanvasKit must be loaded before any module that imports Skia.
 const DevApp = lazy(async () => {
   if (Platform.OS === 'web') {

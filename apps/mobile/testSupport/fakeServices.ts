@@ -1,6 +1,7 @@
 import { operatorBilling } from '../src/platform/billing';
 import type { SecureStorage, Services } from '../src/platform/services';
 import { createFakePhotoFiles, fakePasskeys, fakePhotoPicker } from './accountFakes';
+import { FakePush } from './FakePush';
 
 export function createFakeServices(): Services {
   return {
@@ -10,6 +11,7 @@ export function createFakeServices(): Services {
     photoPicker: fakePhotoPicker,
     billing: operatorBilling,
     fileSharing: { shareFile: jest.fn(() => Promise.resolve()), deleteSharedFiles: jest.fn() },
+    push: new FakePush(),
     secureStorage: createMemoryStorage(),
   };
 }

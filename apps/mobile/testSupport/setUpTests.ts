@@ -4,6 +4,7 @@ import { act, configure } from '@testing-library/react-native';
 
 import { serverClockStore } from '../src/api/serverClock';
 import { server } from './fakeServer';
+import { FakeWebSocket } from './FakeWebSocket';
 import { NOW } from './fixtures';
 
 configure({ asyncUtilTimeout: 5_000 });
@@ -25,4 +26,6 @@ beforeEach(async () => {
   onlineManager.setOnline(true);
   server.reset();
   globalThis.fetch = server.fetch;
+  FakeWebSocket.instances = [];
+  Object.assign(globalThis, { WebSocket: FakeWebSocket });
 });

@@ -29,6 +29,7 @@ export async function openApp(
       selectedTeam: { state: { teamId: teamId ?? null }, version: 0 },
     },
   );
+  await page.evaluate(() => localStorage.setItem('push/permission', 'granted'));
   await page.goto(path);
 }
 

@@ -6,6 +6,9 @@ export const meKey: QueryKey = ['me'];
 /** The cards of the Team list. */
 export const teamListKey: QueryKey = ['teamList'];
 
+/** The prefix of the inbox and the reminders, which span the user's teams. */
+export const notificationsKey: QueryKey = ['notifications'];
+
 /**
  * Returns the key of data that belongs to a team. Every such key starts with `teamKey(teamId)`,
  * so that one prefix invalidates or removes all of the team's queries.

@@ -6,6 +6,7 @@ import { accountRoutes } from './routes/accountRoutes';
 import { alertRoutes } from './routes/alertRoutes';
 import { importRoutes } from './routes/importRoutes';
 import { joinRoutes } from './routes/joinRoutes';
+import { notificationRoutes, weeklySummaryRoutes } from './routes/notificationRoutes';
 import { planRoutes } from './routes/planRoutes';
 import { playerRoutes } from './routes/playerRoutes';
 import { reportRoutes } from './routes/reportRoutes';
@@ -35,6 +36,7 @@ export const rootStack = createNativeStackNavigator({
           options: { headerShown: false, title: 'Home' },
         },
         ...accountRoutes,
+        ...notificationRoutes,
         ...planRoutes,
         ...teamRoutes,
       },
@@ -55,6 +57,7 @@ export const rootStack = createNativeStackNavigator({
         ...reportRoutes,
         ...staffSessionRoutes,
         ...teamSettingsRoutes,
+        ...weeklySummaryRoutes,
       },
     },
     Anyone: {

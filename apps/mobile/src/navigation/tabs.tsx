@@ -9,6 +9,7 @@ import {
   useOptionalMembership,
 } from '../auth/currentTeam';
 import { ImportHeaderButton } from '../features/import/ImportLinks';
+import { InboxButton } from '../features/notifications/InboxButton';
 import { AddPlayerButton } from '../features/players/AddPlayerButton';
 import { SwitchTeamButton } from '../features/teams/SwitchTeamButton';
 import { TeamTitleButton } from '../features/teams/TeamTitleButton';
@@ -32,7 +33,7 @@ export const tabs = createBottomTabNavigator({
     Teams: {
       if: useHasNoTeam,
       screen: TeamListScreen,
-      options: createTabOptions('Teams', 'shield'),
+      options: { ...createTabOptions('Teams', 'shield'), headerRight: () => <InboxButton /> },
     },
     Dashboard: {
       if: useIsStaff,
@@ -40,13 +41,18 @@ export const tabs = createBottomTabNavigator({
       options: {
         ...createTabOptions('Dashboard', 'pulse'),
         headerTitle: () => <TeamTitleButton />,
+        headerRight: () => <InboxButton />,
       },
       linking: 'dashboard',
     },
     Today: {
       if: useIsPlayer,
       screen: PlayerHomeScreen,
-      options: { ...createTabOptions('Today', 'sunny'), headerLeft: () => <SwitchTeamButton /> },
+      options: {
+        ...createTabOptions('Today', 'sunny'),
+        headerLeft: () => <SwitchTeamButton />,
+        headerRight: () => <InboxButton />,
+      },
       linking: 'today',
     },
     Players: {

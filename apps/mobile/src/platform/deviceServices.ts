@@ -1,4 +1,5 @@
 import { operatorBilling } from './billing';
+import { devicePush } from './devicePush';
 import { fileSharing } from './fileSharing';
 import { passkeys } from './passkeys';
 import { photoFiles } from './photoFiles';
@@ -15,6 +16,7 @@ export function createDeviceServices(apiUrl: string): Services {
     passkeys,
     photoFiles,
     photoPicker,
+    push: devicePush,
     secureStorage,
   };
 }

@@ -6,6 +6,7 @@ import type { FileSharing } from './fileSharing';
 import type { Passkeys } from './passkeys';
 import type { PhotoFiles } from './photoFiles';
 import type { PhotoPicker } from './photoPicker';
+import type { Push } from './push';
 
 export interface SecureStorage {
   getItem: (key: string) => Promise<string | null>;
@@ -22,6 +23,7 @@ export interface Services {
   passkeys: Passkeys;
   photoFiles: PhotoFiles;
   photoPicker: PhotoPicker;
+  push: Push;
   secureStorage: SecureStorage;
 }
 

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useCurrentPlayerId } from '../auth/currentTeam';
 import { WeekLoadCard } from '../features/load/WeekLoadCard';
+import { PermissionBanner } from '../features/notifications/PermissionBanner';
 import { SyncStatusBanner } from '../features/outbox/SyncStatusBanner';
 import { PasskeyOffer } from '../features/passkeys/PasskeyOffer';
 import { Greeting } from '../features/playerHome/Greeting';
@@ -39,6 +40,7 @@ export function PlayerHomeScreen(): ReactElement {
       ) : (
         <TodayWellnessCard playerId={playerId} />
       )}
+      <PermissionBanner />
       <PasskeyOffer />
       <QueryContent query={homeQuery} skeleton={<Skeleton height={160} />}>
         {({ active, sessions, load }) => (

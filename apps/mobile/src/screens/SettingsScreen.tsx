@@ -6,6 +6,7 @@ import { AccountCard } from '../features/account/AccountCard';
 import { AccountSection } from '../features/account/AccountSection';
 import { AppearanceRow } from '../features/appearance/AppearanceRow';
 import { ImportSettingsRow } from '../features/import/ImportLinks';
+import { NotificationSettingsRow } from '../features/notifications/NotificationSettingsRow';
 import { SyncSettingsRow } from '../features/outbox/SyncSettingsRow';
 import { OwnPlanRow, TeamPlanRow } from '../features/plans/PlanRow';
 import { ReadOnlyBanner } from '../features/teams/ReadOnlyBanner';
@@ -56,6 +57,7 @@ export function SettingsScreen(): ReactElement {
 
       <SectionLabel title="This phone" />
       <RowGroup>
+        <NotificationSettingsRow />
         <AppearanceRow />
         <SyncSettingsRow />
       </RowGroup>

@@ -7,6 +7,8 @@ import { GettingStartedCard } from '../features/dashboard/GettingStartedCard';
 import { MissingPlayerSection } from '../features/dashboard/MissingPlayerSection';
 import { TodayCard } from '../features/dashboard/TodayCard';
 import { UnreadCommentSection } from '../features/dashboard/UnreadCommentSection';
+import { PermissionBanner } from '../features/notifications/PermissionBanner';
+import { RemindMissingButton } from '../features/notifications/RemindMissingButton';
 import { SyncStatusBanner } from '../features/outbox/SyncStatusBanner';
 import { PasskeyOffer } from '../features/passkeys/PasskeyOffer';
 import { UpcomingSessions } from '../features/sessions/UpcomingSessions';
@@ -24,6 +26,7 @@ export function TeamDashboardScreen(): ReactNode {
         <>
           <SyncStatusBanner />
           <ReadOnlyBanner />
+          <PermissionBanner />
         </>
       }
       skeleton={
@@ -38,7 +41,11 @@ export function TeamDashboardScreen(): ReactNode {
           <GettingStartedCard dashboard={dashboard} />
           {dashboard.playerCount > 0 && (
             <>
-              <TodayCard dashboard={dashboard} updatedAt={updatedAt}>
+              <TodayCard
+                dashboard={dashboard}
+                updatedAt={updatedAt}
+                action={<RemindMissingButton dashboard={dashboard} />}
+              >
                 <CompletionBar label="Wellness" completion={dashboard.wellnessCompletion} />
                 <CompletionBar label="RPE" completion={dashboard.rpeCompletion} />
               </TodayCard>

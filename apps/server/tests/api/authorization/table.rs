@@ -139,6 +139,7 @@ pub fn list_rows(fixture: &Fixture) -> Vec<(Statuses, Request)> {
         (SIGNED_IN, call("POST /notifications/read").with_json(json!({ "ids": [] }))),
         (SIGNED_IN, call("GET /reminders")),
         (STAFF, call("POST /teams/{id}/remind-missing")),
+        (STAFF, call("GET /teams/{id}/weekly-summaries/{monday}")),
 
         // Reports and plans
         (STAFF, call("GET /teams/{id}/report").with_query("range=week")),
