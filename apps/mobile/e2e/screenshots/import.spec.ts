@@ -32,7 +32,8 @@ async function openImport(page: Page): Promise<void> {
   const team = await createTeam();
   await addPlayer(team, 'Maya Okafor');
   await addPlayer(team, 'Bea Ibáñez');
-  await openApp(page, team.coach, { teamId: team.teamId, path: '/import' });
+  await openApp(page, team.coach, { teamId: team.teamId });
+  await getButton(page, 'Import a spreadsheet').click();
   await getText(page, 'Choose a file').waitFor();
 }
 

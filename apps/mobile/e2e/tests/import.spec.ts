@@ -21,7 +21,8 @@ test('a pasted list becomes the roster of a new team', async ({ page }) => {
 test('form responses are stored with the chosen date order and scale', async ({ page }) => {
   const team = await createTeam();
   const { playerId } = await addPlayer(team, 'Bea Ibáñez');
-  await openApp(page, team.coach, { teamId: team.teamId, path: '/import' });
+  await openApp(page, team.coach, { teamId: team.teamId });
+  await getButton(page, 'Import a spreadsheet').click();
 
   await pickImportFile(page, 'Wellness', 'responses.csv', [
     'Timestamp;Your name;Sleep;Soreness;Fatigue;Stress;Mood',
@@ -43,7 +44,8 @@ test('form responses are stored with the chosen date order and scale', async ({ 
 test('a file that was imported has nothing new', async ({ page }) => {
   const { coach, teamId } = await createTeam();
   const lines = ['player,date,rpe,minutes', 'Maya,2025-04-03,7,90', 'Maya,2025-04-03,7,90'];
-  await openApp(page, coach, { teamId, path: '/import' });
+  await openApp(page, coach, { teamId });
+  await getButton(page, 'Import a spreadsheet').click();
   await pickImportFile(page, 'RPE', 'load.csv', lines);
   await getButton(page, 'Import 2 RPE entries').click();
   await getButton(page, 'Import wellness history').click();
