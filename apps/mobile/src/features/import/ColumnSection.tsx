@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { Schemas } from '../../api/types';
 import { Badge, ListRow, OptionSheet, RowGroup, SectionLabel, Text } from '../../ui';
@@ -18,7 +19,11 @@ export function ColumnSection({ preview, onChangeOptions }: PreviewPartProps): R
           return (
             <ListRow
               key={column.index}
-              leading={<Text variant="label">{formatColumnLetters(column.index)}</Text>}
+              leading={
+                <Text variant="label" style={styles.letters}>
+                  {formatColumnLetters(column.index)}
+                </Text>
+              }
               title={getColumnTitle(column)}
               trailing={<Badge label={fieldLabel} tone={column.field ? 'accent' : 'neutral'} />}
               accessibilityLabel={`${getColumnTitle(column)}: ${fieldLabel}`}
@@ -50,3 +55,7 @@ export function ColumnSection({ preview, onChangeOptions }: PreviewPartProps): R
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  letters: { minWidth: 12, flexShrink: 0 },
+});

@@ -69,5 +69,5 @@ function describePlayer(kind: Schemas['ImportKind'], player: ImportPlayer): stri
     hasOtherName && `As ${matchedPlayerName}`,
     kind !== 'roster' && formatCount(rowCount, 'row'),
   ];
-  return parts.filter(Boolean).join(' · ');
+  return parts.filter(Boolean).join('\n');
 }

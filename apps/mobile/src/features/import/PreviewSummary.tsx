@@ -4,7 +4,7 @@ import type { Schemas } from '../../api/types';
 import { formatCount } from '../../lib/format';
 import { Banner, Card, Divider, Stack, Text } from '../../ui';
 import type { PreviewPartProps } from './importOptions';
-import { formatDateRange, formatRowCount } from './importText';
+import { FIELD_LABELS, formatDateRange, formatRowCount } from './importText';
 import { MissingColumnSection } from './MissingColumnSection';
 import { SummaryCounts } from './SummaryCounts';
 
@@ -21,6 +21,9 @@ export function PreviewSummary({ kind, preview, onChangeOptions }: Props): React
   }
 
   const changeCount = summary.addedCount + summary.updatedCount;
+  const reversedLabels = preview.scales
+    .filter(({ isLikelyReversed }) => isLikelyReversed)
+    .map(({ field }) => FIELD_LABELS[field].toLowerCase());
   const dateRange = formatDateRange(summary);
   return (
     <>
@@ -35,6 +38,13 @@ export function PreviewSummary({ kind, preview, onChangeOptions }: Props): React
         <Divider />
         <SummaryCounts summary={summary} />
       </Card>
+      {reversedLabels.length > 0 && (
+        <Banner
+          icon="swap-vertical"
+          title={`Check the scale for ${reversedLabels.join(' and ')}`}
+          message="Your numbers may count the other way round. You can change that below."
+        />
+      )}
       {summary.newPlayerCount > remainingPlayerCapacity && (
         <Banner
           tone="error"
@@ -48,7 +58,7 @@ export function PreviewSummary({ kind, preview, onChangeOptions }: Props): React
 
 function describeQuestion(preview: Schemas['ImportPreview']): { title: string; message: string } {
   if (preview.dateOrder?.order === null) {
-    return { title: 'Day or month first?', message: 'These dates can be read more than one way.' };
+    return { title: 'Day or month first?', message: 'These dates fit either way.' };
   }
   if (preview.scales.some(({ scale }) => scale === null)) {
     return { title: 'Which scale did you use?', message: "Some answers don't fit 1 to 5." };

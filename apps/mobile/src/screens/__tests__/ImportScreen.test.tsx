@@ -100,6 +100,14 @@ test('a reversed scale goes to the server', async () => {
   });
 });
 
+test('a scale that looks reversed is pointed out beside the summary', async () => {
+  const scale = { range: 'oneToFive', isReversed: false } as const;
+
+  await openPreview({ scales: [{ field: 'pain', scale, isLikelyReversed: true }] });
+
+  expect(await screen.findByText('Check the scale for pain')).toBeOnTheScreen();
+});
+
 test('a name can be matched to a player of the team', async () => {
   const players = [buildRosterPlayer({ id: 'maya', name: 'Maya Okafor' })];
   server.on('GET /teams/{id}/roster', { date: TODAY, players, tags: [] });
