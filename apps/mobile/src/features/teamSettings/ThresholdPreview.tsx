@@ -18,7 +18,7 @@ export function ThresholdPreview({ preview, threshold }: Props): ReactNode {
   if (entryCount === 0) {
     return (
       <Text color="textMuted">
-        Once players send wellness forms, you'll see how many this threshold would have flagged.
+        Once players send wellness forms, this shows how many the threshold would have flagged.
       </Text>
     );
   }
