@@ -65,8 +65,8 @@ function PendingInvites({ playerCount, pending }: Schemas['PlayerInvites']): Rea
           progress={joinedCount / playerCount}
         />
         <Text color="textMuted">
-          Each code opens one player&apos;s history, so share the full list only with people you trust.
-          Tap a player for their own QR code.
+          Each code opens one player&apos;s history, so share the full list only with people you
+          trust. Tap a player for their own QR code.
         </Text>
       </Card>
       <ExpiredInvitesBanner pending={pending} />

@@ -49,8 +49,8 @@ export function StaffScreen(): ReactNode {
             </>
           )}
           <Text variant="caption" color="textMuted" align="center">
-            Staff see every player&apos;s forms, enter forms for them and plan sessions. Only the owner
-            manages staff and the plan, or deletes the team.
+            Staff see every player&apos;s forms, enter forms for them and plan sessions. Only the
+            owner manages staff and the plan, or deletes the team.
           </Text>
         </>
       )}

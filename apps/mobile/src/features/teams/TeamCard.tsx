@@ -26,7 +26,7 @@ export function TeamCard({ membership, summary }: TeamCardProps): ReactElement {
   const details = [summary && formatCount(summary.playerCount, 'player'), ROLE_LABELS[role]];
 
   return (
-    <Card highlighted={isCurrent} onPress={() => openTeam(team.id)}>
+    <Card onPress={() => openTeam(team.id)}>
       <Stack direction="row">
         <TeamLogo team={team} size={48} />
         <Stack gap="none" flex>
@@ -35,6 +35,7 @@ export function TeamCard({ membership, summary }: TeamCardProps): ReactElement {
           </Text>
           <Text color="textMuted">{details.filter(Boolean).join(' · ')}</Text>
         </Stack>
+        {isCurrent && <Badge label="Current" tone="accent" />}
         <Icon name="chevron-forward" size={18} />
       </Stack>
       {summary?.date === today && summary.playerCount > 0 && (
