@@ -57,6 +57,7 @@ export function buildWellnessEntry(
     mood: 4,
     score: 75,
     isLow: false,
+    painRegions: [],
     comment: null,
     source: 'player',
     capturedAt: `${date}T07:42:00Z`,

@@ -21,6 +21,7 @@ export function buildAlert(overrides: Partial<Schemas['Alert']> = {}): Schemas['
     trigger: {
       type: 'wellness',
       items: { sleep: 4, pain: 3, fatigue: 2, stress: 3, mood: 4 },
+      painRegions: [],
       threshold: 60,
       baseline: null,
     },
@@ -37,7 +38,7 @@ export function buildAlert(overrides: Partial<Schemas['Alert']> = {}): Schemas['
 export function buildAlertDetail(
   overrides: Partial<Schemas['AlertDetail']> = {},
 ): Schemas['AlertDetail'] {
-  return { generatedAt: NOW, alert: buildAlert(), entry: null, ...overrides };
+  return { generatedAt: NOW, alert: buildAlert(), entry: null, notes: [], ...overrides };
 }
 
 export function buildDashboard(
@@ -101,6 +102,8 @@ export function buildPlayerProfile(
     date: TODAY,
     player: buildPlayer(),
     alerts: [],
+    latestNote: null,
+    unreadComments: [],
     wellness: buildWellnessTrend(),
     load: buildLoadTrend(),
     ...overrides,

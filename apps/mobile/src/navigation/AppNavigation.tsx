@@ -3,8 +3,10 @@ import { createURL } from 'expo-linking';
 import * as SplashScreen from 'expo-splash-screen';
 import { type ReactElement, useMemo } from 'react';
 
+import { useIsSignedIn } from '../auth/AuthProvider';
 import { useServices } from '../platform/services';
 import { useNavigationTheme } from '../theme';
+import { MembershipGate } from './MembershipGate';
 import { rootStack } from './rootStack';
 
 const Navigation = createStaticNavigation(rootStack);
@@ -21,7 +23,7 @@ export function AppNavigation(): ReactElement {
     [apiUrl],
   );
 
-  return (
+  const navigation = (
     <Navigation
       ref={navigationRef}
       theme={useNavigationTheme()}
@@ -30,4 +32,5 @@ export function AppNavigation(): ReactElement {
       onReady={SplashScreen.hide}
     />
   );
+  return useIsSignedIn() ? <MembershipGate>{navigation}</MembershipGate> : navigation;
 }

@@ -16,7 +16,8 @@ const ERASED_DATA: Fact[] = [
   {
     icon: 'chatbubble-outline',
     title: 'Your player details',
-    detail: 'Your photo, birth date and comments, and anything unsent on this phone.',
+    detail:
+      'Your photo, birth date, comments and body map, staff notes about you, and anything unsent on this phone.',
   },
 ];
 

@@ -41,16 +41,16 @@ export function PlayerProfileScreen({ route }: StaticScreenProps<{ playerId: str
 type ProfileContentProps = { profile: Schemas['PlayerProfile']; updatedAt: number };
 
 function ProfileContent({ profile, updatedAt }: ProfileContentProps): ReactNode {
-  const { player, alerts, wellness, load, generatedAt } = profile;
-  useMarkSeen('/players/{id}/seen', player.id, generatedAt);
+  const { player, alerts, latestNote, unreadComments, wellness, load, generatedAt } = profile;
+  useMarkSeen('/players/{id}/seen', player.id, generatedAt, unreadComments);
 
   return (
     <>
       <PlayerMenu player={player} />
       <PlayerHeader player={player} />
       <PlayerStatusNotice player={player} />
-      <PlayerAlertList alerts={alerts} />
-      <NewCommentCards entries={wellness.entries} />
+      <PlayerAlertList alerts={alerts} latestNote={latestNote} />
+      <NewCommentCards key={player.id} unreadComments={unreadComments} />
       <WellnessChartCard playerId={player.id} trend={wellness} updatedAt={updatedAt} />
       <PlayerLoadCard playerId={player.id} trend={load} updatedAt={updatedAt} />
       <RecentWellnessEntries playerId={player.id} trend={wellness} updatedAt={updatedAt} />

@@ -9,7 +9,7 @@ const AUDIENCES: Fact[] = [
     icon: 'clipboard-outline',
     title: "The team's staff",
     detail:
-      "See each player's answers, comments, load, photo and birth date. Alerts and tags are for staff only. They can export reports.",
+      "See each player's answers, comments, load, photo and birth date. Alerts, notes and tags are for staff only. They can export reports.",
   },
   {
     icon: 'person-outline',

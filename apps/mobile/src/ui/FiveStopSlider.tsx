@@ -4,7 +4,6 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { clamp } from '../lib/numbers';
 import { MIN_TOUCH_TARGET, radius, spacing, useTheme } from '../theme';
-import { Card } from './Card';
 import { playSelectionHaptic } from './haptics';
 import { Icon, type IconName } from './Icon';
 import { Stack } from './Stack';
@@ -13,7 +12,7 @@ import { Text } from './Text';
 const STOPS = [1, 2, 3, 4, 5];
 const MAX_STOP = STOPS.length;
 const MIDDLE_STOP = 3;
-const THUMB_SIZE = 32;
+const THUMB_SIZE = 28;
 const DRAG_THRESHOLD = 8;
 
 type Props = {
@@ -26,7 +25,7 @@ type Props = {
   onChange: (value: number) => void;
 };
 
-/** A card with a slider that is set by a tap, a horizontal drag or a screen reader's swipe. */
+/** A row of a card, which grows with it. Its slider is set by a tap, a horizontal drag or a screen reader's swipe. */
 export function FiveStopSlider({ label, icon, value, stopLabels, onChange }: Props): ReactNode {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
@@ -48,7 +47,7 @@ export function FiveStopSlider({ label, icon, value, stopLabels, onChange }: Pro
     .onUpdate(({ x }) => selectStop(Math.ceil((x / width) * MAX_STOP)));
 
   return (
-    <Card style={styles.card}>
+    <View style={styles.row}>
       <Stack direction="row" gap="sm" aria-hidden>
         {icon && <Icon name={icon} size={18} />}
         <Text variant="subheading" style={styles.label}>
@@ -117,19 +116,25 @@ export function FiveStopSlider({ label, icon, value, stopLabels, onChange }: Pro
           {stopLabels[MAX_STOP - 1]}
         </Text>
       </Stack>
-    </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingTop: spacing.md, paddingBottom: spacing.sm },
+  row: {
+    flexGrow: 1,
+    justifyContent: 'space-evenly',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 3,
+  },
   label: { flexGrow: 1 },
   // Five equal columns reach the card's edges, and each stop is at the centre of its column.
   slider: {
     flexDirection: 'row',
     alignItems: 'center',
     marginHorizontal: -spacing.lg,
-    marginVertical: -spacing.xs,
+    // The touch targets extend over the text above and below the thumb.
+    marginVertical: (THUMB_SIZE - MIN_TOUCH_TARGET) / 2,
     zIndex: 1,
   },
   track: { position: 'absolute', left: '10%', right: '10%', height: 6 },

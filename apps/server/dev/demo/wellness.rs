@@ -1,18 +1,28 @@
-use diesel_async::AsyncConnection;
+use diesel::{ExpressionMethods, OptionalExtension, QueryDsl};
+use diesel_async::{AsyncConnection, RunQueryDsl};
 use jiff::civil::{Date, Weekday};
 use jiff::{Timestamp, ToSpan};
 use rand::rngs::StdRng;
 use rand::{RngExt, SeedableRng};
 use squadwell_server::db::connection::Connection;
+use squadwell_server::db::schema::{memberships, users};
 use squadwell_server::db::teams::Team;
+use squadwell_server::domain::body_region::BodyRegion;
 use squadwell_server::domain::calendar::{add_days, list_dates};
+use squadwell_server::domain::membership::MembershipStatus;
 use squadwell_server::domain::wellness::ItemScores;
 use squadwell_server::services::access::Caller;
+use squadwell_server::services::alert_notes::NewAlertNote;
 use squadwell_server::services::wellness::WellnessSubmission;
 use squadwell_server::{db, services};
+use uuid::Uuid;
 
+use super::logins::PHYSIO_EMAIL;
 use super::roster::{DemoPlayer, PLAYERS, Today};
 use super::{HISTORY_DAY_COUNT, derive_id};
+
+const INJURED_PLAYER_NAME: &str = "Maya Okafor";
+const PHYSIO_NOTE: &str = "Iced and strapped. Bike only today, and I'll reassess tomorrow.";
 
 /// Submits each player's entries from the day after their latest one up to today.
 pub async fn seed_wellness(
@@ -45,6 +55,7 @@ async fn seed_player(
     let latest_entries =
         db::wellness_entries::list_entries_before(connection, player_id, Date::MAX, 1).await?;
     let first_date = latest_entries
+        .as_slice()
         .first()
         .map_or(Date::MIN, |entry| add_days(entry.date, 1))
         .max(add_days(today, -HISTORY_DAY_COUNT));
@@ -57,10 +68,12 @@ async fn seed_player(
         };
         let morning = team.time_zone.zone().to_timestamp(date.at(6, 45, 0, 0))?;
         let captured_at = (morning + rng.random_range(0..75).minutes()).min(now);
+        let is_injured = player.name == INJURED_PLAYER_NAME && date == today;
         let submission = WellnessSubmission {
             player_id,
             date,
             items: ItemScores::from_array(items),
+            pain_regions: Vec::from_iter(is_injured.then_some(BodyRegion::LeftKnee)).into(),
             comment: comment.map(str::to_owned),
             captured_at,
         };
@@ -68,8 +81,38 @@ async fn seed_player(
         let result = services::wellness::submit_wellness(connection, caller, submission).await?;
         if date < today && result.saved_entry.is_some() && rng.random_bool(0.6) {
             let coach = Caller { user_id: team.owner_id, now: captured_at + 1.hour() };
-            services::alerts::mark_player_seen(connection, coach, player_id, coach.now).await?;
+            services::alerts::mark_player_seen(connection, coach, player_id, &[], coach.now)
+                .await?;
         }
+        if is_injured {
+            add_physio_note(connection, team, player_id, (captured_at + 20.minutes()).min(now))
+                .await?;
+        }
+    }
+    Ok(())
+}
+
+/// Adds a note to the player's newest alert, unless the physio has left the team.
+async fn add_physio_note(
+    connection: &mut Connection,
+    team: &Team,
+    player_id: Uuid,
+    now: Timestamp,
+) -> anyhow::Result<()> {
+    let physio_id: Option<Uuid> = memberships::table
+        .inner_join(users::table)
+        .filter(memberships::team_id.eq(team.id))
+        .filter(memberships::status.eq(MembershipStatus::Active))
+        .filter(users::email.eq(PHYSIO_EMAIL))
+        .select(users::id)
+        .first(connection)
+        .await
+        .optional()?;
+    let alerts = db::alerts::list_unresolved_player_alerts(connection, team.id, player_id).await?;
+    if let (Some(user_id), [alert, ..]) = (physio_id, alerts.as_slice()) {
+        let text = PHYSIO_NOTE.parse()?;
+        let note = NewAlertNote { id: Uuid::now_v7(), alert_id: alert.id, text, captured_at: now };
+        services::alert_notes::add_note(connection, Caller { user_id, now }, note).await?;
     }
     Ok(())
 }

@@ -145,6 +145,17 @@ pub async fn mark_alert_edited(
         .await
 }
 
+pub async fn set_alert_trigger(
+    connection: &mut Connection,
+    alert_id: Uuid,
+    trigger: &AlertTrigger,
+) -> AppResult<usize> {
+    Ok(diesel::update(alerts::table.find(alert_id))
+        .set(alerts::trigger.eq(serde_json::to_value(trigger)?))
+        .execute(connection)
+        .await?)
+}
+
 /// Marks the open alerts among `alert_ids` that were opened no later than `as_of`.
 pub async fn mark_alerts_seen(
     connection: &mut Connection,

@@ -1,6 +1,7 @@
 //! The Diesel schema and all queries, one module per table or screen.
 
 pub mod account;
+pub mod alert_notes;
 pub mod alerts;
 pub mod auth_tokens;
 pub mod connection;

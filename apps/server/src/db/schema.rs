@@ -1,6 +1,16 @@
 // @generated automatically by Diesel CLI.
 
 diesel::table! {
+    alert_notes (id) {
+        id -> Uuid,
+        alert_id -> Uuid,
+        author_id -> Nullable<Uuid>,
+        text -> Text,
+        created_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
     alerts (id) {
         id -> Uuid,
         team_id -> Uuid,
@@ -329,9 +339,12 @@ diesel::table! {
         created_at -> Timestamptz,
         updated_at -> Timestamptz,
         read_at -> Nullable<Timestamptz>,
+        pain_regions -> Array<Nullable<Text>>,
     }
 }
 
+diesel::joinable!(alert_notes -> alerts (alert_id));
+diesel::joinable!(alert_notes -> users (author_id));
 diesel::joinable!(auth_tokens -> users (user_id));
 diesel::joinable!(device_tokens -> auth_tokens (auth_token_id));
 diesel::joinable!(device_tokens -> users (user_id));
@@ -368,6 +381,7 @@ diesel::joinable!(teams -> users (owner_id));
 diesel::joinable!(wellness_entries -> users (entered_by));
 
 diesel::allow_tables_to_appear_in_same_query!(
+    alert_notes,
     alerts,
     auth_tokens,
     completion_checks,

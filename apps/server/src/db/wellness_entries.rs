@@ -1,6 +1,12 @@
+use diesel::deserialize::{self, FromSql};
+use diesel::pg::{Pg, PgValue};
+use diesel::serialize::{self, Output, ToSql};
+use diesel::sql_types::{Array, Nullable, Text};
+
 use super::prelude::*;
 use super::schema::wellness_entries;
-use crate::domain::wellness::{EntrySource, ItemScores};
+use crate::domain::body_region::{BodyRegion, BodyRegions};
+use crate::domain::wellness::{DatedComment, EntrySource, ItemScores};
 
 #[derive(Debug, Clone, HasQuery, QueryableByName, Insertable, AsChangeset)]
 #[diesel(table_name = wellness_entries, primary_key(player_id, date))]
@@ -23,11 +29,25 @@ pub struct WellnessEntry {
     pub created_at: Timestamp,
     pub updated_at: Timestamp,
     pub read_at: Option<Timestamp>,
+    pub pain_regions: BodyRegions,
 }
 
 impl WellnessEntry {
     pub fn items(&self) -> ItemScores {
         ItemScores::from_array([self.sleep, self.pain, self.fatigue, self.stress, self.mood])
+    }
+}
+
+// Diesel's schema declares the elements of every array as nullable. These never are.
+impl FromSql<Array<Nullable<Text>>, Pg> for BodyRegions {
+    fn from_sql(value: PgValue<'_>) -> deserialize::Result<Self> {
+        <Vec<BodyRegion> as FromSql<Array<Text>, Pg>>::from_sql(value).map(Self::from)
+    }
+}
+
+impl ToSql<Array<Nullable<Text>>, Pg> for BodyRegions {
+    fn to_sql<'b>(&'b self, output: &mut Output<'b, '_, Pg>) -> serialize::Result {
+        <[BodyRegion] as ToSql<Array<Text>, Pg>>::to_sql(self.as_slice(), output)
     }
 }
 
@@ -79,21 +99,75 @@ pub async fn list_entries_before(
         .await
 }
 
-/// Marks the entries from `first_date` to `last_date` that have not changed since `as_of`.
+/// What a staff member's screen showed of one player's entries.
+pub struct ShownEntries<'a> {
+    pub first_date: Date,
+    pub last_date: Date,
+    pub comments: &'a [DatedComment],
+    pub as_of: Timestamp,
+}
+
+/// Marks the entries that have not changed since `shown.as_of`: one with a comment when
+/// `shown.comments` has its date and text, and one without when it is in the date range.
 pub async fn mark_entries_read(
     connection: &mut Connection,
     player_id: Uuid,
-    (first_date, last_date): (Date, Date),
-    as_of: Timestamp,
+    shown: ShownEntries<'_>,
     now: Timestamp,
 ) -> QueryResult<usize> {
-    diesel::update(wellness_entries::table)
+    let (dates, texts): (Vec<_>, Vec<_>) =
+        shown.comments.iter().map(|comment| (comment.date, comment.comment.as_str())).unzip();
+    prepare_sql(
+        "UPDATE wellness_entries SET read_at = $7
+         WHERE player_id = $1 AND read_at IS NULL AND updated_at <= $6
+             AND (date BETWEEN $2 AND $3 OR date = ANY($4))
+             AND (comment IS NULL OR (date, comment) IN (SELECT * FROM unnest($4, $5)))",
+    )
+    .bind::<sql_types::Uuid, _>(player_id)
+    .bind::<sql_types::Date, _>(shown.first_date)
+    .bind::<sql_types::Date, _>(shown.last_date)
+    .bind::<Array<sql_types::Date>, _>(dates)
+    .bind::<Array<Text>, _>(texts)
+    .bind::<sql_types::Timestamptz, _>(shown.as_of)
+    .bind::<sql_types::Timestamptz, _>(now)
+    .execute(connection)
+    .await
+}
+
+/// Lists the player's comments that no staff member has read, newest first.
+pub async fn list_unread_player_comments(
+    connection: &mut Connection,
+    team_id: Uuid,
+    player_id: Uuid,
+    limit: i64,
+) -> QueryResult<Vec<DatedComment>> {
+    let rows: Vec<(Date, String)> = wellness_entries::table
+        .filter(wellness_entries::team_id.eq(team_id))
         .filter(wellness_entries::player_id.eq(player_id))
-        .filter(wellness_entries::date.between(first_date, last_date))
-        .filter(wellness_entries::read_at.is_null().and(wellness_entries::updated_at.le(as_of)))
-        .set(wellness_entries::read_at.eq(now))
-        .execute(connection)
-        .await
+        .filter(wellness_entries::comment.is_not_null().and(wellness_entries::read_at.is_null()))
+        .order(wellness_entries::date.desc())
+        .select((wellness_entries::date, wellness_entries::comment.assume_not_null()))
+        .limit(limit)
+        .load(connection)
+        .await?;
+    Ok(rows.into_iter().map(|(date, comment)| DatedComment { date, comment }).collect())
+}
+
+/// Erases the pain regions in the player's entries, and their copies in alerts.
+pub async fn erase_pain_regions(
+    connection: &mut Connection,
+    player_id: Uuid,
+) -> QueryResult<usize> {
+    prepare_sql(
+        "WITH erased_triggers AS (
+             UPDATE alerts SET trigger = trigger - 'painRegions' WHERE player_id = $1
+         )
+         UPDATE wellness_entries SET pain_regions = '{}'
+         WHERE player_id = $1 AND pain_regions <> '{}'",
+    )
+    .bind::<sql_types::Uuid, _>(player_id)
+    .execute(connection)
+    .await
 }
 
 /// Lists each player's newest entry whose comment no staff member has read.

@@ -3,7 +3,11 @@ use diesel::sql_types::Text;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
+use super::body_region::BodyRegions;
+use super::bounded::bounded_text;
 use super::wellness::{Baseline, ItemScores};
+
+bounded_text!(AlertNoteText, 1..=500, Multiple);
 
 /// In order of urgency.
 #[derive(
@@ -63,6 +67,9 @@ pub enum AlertTrigger {
 #[serde(rename_all = "camelCase")]
 pub struct WellnessTrigger {
     pub items: ItemScores,
+    #[serde(default)]
+    #[schema(required)]
+    pub pain_regions: BodyRegions,
     pub threshold: i16,
     #[schema(required)]
     pub baseline: Option<Baseline>,

@@ -2,6 +2,7 @@
 
 pub mod alert;
 pub mod app_identity;
+pub mod body_region;
 pub mod bounded;
 pub mod calendar;
 pub mod completion;

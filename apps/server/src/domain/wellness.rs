@@ -9,6 +9,8 @@ use super::calendar::add_days;
 const BASELINE_DAY_COUNT: i16 = 28;
 const MIN_BASELINE_ENTRY_COUNT: usize = 7;
 const EARLY_WARNING_DROP: f64 = 15.0;
+const TREND_DAY_COUNT: i16 = 28;
+pub const MAX_PAIN_WITH_REGIONS: i16 = 3;
 
 bounded_integer!(
     /// The answer to one wellness item; 5 is always the best state.
@@ -54,6 +56,10 @@ impl ItemScores {
         self.calculate_score() < threshold || self.to_array().contains(&1)
     }
 
+    pub fn allows_pain_regions(self) -> bool {
+        self.pain <= MAX_PAIN_WITH_REGIONS
+    }
+
     pub fn is_early_warning(self, baseline: &Baseline) -> bool {
         baseline.score >= f64::from(self.calculate_score()) + EARLY_WARNING_DROP
     }
@@ -75,6 +81,18 @@ pub struct Baseline {
     pub fatigue: f64,
     pub stress: f64,
     pub mood: f64,
+}
+
+/// The text of an entry's comment at one moment.
+#[derive(Debug, Clone, PartialEq, Serialize, ToSchema)]
+pub struct DatedComment {
+    pub date: Date,
+    pub comment: String,
+}
+
+/// Returns the first date of the trend that ends on `today`.
+pub fn get_trend_start(today: Date) -> Date {
+    add_days(today, 1 - TREND_DAY_COUNT)
 }
 
 /// Returns the first date of the baseline for `date`. The baseline ends the day before `date`.

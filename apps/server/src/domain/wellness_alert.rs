@@ -57,3 +57,16 @@ pub fn choose_alert_action(
     }
     previous_items.map(|_| AlertAction::MarkEdited)
 }
+
+/// Returns `alerted` with the pain regions of a same-day `edit`, or `None` when nothing changes.
+/// An edit without pain keeps the alert's regions, as it keeps the alert's items.
+pub fn merge_pain_regions(
+    alerted: &WellnessTrigger,
+    edit: &WellnessTrigger,
+) -> Option<WellnessTrigger> {
+    let is_changed = alerted.items.allows_pain_regions()
+        && edit.items.allows_pain_regions()
+        && alerted.pain_regions != edit.pain_regions;
+    is_changed
+        .then(|| WellnessTrigger { pain_regions: edit.pain_regions.clone(), ..alerted.clone() })
+}

@@ -1,5 +1,6 @@
 use std::collections::HashMap;
 
+use super::alert_notes::AlertNoteResponse;
 use super::http::pagination::{Page, PageQuery};
 use super::players::PlayerSummary;
 use super::prelude::*;
@@ -8,6 +9,7 @@ use crate::db::alerts::Alert;
 use crate::db::players::Player;
 use crate::domain::alert::{AlertKind, AlertResolution, AlertState, AlertTrigger};
 use crate::domain::calendar::{BoundedDate, BoundedTimestamp};
+use crate::domain::wellness::{DatedComment, WellnessComment};
 use crate::services::alerts::authorize_alert;
 
 pub fn configure_routes(config: &mut ServiceConfig) {
@@ -68,13 +70,41 @@ struct AlertDetail {
     /// The entry of the alert's date as it is now, which can differ from the trigger.
     #[schema(required)]
     entry: Option<WellnessEntryResponse>,
+    /// The notes on all of the player's alerts of this date, oldest first.
+    notes: Vec<AlertNoteResponse>,
 }
 
 #[derive(Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
-pub struct AsOfRequest {
+struct AsOfRequest {
+    /// The `generatedAt` of the response that the user saw. Later changes are not affected.
+    as_of: BoundedTimestamp,
+}
+
+#[derive(Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct SeenRequest {
     /// The `generatedAt` of the response that the user saw. Later changes are not affected.
     pub as_of: BoundedTimestamp,
+    /// An entry with a comment is marked as read only when this list has its date and text.
+    #[serde(default)]
+    shown_comments: Vec<ShownComment>,
+}
+
+#[derive(Deserialize, ToSchema)]
+struct ShownComment {
+    date: BoundedDate,
+    comment: WellnessComment,
+}
+
+impl SeenRequest {
+    pub fn list_comments(&self) -> Vec<DatedComment> {
+        let to_dated_comment = |shown: &ShownComment| DatedComment {
+            date: shown.date.get(),
+            comment: shown.comment.as_str().to_owned(),
+        };
+        self.shown_comments.iter().map(to_dated_comment).collect()
+    }
 }
 
 #[utoipa::path(
@@ -121,15 +151,17 @@ async fn get_alert(
     let mut entries =
         db::wellness_entries::list_entries_between(connection, player.id, alert.date, alert.date)
             .await?;
+    let notes = db::alert_notes::list_notes_of_date(connection, player.id, alert.date).await?;
     Ok(Json(AlertDetail {
         generated_at: caller.now,
         alert: AlertResponse::new(alert, &player),
         entry: entries.pop().map(|entry| WellnessEntryResponse::new(entry, &access)),
+        notes: notes.into_iter().map(AlertNoteResponse::from).collect(),
     }))
 }
 
 #[utoipa::path(
-    request_body = AsOfRequest,
+    request_body = SeenRequest,
     responses((status = 204, description = "The alert is seen and its entry read"))
 )]
 #[post("/alerts/{id}/seen")]
@@ -137,10 +169,11 @@ async fn mark_alert_seen(
     state: Data<AppState>,
     caller: Caller,
     id: Path<Uuid>,
-    JsonBody(body): JsonBody<AsOfRequest>,
+    JsonBody(body): JsonBody<SeenRequest>,
 ) -> AppResult<HttpResponse> {
     let connection = &mut *state.pool.get().await?;
-    services::alerts::mark_alert_seen(connection, caller, *id, body.as_of.get()).await?;
+    let comments = body.list_comments();
+    services::alerts::mark_alert_seen(connection, caller, *id, &comments, body.as_of.get()).await?;
     Ok(HttpResponse::NoContent().finish())
 }
 

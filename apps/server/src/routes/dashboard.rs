@@ -1,7 +1,9 @@
 use std::cmp::Reverse;
+use std::collections::HashMap;
 
 use itertools::Itertools;
 
+use super::alert_notes::{AlertNoteResponse, load_latest_notes};
 use super::alerts::AlertResponse;
 use super::players::PlayerSummary;
 use super::prelude::*;
@@ -49,10 +51,14 @@ struct Dashboard {
 }
 
 #[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
 struct PlayerAttention {
     player: PlayerSummary,
     /// The newest unresolved alert of each kind, most urgent first.
     alerts: Vec<AlertResponse>,
+    /// The newest note on an unresolved alert.
+    #[schema(required)]
+    latest_note: Option<AlertNoteResponse>,
 }
 
 #[derive(Serialize, ToSchema)]
@@ -77,6 +83,7 @@ async fn get_dashboard(
 
     let player_days = db::dashboard::list_player_days(connection, *id, access.today).await?;
     let alerts = db::alerts::list_current_team_alerts(connection, *id).await?;
+    let latest_notes = load_latest_notes(connection, *id).await?;
     let commented_entries =
         db::wellness_entries::list_latest_unread_comments(connection, *id).await?;
     let rpe_completion =
@@ -97,13 +104,17 @@ async fn get_dashboard(
         rpe_completion,
         upcoming_sessions: SessionResponse::load_all(connection, schedule, session_rows).await?,
         average_score: calculate_mean(player_days.iter().filter_map(|day| day.score)),
-        attention: group_alerts_by_player(alerts, &player_days),
+        attention: group_alerts_by_player(alerts, latest_notes, &player_days),
         unread_comments: list_unread_comments(commented_entries, &player_days),
         missing_players: missing_days.map(|day| (&day.player).into()).collect(),
     }))
 }
 
-fn group_alerts_by_player(alerts: Vec<Alert>, player_days: &[PlayerDay]) -> Vec<PlayerAttention> {
+fn group_alerts_by_player(
+    alerts: Vec<Alert>,
+    mut latest_notes: HashMap<Uuid, AlertNoteResponse>,
+    player_days: &[PlayerDay],
+) -> Vec<PlayerAttention> {
     let mut alerts_by_player = alerts
         .into_iter()
         .sorted_by_key(|alert| alert.kind)
@@ -113,6 +124,7 @@ fn group_alerts_by_player(alerts: Vec<Alert>, player_days: &[PlayerDay]) -> Vec<
         Some(PlayerAttention {
             player: player.into(),
             alerts: alerts.map(|alert| AlertResponse::new(alert, player)).collect(),
+            latest_note: latest_notes.remove(&player.id),
         })
     });
     // Within a kind, the lowest score or the highest ratio comes first.

@@ -1,6 +1,7 @@
 //! HTTP handlers with their request and response types. A handler authorizes, queries and responds.
 
 mod account;
+mod alert_notes;
 mod alerts;
 pub mod auth;
 mod dashboard;
@@ -34,6 +35,7 @@ use utoipa_actix_web::service_config::ServiceConfig;
 pub fn configure_routes(config: &mut ServiceConfig) {
     config
         .configure(account::configure_routes)
+        .configure(alert_notes::configure_routes)
         .configure(alerts::configure_routes)
         .configure(auth::configure_routes)
         .configure(dashboard::configure_routes)

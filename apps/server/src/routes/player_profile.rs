@@ -1,10 +1,14 @@
 use itertools::Itertools;
 
-use super::alerts::{AlertResponse, AsOfRequest};
+use super::alert_notes::{AlertNoteResponse, load_latest_notes};
+use super::alerts::{AlertResponse, SeenRequest};
 use super::load::LoadTrend;
 use super::players::PlayerResponse;
 use super::prelude::*;
 use super::wellness::WellnessTrend;
+use crate::domain::wellness::DatedComment;
+
+const MAX_UNREAD_COMMENT_COUNT: i64 = 30;
 
 pub fn configure_routes(config: &mut ServiceConfig) {
     config.service(get_player_profile).service(mark_player_seen);
@@ -19,6 +23,11 @@ struct PlayerProfile {
     player: PlayerResponse,
     /// The newest unresolved alert of each kind, most urgent first.
     alerts: Vec<AlertResponse>,
+    /// The newest note on an unresolved alert.
+    #[schema(required)]
+    latest_note: Option<AlertNoteResponse>,
+    /// The 30 newest comments of any age that no staff member has read, newest first.
+    unread_comments: Vec<DatedComment>,
     wellness: WellnessTrend,
     load: LoadTrend,
 }
@@ -44,6 +53,14 @@ async fn get_player_profile(
         generated_at: caller.now,
         date: access.today,
         alerts,
+        latest_note: load_latest_notes(connection, player.team_id).await?.remove(&player.id),
+        unread_comments: db::wellness_entries::list_unread_player_comments(
+            connection,
+            player.team_id,
+            player.id,
+            MAX_UNREAD_COMMENT_COUNT,
+        )
+        .await?,
         wellness: WellnessTrend::load(connection, &access, player.id).await?,
         load: LoadTrend::load(connection, &access, player.id, caller.now).await?,
         player: PlayerResponse::load(&state, connection, player).await?,
@@ -51,7 +68,7 @@ async fn get_player_profile(
 }
 
 #[utoipa::path(
-    request_body = AsOfRequest,
+    request_body = SeenRequest,
     responses((status = 204, description = "The player's alerts are seen and their entries read"))
 )]
 #[post("/players/{id}/seen")]
@@ -59,9 +76,11 @@ async fn mark_player_seen(
     state: Data<AppState>,
     caller: Caller,
     id: Path<Uuid>,
-    JsonBody(body): JsonBody<AsOfRequest>,
+    JsonBody(body): JsonBody<SeenRequest>,
 ) -> AppResult<HttpResponse> {
     let connection = &mut *state.pool.get().await?;
-    services::alerts::mark_player_seen(connection, caller, *id, body.as_of.get()).await?;
+    let comments = body.list_comments();
+    services::alerts::mark_player_seen(connection, caller, *id, &comments, body.as_of.get())
+        .await?;
     Ok(HttpResponse::NoContent().finish())
 }

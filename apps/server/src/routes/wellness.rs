@@ -3,14 +3,15 @@ use super::http::queued_write::QueuedWriteHeaders;
 use super::prelude::*;
 use crate::db::connection::Connection;
 use crate::db::wellness_entries::WellnessEntry;
-use crate::domain::calendar::{BoundedDate, add_days};
-use crate::domain::wellness::{Baseline, EntrySource, ItemScore, ItemScores, WellnessComment};
+use crate::domain::body_region::BodyRegions;
+use crate::domain::calendar::BoundedDate;
+use crate::domain::wellness::{
+    Baseline, EntrySource, ItemScore, ItemScores, WellnessComment, get_trend_start,
+};
 use crate::error::Conflict;
 use crate::services::access::TeamAccess;
 use crate::services::queued_write::{QueuedWrite, WriteOutcome};
 use crate::services::wellness::{WellnessSubmission, load_wellness_window};
-
-const TREND_DAY_COUNT: i16 = 28;
 
 pub fn configure_routes(config: &mut ServiceConfig) {
     config.service(submit_wellness).service(list_wellness_entries);
@@ -31,6 +32,7 @@ pub struct WellnessEntryResponse {
     score: i16,
     /// Under the team's current threshold, or with an item of 1.
     is_low: bool,
+    pain_regions: BodyRegions,
     #[schema(required)]
     comment: Option<String>,
     source: EntrySource,
@@ -53,6 +55,7 @@ impl WellnessEntryResponse {
             mood: entry.mood,
             score: entry.score,
             is_low: entry.items().is_low(access.team.low_wellness_threshold),
+            pain_regions: entry.pain_regions,
             comment: entry.comment,
             source: entry.source,
             captured_at: entry.captured_at,
@@ -83,7 +86,7 @@ impl WellnessTrend {
         player_id: Uuid,
     ) -> AppResult<Self> {
         let window = load_wellness_window(connection, player_id, access.today).await?;
-        let from = add_days(access.today, 1 - TREND_DAY_COUNT);
+        let from = get_trend_start(access.today);
         let entries = window
             .previous_entries
             .into_iter()
@@ -108,6 +111,9 @@ struct WellnessRequest {
     fatigue: ItemScore,
     stress: ItemScore,
     mood: ItemScore,
+    /// Must be empty when `pain` is above 3.
+    #[serde(default)]
+    pain_regions: BodyRegions,
     comment: Option<WellnessComment>,
 }
 
@@ -132,6 +138,7 @@ async fn submit_wellness(
         player_id,
         date: date.get(),
         items: ItemScores::from_array(items),
+        pain_regions: body.pain_regions,
         comment: body.comment.and_then(WellnessComment::into_non_empty),
         captured_at: write.captured_at(),
     };

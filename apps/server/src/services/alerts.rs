@@ -3,7 +3,6 @@
 
 use diesel_async::AsyncConnection;
 use jiff::Timestamp;
-use jiff::civil::Date;
 use uuid::Uuid;
 
 use super::access::{Caller, Permission, TeamAccess, authorize_player, authorize_staff_resource};
@@ -11,11 +10,11 @@ use crate::db;
 use crate::db::alerts::{Alert, AlertRange};
 use crate::db::connection::Connection;
 use crate::db::events::{Audience, Topic, publish_event};
+use crate::db::wellness_entries::ShownEntries;
 use crate::domain::alert::AlertResolution;
 use crate::domain::membership::Role;
+use crate::domain::wellness::{DatedComment, get_trend_start};
 use crate::error::{AppResult, Conflict};
-
-const EARLIEST_ENTRY_DATE: Date = Date::constant(1900, 1, 1);
 
 pub async fn authorize_alert(
     connection: &mut Connection,
@@ -28,28 +27,32 @@ pub async fn authorize_alert(
     Ok((access, alert))
 }
 
-/// Marks the alert as seen, and the entry of its date as read.
+/// Marks the alert as seen, and the entry of its date as read unless `comments` lacks its comment.
 pub async fn mark_alert_seen(
     connection: &mut Connection,
     caller: Caller,
     alert_id: Uuid,
+    comments: &[DatedComment],
     as_of: Timestamp,
 ) -> AppResult<()> {
     connection
         .transaction(async |connection| {
             let permission = Permission::Read(Role::Staff);
             let (_, alert) = authorize_alert(connection, caller, alert_id, permission).await?;
-            let dates = (alert.date, alert.date);
-            mark_seen(connection, alert.player_id, &[alert_id], dates, as_of, caller.now).await
+            let shown =
+                ShownEntries { first_date: alert.date, last_date: alert.date, comments, as_of };
+            mark_seen(connection, alert.player_id, &[alert_id], shown, caller.now).await
         })
         .await
 }
 
-/// Marks the player's alerts as seen, and their entries as read.
+/// Marks the player's alerts as seen. Marks as read the entries of `comments`, and those of the
+/// trend that have no comment.
 pub async fn mark_player_seen(
     connection: &mut Connection,
     caller: Caller,
     player_id: Uuid,
+    comments: &[DatedComment],
     as_of: Timestamp,
 ) -> AppResult<()> {
     connection
@@ -61,8 +64,10 @@ pub async fn mark_player_seen(
                 db::alerts::list_unresolved_player_alerts(connection, access.team.id, player_id)
                     .await?;
             let alert_ids: Vec<_> = alerts.iter().map(|alert| alert.id).collect();
-            let dates = (EARLIEST_ENTRY_DATE, Date::MAX);
-            mark_seen(connection, player_id, &alert_ids, dates, as_of, caller.now).await
+            let last_date = access.team.time_zone.get_local_date(as_of);
+            let shown =
+                ShownEntries { first_date: get_trend_start(last_date), last_date, comments, as_of };
+            mark_seen(connection, player_id, &alert_ids, shown, caller.now).await
         })
         .await
 }
@@ -104,18 +109,14 @@ async fn mark_seen(
     connection: &mut Connection,
     player_id: Uuid,
     alert_ids: &[Uuid],
-    entry_dates: (Date, Date),
-    as_of: Timestamp,
+    shown: ShownEntries<'_>,
     now: Timestamp,
 ) -> AppResult<()> {
     let team_id = db::players::lock_player(connection, player_id).await?.team_id;
-    if db::alerts::mark_alerts_seen(connection, alert_ids, as_of, now).await? > 0 {
+    if db::alerts::mark_alerts_seen(connection, alert_ids, shown.as_of, now).await? > 0 {
         publish_event(connection, team_id, Topic::Alerts, Audience::Staff).await?;
     }
-    if db::wellness_entries::mark_entries_read(connection, player_id, entry_dates, as_of, now)
-        .await?
-        > 0
-    {
+    if db::wellness_entries::mark_entries_read(connection, player_id, shown, now).await? > 0 {
         let audience = Audience::StaffAndPlayers(vec![player_id]);
         publish_event(connection, team_id, Topic::Wellness, audience).await?;
     }

@@ -2,6 +2,7 @@
 
 pub mod access;
 pub mod account;
+pub mod alert_notes;
 pub mod alerts;
 pub mod auth_tokens;
 pub mod imports;

@@ -11,17 +11,20 @@ use crate::db::events::{Audience, Topic, publish_event};
 use crate::db::notifications::schedules::queue_completion_check;
 use crate::db::wellness_entries::WellnessEntry;
 use crate::domain::alert::WellnessTrigger;
+use crate::domain::body_region::BodyRegions;
 use crate::domain::membership::Role;
 use crate::domain::wellness::{
-    Baseline, EntrySource, ItemScores, calculate_baseline, get_baseline_start,
+    Baseline, EntrySource, ItemScores, MAX_PAIN_WITH_REGIONS, calculate_baseline,
+    get_baseline_start,
 };
 use crate::domain::wellness_alert::WriteKind;
-use crate::error::{AppResult, Conflict};
+use crate::error::{AppError, AppResult, Conflict};
 
 pub struct WellnessSubmission {
     pub player_id: Uuid,
     pub date: Date,
     pub items: ItemScores,
+    pub pain_regions: BodyRegions,
     pub comment: Option<String>,
     pub captured_at: Timestamp,
 }
@@ -62,6 +65,10 @@ pub async fn submit_wellness(
     let WellnessSubmission { player_id, date, items, captured_at, .. } = submission;
     let (access, _) =
         authorize_player(connection, caller, player_id, Permission::Write(Role::Player)).await?;
+    if !submission.pain_regions.is_empty() && !items.allows_pain_regions() {
+        let reason = format!("must be empty when pain is above {MAX_PAIN_WITH_REGIONS}");
+        return Err(AppError::invalid_input("painRegions", reason));
+    }
     if access.team.time_zone.get_local_date(captured_at) != date {
         return Err(Conflict::EntryWindowClosed.into());
     }
@@ -71,6 +78,7 @@ pub async fn submit_wellness(
     }
 
     let window = load_wellness_window(connection, player_id, date).await?;
+    let pain_regions = submission.pain_regions.clone();
     let entry = build_entry(&access, caller, submission);
     let (write_kind, saved_entry) = match window.current_entry {
         None => {
@@ -90,7 +98,7 @@ pub async fn submit_wellness(
     };
 
     let threshold = access.team.low_wellness_threshold;
-    let trigger = WellnessTrigger { items, threshold, baseline: window.baseline };
+    let trigger = WellnessTrigger { items, pain_regions, threshold, baseline: window.baseline };
     let opened_alerts =
         update_wellness_alerts(connection, &player, date, &trigger, write_kind, caller.now).await?;
     notify_low_wellness(connection, &access.team, &opened_alerts, caller.now).await?;
@@ -116,6 +124,7 @@ fn build_entry(
         stress: items.stress,
         mood: items.mood,
         score: items.calculate_score(),
+        pain_regions: submission.pain_regions,
         comment: submission.comment,
         source: if access.is_staff() { EntrySource::Staff } else { EntrySource::Player },
         entered_by: Some(caller.user_id),
@@ -128,7 +137,9 @@ fn build_entry(
 
 /// Keeps the stored entry's identity, and its read mark when the answers are unchanged.
 fn merge_edit(stored_entry: WellnessEntry, edit: WellnessEntry) -> WellnessEntry {
-    let is_unchanged = stored_entry.items() == edit.items() && stored_entry.comment == edit.comment;
+    let is_unchanged = stored_entry.items() == edit.items()
+        && stored_entry.pain_regions == edit.pain_regions
+        && stored_entry.comment == edit.comment;
     WellnessEntry {
         id: stored_entry.id,
         created_at: stored_entry.created_at,

@@ -8,7 +8,7 @@ use crate::db::players::Player;
 use crate::domain::alert::{AlertResolution, AlertTrigger, WellnessTrigger};
 use crate::domain::calendar::add_days;
 use crate::domain::wellness_alert::{
-    AlertAction, WELLNESS_ALERT_KINDS, WriteKind, choose_alert_action,
+    AlertAction, WELLNESS_ALERT_KINDS, WriteKind, choose_alert_action, merge_pain_regions,
 };
 use crate::error::AppResult;
 
@@ -33,10 +33,18 @@ pub async fn update_wellness_alerts(
     let mut cleared_kinds = Vec::new();
     for kind in WELLNESS_ALERT_KINDS {
         let existing_alert = existing_alerts.iter().find(|alert| alert.kind == kind);
-        let alerted_items = existing_alert.and_then(|alert| match &alert.trigger {
-            AlertTrigger::Wellness(trigger) => Some(trigger.items),
+        let alerted_trigger = existing_alert.and_then(|alert| match &alert.trigger {
+            AlertTrigger::Wellness(trigger) => Some(trigger),
             AlertTrigger::Load(_) => None,
         });
+        if let (WriteKind::Edit { .. }, Some(alert), Some(alerted_trigger)) =
+            (write_kind, existing_alert, alerted_trigger)
+            && let Some(merged_trigger) = merge_pain_regions(alerted_trigger, trigger)
+        {
+            let merged_trigger = AlertTrigger::Wellness(merged_trigger);
+            db::alerts::set_alert_trigger(connection, alert.id, &merged_trigger).await?;
+        }
+        let alerted_items = alerted_trigger.map(|trigger| trigger.items);
         match (choose_alert_action(kind, trigger, write_kind, alerted_items), existing_alert) {
             (Some(AlertAction::Open), _) => {
                 let alert = NewAlert {

@@ -23,7 +23,9 @@ async fn submit_comment(player: &TestPlayer, comment: &str) {
 }
 
 async fn mark_player_seen(team: &TestTeam, player: &TestPlayer) {
-    let body = json!({ "asOf": team.app.now() });
+    let profile = team.owner.get(&player.format_path("profile")).await.expect_success();
+    let body =
+        json!({ "asOf": profile["generatedAt"], "shownComments": profile["unreadComments"] });
     team.owner.post(&player.format_path("seen"), body).await.expect_success();
 }
 

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { Schemas } from '../../api/types';
 import { Banner, SectionLabel } from '../../ui';
+import { PainRegionCard } from '../bodyMap/PainRegionCard';
 import { CommentCard } from '../wellnessHistory/CommentCard';
 import { WellnessAnswerRows } from '../wellnessHistory/WellnessAnswerRows';
 
@@ -22,6 +23,7 @@ export function AlertAnswers({ detail }: { detail: Schemas['AlertDetail'] }): Re
               message={`It now scores ${entry.score}. The answers below are the ones behind this alert.`}
             />
           )}
+          <PainRegionCard regions={alert.trigger.painRegions} />
           <SectionLabel title="Answers" />
           <WellnessAnswerRows answers={alert.trigger.items} baseline={alert.trigger.baseline} />
         </>

@@ -9,6 +9,7 @@ import { formatRatio } from '../load/loadText';
 import { PlayerAvatar } from '../players/PlayerAvatar';
 import { AlertBadge } from './AlertBadge';
 import { explainAlert } from './alertText';
+import { MovedItemTiles } from './MovedItemTiles';
 
 export function AlertSummaryCard({ alert }: { alert: Schemas['Alert'] }): ReactNode {
   const navigation = useNavigation();
@@ -49,6 +50,7 @@ export function AlertSummaryCard({ alert }: { alert: Schemas['Alert'] }): ReactN
           </BadgeRow>
         </Stack>
       </Stack>
+      <MovedItemTiles trigger={alert.trigger} />
     </Card>
   );
 }

@@ -6,15 +6,18 @@ import { useToday } from '../../sync/useNow';
 import { ListRow, RowGroup } from '../../ui';
 import { ALERT_KINDS } from './AlertBadge';
 import { describeCurrentAlert } from './alertText';
+import { LatestNoteLine } from './LatestNoteLine';
 
-export function PlayerAlertList({ alerts }: { alerts: readonly Schemas['Alert'][] }): ReactNode {
+type Props = Pick<Schemas['PlayerProfile'], 'alerts' | 'latestNote'>;
+
+export function PlayerAlertList({ alerts, latestNote }: Props): ReactNode {
   const navigation = useNavigation();
   const today = useToday();
   if (alerts.length === 0) return null;
 
   return (
     <RowGroup>
-      {alerts.map((alert) => (
+      {alerts.map((alert, index) => (
         <ListRow
           key={alert.id}
           title={ALERT_KINDS[alert.kind].label}
@@ -22,7 +25,9 @@ export function PlayerAlertList({ alerts }: { alerts: readonly Schemas['Alert'][
           icon={ALERT_KINDS[alert.kind].icon}
           tone={alert.kind}
           onPress={() => navigation.navigate('AlertDetail', { alertId: alert.id }, { pop: true })}
-        />
+        >
+          {index === alerts.length - 1 && <LatestNoteLine note={latestNote} />}
+        </ListRow>
       ))}
     </RowGroup>
   );

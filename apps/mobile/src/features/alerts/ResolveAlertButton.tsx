@@ -21,7 +21,6 @@ export function ResolveAlertButton({ detail }: { detail: Schemas['AlertDetail'] 
   return (
     <Button
       label="Mark as resolved"
-      icon="checkmark"
       loading={resolveAlert.isPending}
       onPress={() =>
         resolveAlert.mutate(detail.generatedAt, { onSuccess: finishResolving, onError: showError })

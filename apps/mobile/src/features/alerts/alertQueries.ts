@@ -49,3 +49,11 @@ export function useResolveAlertMutation(id: string): UseMutationResult<unknown, 
     onSettled: useInvalidateTeam(),
   });
 }
+
+export function useDeleteAlertNoteMutation(id: string): UseMutationResult<unknown, Error, void> {
+  const api = useApi();
+  return useMutation({
+    mutationFn: () => unwrap(api.DELETE('/alert-notes/{id}', { params: { path: { id } } })),
+    onSettled: useInvalidateTeam(),
+  });
+}

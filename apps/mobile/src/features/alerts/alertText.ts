@@ -11,12 +11,14 @@ export function describeAlert({ kind, value, trigger }: Alert): string {
   if (trigger.type === 'load') {
     return `Load ratio ${formatRatio(value)} · ${formatNumber(trigger.acuteLoad)} AU in 7 days`;
   }
-  const { items, baseline } = trigger;
-  const answers = describeWorstAnswers(items, baseline);
+  const { items, painRegions, baseline } = trigger;
   const details =
     kind === 'earlyWarning' && baseline
-      ? [describeDifference(value, baseline.score), ...answers.slice(0, 1)]
-      : answers;
+      ? [
+          describeDifference(value, baseline.score),
+          ...describeWorstAnswers(items, painRegions, baseline, 1),
+        ]
+      : describeWorstAnswers(items, painRegions, baseline);
   return [`Score ${value}`, details.join(', ')].filter(Boolean).join(' · ');
 }
 
@@ -45,4 +47,8 @@ export function explainAlert({ kind, value, trigger }: Alert): string {
 export function describeAlertState({ state, seenAt }: Alert): string {
   if (state === 'resolved') return seenAt === null ? 'Resolved, never seen' : 'Resolved';
   return state === 'open' ? 'New' : 'Seen';
+}
+
+export function getAuthorName({ authorName }: Schemas['AlertNote']): string {
+  return authorName ?? 'Former staff member';
 }

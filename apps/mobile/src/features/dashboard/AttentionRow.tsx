@@ -7,6 +7,7 @@ import { BadgeRow, ListRow } from '../../ui';
 import { AlertAvatar } from '../alerts/AlertAvatar';
 import { AlertBadge } from '../alerts/AlertBadge';
 import { describeCurrentAlert } from '../alerts/alertText';
+import { LatestNoteLine } from '../alerts/LatestNoteLine';
 
 /** Opens the player's only alert, or the profile, which lists several. */
 export function AttentionRow({ attention }: { attention: Schemas['PlayerAttention'] }): ReactNode {
@@ -44,6 +45,7 @@ export function AttentionRow({ attention }: { attention: Schemas['PlayerAttentio
           ))}
         </BadgeRow>
       )}
+      <LatestNoteLine note={attention.latestNote} />
     </ListRow>
   );
 }

@@ -6,6 +6,7 @@ import { Button, Card, Icon, IconTile, ScoreRing, Stack, Text } from '../../ui';
 import { PendingSyncBadge } from '../outbox/PendingSyncBadge';
 import { usePlayerHomeQuery } from '../playerHome/usePlayerHomeQuery';
 import { useIsTeamWritable } from '../teams/useIsTeamWritable';
+import { ReadByStaffBadge } from '../wellnessHistory/ReadByStaffBadge';
 import { useRecentWellnessEntries } from './useRecentWellnessEntries';
 
 export function TodayWellnessCard({ playerId }: { playerId: string }): ReactElement {
@@ -44,6 +45,7 @@ export function TodayWellnessCard({ playerId }: { playerId: string }): ReactElem
             <Text variant="subheading">{entry.isPending ? 'Saved' : 'Submitted'}</Text>
           </Stack>
           {entry.isPending && <PendingSyncBadge />}
+          <ReadByStaffBadge entry={entry} />
           <Text color="textMuted">
             {describeScore(entry.score, home?.wellness.baseline?.score)}
             {isWritable && ' You can edit it until midnight.'}

@@ -1,11 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
 import { useToday } from '../../sync/useNow';
 import { useEnqueueWrite } from '../../sync/useWrites';
-import { FiveStopSlider, FormTextField, Screen, useSnackbar } from '../../ui';
+import { Card, Divider, FiveStopSlider, FormTextField, Screen, useSnackbar } from '../../ui';
 import { ReadOnlyBanner } from '../teams/ReadOnlyBanner';
+import { PainRegionRow } from './PainRegionRow';
 import { PrivacyNote } from './PrivacyNote';
 import { useRecentWellnessEntries } from './useRecentWellnessEntries';
 import { MAX_COMMENT_LENGTH, toWellnessFormValues, wellnessFormSchema } from './wellnessFormSchema';
@@ -15,7 +16,10 @@ import { type WellnessPayload, wellnessWrite } from './wellnessWrite';
 
 type WellnessFormProps = Pick<WellnessPayload, 'playerId' | 'playerName'>;
 
-/** It subscribes to no form state, so a slider change renders only that slider and the submit bar. */
+/**
+ * It subscribes to no form state, so a slider change renders only that slider, the submit bar and,
+ * for pain, the body map's row.
+ */
 export function WellnessForm({ playerId, playerName }: WellnessFormProps): ReactElement {
   const today = useToday();
   const entry = useRecentWellnessEntries(playerId).get(today);
@@ -37,22 +41,27 @@ export function WellnessForm({ playerId, playerName }: WellnessFormProps): React
   return (
     <Screen footer={<WellnessSubmitBar form={form} isEditing={!!entry} onSave={saveEntry} />}>
       <ReadOnlyBanner />
-      {WELLNESS_ITEMS.map(({ key, label, icon, answers }) => (
-        <Controller
-          key={key}
-          control={form.control}
-          name={key}
-          render={({ field }) => (
-            <FiveStopSlider
-              label={label}
-              icon={icon}
-              stopLabels={answers}
-              value={field.value}
-              onChange={field.onChange}
+      <Card style={{ flexGrow: 1, gap: 0, padding: 0 }}>
+        {WELLNESS_ITEMS.map(({ key, label, icon, answers }, index) => (
+          <Fragment key={key}>
+            {index > 0 && <Divider />}
+            <Controller
+              control={form.control}
+              name={key}
+              render={({ field }) => (
+                <FiveStopSlider
+                  label={label}
+                  icon={icon}
+                  stopLabels={answers}
+                  value={field.value}
+                  onChange={field.onChange}
+                />
+              )}
             />
-          )}
-        />
-      ))}
+            {key === 'pain' && <PainRegionRow control={form.control} />}
+          </Fragment>
+        ))}
+      </Card>
       <FormTextField
         control={form.control}
         name="comment"

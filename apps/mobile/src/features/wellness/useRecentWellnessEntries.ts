@@ -1,9 +1,10 @@
+import type { Schemas } from '../../api/types';
 import type { CalendarDate } from '../../lib/dates';
 import { usePlayerHomeQuery } from '../playerHome/usePlayerHomeQuery';
 import { type LocalWellnessEntry, usePendingWellnessEntries } from './usePendingWellnessEntries';
 
-/** Only the server decides `isLow`, so it is absent from an entry that this device made. */
-type RecentEntry = LocalWellnessEntry & { isLow?: boolean };
+/** An entry that this device made lacks the fields that only the server sets, such as `isLow`. */
+type RecentEntry = LocalWellnessEntry & Partial<Schemas['WellnessEntry']>;
 
 /** Returns the player's entries of the last 28 days by date, with this device's writes applied. */
 export function useRecentWellnessEntries(playerId: string): Map<CalendarDate, RecentEntry> {

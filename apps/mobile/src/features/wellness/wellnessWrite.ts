@@ -2,6 +2,7 @@ import { unwrap } from '../../api/client';
 import type { CalendarDate } from '../../lib/dates';
 import { formatDate } from '../../lib/format';
 import type { WriteKind } from '../../sync/writeKind';
+import { type BodyRegion, describeRegions } from '../bodyMap/bodyRegions';
 import { WELLNESS_ITEMS, type WellnessAnswers } from './wellnessItems';
 
 export interface WellnessPayload {
@@ -9,7 +10,7 @@ export interface WellnessPayload {
   /** Set when staff enter the form on the player's behalf. */
   playerName?: string;
   date: CalendarDate;
-  body: WellnessAnswers & { comment: string | null };
+  body: WellnessAnswers & { painRegions: BodyRegion[]; comment: string | null };
 }
 
 export const wellnessWrite: WriteKind<WellnessPayload> = {
@@ -22,10 +23,13 @@ export const wellnessWrite: WriteKind<WellnessPayload> = {
       }),
     ),
   describe: ({ playerName, date, body }) => {
-    const answers = WELLNESS_ITEMS.map(({ key, label }) => `${label}\u00A0${body[key]}`).join(' · ');
+    const answers = WELLNESS_ITEMS.map(({ key, label }) => `${label}\u00A0${body[key]}`).join(
+      ' · ',
+    );
+    const regions = body.painRegions.length > 0 && `Hurts: ${describeRegions(body.painRegions)}`;
     return {
       title: `${playerName ? `Wellness for ${playerName}` : 'Wellness'}, ${formatDate(date)}`,
-      content: body.comment ? `${answers}\n${body.comment}` : answers,
+      content: [answers, regions, body.comment].filter(Boolean).join('\n'),
     };
   },
 };

@@ -12,7 +12,7 @@ type Props = { entry: HistoryEntry; onPress: () => void };
 
 export function WellnessEntryRow({ entry, onPress }: Props): ReactNode {
   const today = useToday();
-  const answersText = describeWorstAnswers(entry).join(', ') || 'feeling good';
+  const answersText = describeWorstAnswers(entry, entry.painRegions).join(', ') || 'feeling good';
 
   return (
     <ListRow

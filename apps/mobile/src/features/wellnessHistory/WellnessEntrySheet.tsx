@@ -3,9 +3,11 @@ import type { ReactNode } from 'react';
 import { useCurrentTeam } from '../../auth/currentTeam';
 import { formatDate, formatTime } from '../../lib/format';
 import { Badge, BottomSheet, ScoreRing, Stack, Text } from '../../ui';
+import { PainRegionCard } from '../bodyMap/PainRegionCard';
 import { PendingSyncBadge } from '../outbox/PendingSyncBadge';
 import { CommentCard } from './CommentCard';
 import { getEntryTone, type HistoryEntry } from './historyEntries';
+import { ReadByStaffBadge } from './ReadByStaffBadge';
 import { WellnessAnswerRows } from './WellnessAnswerRows';
 
 type Props = { entry: HistoryEntry; onClose: () => void };
@@ -28,10 +30,11 @@ export function WellnessEntrySheet({ entry, onClose }: Props): ReactNode {
           <Text variant="subheading">{describeSource(entry, timeZone)}</Text>
           {entry.isLow && <Badge label="Low wellness" tone="lowWellness" icon="alert-circle" />}
           {entry.isPending && <PendingSyncBadge />}
-          {entry.readAt ? <Badge label="Read by staff" icon="checkmark-done" /> : null}
+          <ReadByStaffBadge entry={entry} />
         </Stack>
       </Stack>
       {entry.comment ? <CommentCard label="Comment" comment={entry.comment} /> : null}
+      <PainRegionCard regions={entry.painRegions} />
       <WellnessAnswerRows answers={entry} />
     </BottomSheet>
   );

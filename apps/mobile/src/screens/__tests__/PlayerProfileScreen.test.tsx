@@ -7,7 +7,7 @@ import {
   NOW,
   PLAYER_ID,
 } from '../../../testSupport/fixtures';
-import { fillField, pressButton } from '../../../testSupport/interactions';
+import { advanceTime, fillField, pressButton, setOnline } from '../../../testSupport/interactions';
 import { buildInvite } from '../../../testSupport/inviteFixtures';
 import { navigateTo, renderApp } from '../../../testSupport/renderApp';
 import { buildPlayer, buildPlayerProfile, STARTERS_TAG } from '../../../testSupport/staffFixtures';
@@ -19,8 +19,10 @@ const wellness = buildWellnessTrend({
   ],
 });
 
+const unreadComments = [{ date: '2027-01-20', comment: 'Can we talk?' }];
+
 async function openProfile(player = buildPlayer()) {
-  server.on('GET /players/{id}/profile', buildPlayerProfile({ player, wellness }));
+  server.on('GET /players/{id}/profile', buildPlayerProfile({ player, wellness, unreadComments }));
   server.on('POST /players/{id}/seen', null);
   await renderApp();
   navigateTo('PlayerProfile', { playerId: PLAYER_ID });
@@ -54,18 +56,33 @@ test('an entry opens with its answers and who entered it', async () => {
   expect(screen.getByText('2 of 5')).toBeOnTheScreen();
 });
 
-test('an unread comment is shown in full', async () => {
+test('an unread comment that is older than the trend is shown', async () => {
   await openProfile();
 
-  expect(screen.getByText('Exam today')).toBeOnTheScreen();
+  expect(screen.getByText('Can we talk?')).toBeOnTheScreen();
 });
 
-test('opening the profile marks the player as seen', async () => {
+test('opening the profile reports the comments that it shows', async () => {
   await openProfile();
 
   await waitFor(() =>
-    expect(server.getRequestBodies('POST /players/{id}/seen')).toEqual([{ asOf: NOW }]),
+    expect(server.getRequestBodies('POST /players/{id}/seen')).toEqual([
+      { asOf: NOW, shownComments: unreadComments },
+    ]),
   );
+});
+
+test('a comment stays on screen after it is marked as read', async () => {
+  await openProfile();
+  const player = buildPlayer({ name: 'Maya Obi' });
+  server.on('GET /players/{id}/profile', buildPlayerProfile({ player, unreadComments: [] }));
+
+  setOnline(false);
+  await advanceTime(60_000);
+  setOnline(true);
+
+  await screen.findByRole('heading', { name: 'Maya Obi' });
+  expect(screen.getByText('Can we talk?')).toBeOnTheScreen();
 });
 
 test('editing the name keeps the other details', async () => {

@@ -33,7 +33,10 @@ test("it shows today's average and completion", async () => {
 
 test('a player with two alerts is listed once, with both kinds and the reason', async () => {
   const alerts = [buildAlert(), buildAlert({ id: 'alert-2', kind: 'earlyWarning' })];
-  server.on(DASHBOARD_ROUTE, buildDashboard({ attention: [{ player: MAYA, alerts }] }));
+  server.on(
+    DASHBOARD_ROUTE,
+    buildDashboard({ attention: [{ player: MAYA, alerts, latestNote: null }] }),
+  );
 
   await renderApp();
 

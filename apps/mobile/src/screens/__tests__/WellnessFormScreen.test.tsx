@@ -66,6 +66,7 @@ test("submitting sends the answers for today's date", async () => {
     fatigue: 2,
     stress: 3,
     mood: 4,
+    painRegions: [],
     comment: null,
   });
 });

@@ -19,7 +19,17 @@ test('opening an alert marks it as seen, as of the response on screen', async ()
 
   await waitFor(() =>
     expect(server.getRequestBodies('POST /alerts/{id}/seen')).toEqual([
-      { asOf: '2027-03-11T08:29:59Z' },
+      { asOf: '2027-03-11T08:29:59Z', shownComments: [] },
+    ]),
+  );
+});
+
+test("opening an alert reports its entry's comment as shown", async () => {
+  await openAlert(buildAlertDetail({ entry: buildWellnessEntry({ comment: 'Sore knee' }) }));
+
+  await waitFor(() =>
+    expect(server.getRequestBodies('POST /alerts/{id}/seen')).toMatchObject([
+      { shownComments: [{ date: '2027-03-11', comment: 'Sore knee' }] },
     ]),
   );
 });

@@ -76,7 +76,7 @@ SELECT jsonb_build_object(
         SELECT jsonb_build_object(
             'playerId', player_id, 'date', date, 'sleep', sleep, 'pain', pain, 'fatigue', fatigue,
             'stress', stress, 'mood', mood, 'score', score, 'comment', comment, 'source', source,
-            'capturedAt', captured_at, 'readByStaffAt', read_at
+            'painRegions', pain_regions, 'capturedAt', captured_at, 'readByStaffAt', read_at
         )
         FROM wellness_entries
         WHERE player_id IN (TABLE all_players)
@@ -109,6 +109,18 @@ SELECT jsonb_build_object(
             WHERE created_by = $1 AND deleted_at IS NULL AND status = 'active' AND role <> 'player'
         )
         ORDER BY starts_at, id
+    ),
+    -- The notes that the user wrote. Their text is about players, so it needs current staff access.
+    'alertNotes', ARRAY(
+        SELECT jsonb_build_object(
+            'teamId', alerts.team_id, 'alertKind', alerts.kind, 'createdAt', alert_notes.created_at,
+            'text', CASE WHEN alerts.team_id IN (
+                SELECT team_id FROM memberships
+                WHERE user_id = $1 AND status = 'active' AND role <> 'player'
+            ) THEN alert_notes.text END
+        )
+        FROM alert_notes JOIN alerts ON alerts.id = alert_id
+        WHERE author_id = $1 ORDER BY alert_notes.created_at, alert_notes.id
     ),
     -- The values belong to the players, so staff get only the fact that they entered them.
     'entriesForOtherPlayers', ARRAY(

@@ -9,6 +9,7 @@ use crate::db::events::{Audience, Topic, publish_event};
 use crate::db::imports::ImportOrigin;
 use crate::db::tags::Tag;
 use crate::domain::alert::WellnessTrigger;
+use crate::domain::body_region::BodyRegions;
 use crate::domain::import::changes::{Change, Changes};
 use crate::domain::import::players::get_exact_key;
 use crate::domain::import::records::{RosterValues, RpeValues, WellnessValues};
@@ -120,6 +121,7 @@ async fn apply_wellness(
         }
         let trigger = WellnessTrigger {
             items: change.values.items,
+            pain_regions: BodyRegions::default(),
             threshold: team.low_wellness_threshold,
             baseline: load_wellness_window(connection, player.id, today).await?.baseline,
         };

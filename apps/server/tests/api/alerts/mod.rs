@@ -1,6 +1,9 @@
 mod edits;
 mod life_cycle;
+mod notes;
 mod opening;
+mod pain_regions;
+mod read_marks;
 
 use crate::support::*;
 

@@ -117,10 +117,14 @@ async fn create_team_resources(
     let rpe_body = json!({ "playerId": player.id, "rpe": 7, "minutes": 60 });
     queued_client.post(&format!("/sessions/{session_id}/rpe"), rpe_body).await.expect_success();
     player.submit_wellness([2; 5]).await;
+    let alert_id = get_string(&team.list_alerts().await[0], "id");
+    let note = json!({ "id": Uuid::new_v4(), "text": "Iced the knee" });
+    team.owner.post(&format!("/alerts/{alert_id}/notes"), note.clone()).await.expect_success();
     team.upload_logo().await;
 
     HashMap::from([
-        ("/alerts/", get_string(&team.list_alerts().await[0], "id")),
+        ("/alert-notes/", get_string(&note, "id")),
+        ("/alerts/", alert_id),
         ("/invites/", get_string(&emailed_player["invite"], "id")),
         ("/media/", player.upload_photo().await.replace("/media/", "")),
         ("/players/", player.id.clone()),

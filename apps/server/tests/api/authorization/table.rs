@@ -114,6 +114,9 @@ pub fn list_rows(fixture: &Fixture) -> Vec<(Statuses, Request)> {
         (STAFF_RESOURCE, call("GET /alerts/{id}")),
         (STAFF_RESOURCE, call("POST /alerts/{id}/seen").with_json(as_of.clone())),
         (STAFF_RESOURCE, call("POST /alerts/{id}/resolve").with_json(as_of.clone())),
+        (STAFF_RESOURCE, call("POST /alerts/{id}/notes").with_json(json!({ "id": new_id, "text": "Called home" }))),
+        // The owner wrote the note.
+        ([401, 404, 403, 404, 404, 403, OK], call("DELETE /alert-notes/{id}")),
         (STAFF_ON_PLAYER, call("POST /players/{id}/seen").with_json(as_of)),
 
         // Sessions and load

@@ -1,12 +1,16 @@
 import { TODAY } from '../../../../testSupport/fixtures';
 import { buildAlert } from '../../../../testSupport/staffFixtures';
+import type { BodyRegion } from '../../bodyMap/bodyRegions';
 import { describeAlert, describeCurrentAlert, explainAlert } from '../alertText';
 
 const baseline = { score: 82.2, sleep: 4.6, pain: 3.2, fatigue: 4.4, stress: 4.4, mood: 4.4 };
 
-function buildTrigger([sleep = 4, pain = 4, fatigue = 4, stress = 4, mood = 4]: number[]) {
+function buildTrigger(
+  [sleep = 4, pain = 4, fatigue = 4, stress = 4, mood = 4]: number[],
+  painRegions: BodyRegion[] = [],
+) {
   const items = { sleep, pain, fatigue, stress, mood };
-  return { type: 'wellness', items, threshold: 60, baseline } as const;
+  return { type: 'wellness', items, painRegions, threshold: 60, baseline } as const;
 }
 
 test('an early warning names the drop and the answer furthest below its baseline', () => {
@@ -19,6 +23,22 @@ test('an answer of 1 is named first', () => {
   const alert = buildAlert({ value: 40, trigger: buildTrigger([4, 1, 4, 4, 2]) });
 
   expect(describeAlert(alert)).toBe('Score 40 · severe pain, low mood');
+});
+
+test('an early warning names an item that dropped to an ordinary answer', () => {
+  const alert = buildAlert({ kind: 'earlyWarning', value: 65, trigger: buildTrigger([4, 3]) });
+
+  expect(describeAlert(alert)).toBe('Score 65 · 17 below usual, sleep down to 4');
+});
+
+test.each<[number[], BodyRegion[], string]>([
+  [[3, 1, 3, 4, 3], ['leftKnee'], 'Score 45 · pain 1, left knee'],
+  [[1, 3, 3, 4, 3], ['leftKnee'], 'Score 45 · barely slept, pain 3, left knee'],
+  [[3, 1, 3, 4, 3], ['head', 'neck', 'chest'], 'Score 45 · pain 1, head, neck and 1 more'],
+])('the answers %j with the regions %j read "%s"', (answers, regions, expected) => {
+  const alert = buildAlert({ value: 45, trigger: buildTrigger(answers, regions) });
+
+  expect(describeAlert(alert)).toBe(expected);
 });
 
 test('a low alert above the threshold is explained by its answer of 1', () => {

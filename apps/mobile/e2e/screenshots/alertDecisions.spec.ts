@@ -1,0 +1,60 @@
+import { answerWellnessItems, getButton, getText, openApp } from '../support/app';
+import { addJoinedPlayer, createTeam, getBody, signInUser } from '../support/arrange';
+import { captureScreen, test } from '../support/screenshots';
+
+test('the body map', async ({ page }) => {
+  await openApp(page, await addJoinedPlayer(await createTeam(), 'Maya Okafor'));
+  await getButton(page, 'Submit wellness').click();
+  await page.getByTestId('Mood 1').waitFor();
+  await captureScreen(page, 'wellness-form-empty');
+
+  await answerWellnessItems(page, [3, 2, 3, 4]);
+  await captureScreen(page, 'wellness-form-pain');
+
+  await getButton(page, 'Where does it hurt?').click();
+  await page.getByRole('group', { name: 'Front' }).getByLabel('Left knee').click();
+  await page.getByLabel('Lower back').click();
+  await captureScreen(page, 'body-map');
+
+  await getButton(page, 'Show list').click();
+  await captureScreen(page, 'body-map-list');
+});
+
+test('an alert with a note', async ({ page }) => {
+  const coach = await signInUser('coach@squadwell.test');
+  const { memberships } = await getBody(coach.api.GET('/me'));
+  await openApp(page, coach, { teamId: memberships[0]?.teamId });
+  const attentionRow = getButton(page, /Maya Okafor.*left knee/);
+  await attentionRow.scrollIntoViewIfNeeded();
+  await captureScreen(page, 'dashboard-note');
+
+  await attentionRow.click();
+  await getText(page, 'Recent entries').waitFor();
+  await captureScreen(page, 'player-profile-note');
+
+  await getButton(page, /^Today.*left knee/).click();
+  await captureScreen(page, 'wellness-entry-pain');
+  await getButton(page, /^Close$/).click();
+
+  await getButton(page, /^\W*Low wellness/).click();
+  await getText(page, 'Staff notes').waitFor();
+  await captureScreen(page, 'alert-note');
+
+  await getButton(page, 'Add note').click();
+  await getButton(page, 'Lighter session').click();
+  await captureScreen(page, 'alert-note-form');
+});
+
+test('an entry that staff have read', async ({ page }) => {
+  const player = await signInUser('mayaokafor@squadwell.test');
+  const { memberships } = await getBody(player.api.GET('/me'));
+  const params = { path: { id: memberships[0]?.playerId ?? '' } };
+  const { api } = await signInUser('coach@squadwell.test');
+  const profile = await getBody(api.GET('/players/{id}/profile', { params }));
+  const body = { asOf: profile.generatedAt, shownComments: profile.unreadComments };
+  await api.POST('/players/{id}/seen', { params, body });
+
+  await openApp(page, player);
+  await getText(page, 'Read by staff').waitFor();
+  await captureScreen(page, 'player-home-read');
+});
