@@ -23,7 +23,7 @@ async function startOutbox(userId = 'user-1') {
 }
 
 async function enqueueEntry(outbox: Outbox, comment = 'first') {
-  const body = { sleep: 4, pain: 3, fatigue: 2, stress: 3, mood: 4, comment };
+  const body = { sleep: 4, pain: 3, fatigue: 2, stress: 3, mood: 4, painRegions: [], comment };
   await outbox.enqueue(wellnessWrite, 'team-1', { playerId: 'player-1', date: '2027-03-11', body });
   await jest.advanceTimersByTimeAsync(0);
 }
