@@ -47,7 +47,8 @@ const SAFEGUARDS: Fact[] = [
   {
     icon: 'trash-outline',
     title: 'Deleting an account',
-    detail: 'Erases the name, photo, birth date and comments. The numbers stay as “Former player”.',
+    detail:
+      'Erases the name, photo, birth date, comments, body map and staff notes. The numbers stay as “Former player”.',
   },
 ];
 

@@ -53,7 +53,7 @@ export function AlertNoteForm({ subject }: { subject: AlertNoteSubject }): React
         style={{ minHeight: 120, textAlignVertical: 'top' }}
       />
       <PrivacyNote>
-        {`The team's staff see this with your name. ${getFirstName(subject.playerName)} never does.`}
+        {`Staff see this with your name. ${getFirstName(subject.playerName)} never does.`}
       </PrivacyNote>
       <Stack direction="row" gap="none" wrap style={{ columnGap: spacing.sm }}>
         {SUGGESTIONS.map((label) => (

@@ -6,9 +6,7 @@ import { Icon, Stack, Text } from '../../ui';
 import { getAuthorName } from './alertText';
 
 /** Tells the other staff, in a list row, that someone has already acted. */
-export function LatestNoteLine({ note }: { note: Schemas['AlertNote'] | null }): ReactNode {
-  if (note === null) return null;
-
+export function LatestNoteLine({ note }: { note: Schemas['AlertNote'] }): ReactNode {
   return (
     <Stack direction="row" gap="sm" style={{ marginTop: spacing.xs }}>
       <Icon name="clipboard-outline" size={14} color="accent" />

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import type { Schemas } from '../../api/types';
 import { useToday } from '../../sync/useNow';
+import { spacing } from '../../theme';
 import { ListRow, RowGroup } from '../../ui';
 import { ALERT_KINDS } from './AlertBadge';
 import { describeCurrentAlert } from './alertText';
@@ -17,7 +19,7 @@ export function PlayerAlertList({ alerts, latestNote }: Props): ReactNode {
 
   return (
     <RowGroup>
-      {alerts.map((alert, index) => (
+      {alerts.map((alert) => (
         <ListRow
           key={alert.id}
           title={ALERT_KINDS[alert.kind].label}
@@ -25,10 +27,13 @@ export function PlayerAlertList({ alerts, latestNote }: Props): ReactNode {
           icon={ALERT_KINDS[alert.kind].icon}
           tone={alert.kind}
           onPress={() => navigation.navigate('AlertDetail', { alertId: alert.id }, { pop: true })}
-        >
-          {index === alerts.length - 1 && <LatestNoteLine note={latestNote} />}
-        </ListRow>
+        />
       ))}
+      {latestNote && (
+        <View style={{ paddingTop: spacing.sm, paddingBottom: spacing.md }}>
+          <LatestNoteLine note={latestNote} />
+        </View>
+      )}
     </RowGroup>
   );
 }

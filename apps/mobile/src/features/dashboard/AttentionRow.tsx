@@ -45,7 +45,7 @@ export function AttentionRow({ attention }: { attention: Schemas['PlayerAttentio
           ))}
         </BadgeRow>
       )}
-      <LatestNoteLine note={attention.latestNote} />
+      {attention.latestNote && <LatestNoteLine note={attention.latestNote} />}
     </ListRow>
   );
 }

@@ -4,6 +4,7 @@ import { Controller, useForm } from 'react-hook-form';
 
 import { useToday } from '../../sync/useNow';
 import { useEnqueueWrite } from '../../sync/useWrites';
+import { spacing } from '../../theme';
 import { Card, Divider, FiveStopSlider, FormTextField, Screen, useSnackbar } from '../../ui';
 import { ReadOnlyBanner } from '../teams/ReadOnlyBanner';
 import { PainRegionRow } from './PainRegionRow';
@@ -41,7 +42,7 @@ export function WellnessForm({ playerId, playerName }: WellnessFormProps): React
   return (
     <Screen footer={<WellnessSubmitBar form={form} isEditing={!!entry} onSave={saveEntry} />}>
       <ReadOnlyBanner />
-      <Card style={{ flexGrow: 1, gap: 0, padding: 0 }}>
+      <Card style={{ flexGrow: 1, gap: 0, paddingHorizontal: 0, paddingVertical: spacing.xs }}>
         {WELLNESS_ITEMS.map(({ key, label, icon, answers }, index) => (
           <Fragment key={key}>
             {index > 0 && <Divider />}
