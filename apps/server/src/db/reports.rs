@@ -153,15 +153,22 @@ pub async fn count_rpe_forms(
     window: RpeFormWindow,
     now: Timestamp,
 ) -> QueryResult<Vec<RpeFormRow>> {
+    // This is `expected_session_players` as one hash join: the view's lookup per row is too slow
+    // for a season. The bounds of `entry.date` allow for any two time zones.
     prepare_sql(
-        "SELECT player_id,
-             count(*) FILTER (WHERE starts_at >= $2 AND has_entry) AS completed_count,
+        "SELECT covered.player_id,
+             count(entry.absent) FILTER (WHERE starts_at >= $2) AS completed_count,
              count(*) FILTER (WHERE starts_at >= $2) AS expected_count,
-             count(*) FILTER (WHERE starts_at >= $3 AND ends_at <= $5 AND NOT has_entry)
+             count(*) FILTER (WHERE starts_at >= $3 AND ends_at <= $5 AND entry.absent IS NULL)
                  AS chronic_missing_count
-         FROM expected_session_players
-         WHERE team_id = $1 AND starts_at >= least($2, $3) AND starts_at < $4 AND starts_at <= $5
-         GROUP BY player_id",
+         FROM session_players AS covered
+         LEFT JOIN rpe_entries AS entry
+             ON entry.session_id = covered.session_id AND entry.player_id = covered.player_id
+             AND entry.team_id = $1
+             AND entry.date BETWEEN least($2, $3)::date - 2 AND $4::date + 2
+         WHERE covered.team_id = $1 AND entry.absent IS NOT TRUE
+             AND starts_at >= least($2, $3) AND starts_at < $4 AND starts_at <= $5
+         GROUP BY covered.player_id",
     )
     .bind::<sql_types::Uuid, _>(team_id)
     .bind::<sql_types::Timestamptz, _>(window.period_start)

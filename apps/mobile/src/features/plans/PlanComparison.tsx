@@ -12,7 +12,7 @@ type Feature = { label: string; getValue: (limits: Schemas['PlanLimits']) => str
 
 const FEATURES: readonly Feature[] = [
   { label: 'Teams', getValue: (limits) => String(limits.maxTeamCount) },
-  { label: 'Players a team', getValue: (limits) => String(limits.maxPlayerCount) },
+  { label: 'Team size', getValue: (limits) => String(limits.maxPlayerCount) },
   {
     label: 'Report history',
     getValue: (limits) => formatHistoryLimit(limits.reportHistoryDayCount),
@@ -113,7 +113,7 @@ const styles = StyleSheet.create({
   card: { padding: spacing.sm, paddingLeft: spacing.lg },
   labelColumn: { flex: 1.6 },
   planColumn: { flex: 1, borderRadius: radius.md },
-  header: { height: 52, alignItems: 'center', justifyContent: 'center' },
+  header: { minHeight: 50, alignItems: 'center', paddingTop: spacing.sm },
   cell: { height: 44, justifyContent: 'center', borderTopWidth: 1 },
   value: { alignItems: 'center' },
 });

@@ -32,7 +32,6 @@ export function describeLimit(
 ): LimitDescription {
   const name = PLAN_NAMES[plan];
   const teamLimit = `${name} includes ${formatCount(limits.maxTeamCount, 'team')}.`;
-  const playerLimit = `${name} includes ${limits.maxPlayerCount} players in a team.`;
   switch (limit) {
     case 'teams':
       return {
@@ -50,7 +49,7 @@ export function describeLimit(
       return {
         icon: 'people-outline',
         title: 'Player limit reached',
-        message: `${playerLimit} Archived players don't count.`,
+        message: `${name} includes ${limits.maxPlayerCount} players in a team. Archived players don't count.`,
       };
     case 'reportHistory':
       return {
@@ -68,7 +67,7 @@ export function describeLimit(
       return {
         icon: 'ribbon-outline',
         title: `${name} plan`,
-        message: `${teamLimit} ${playerLimit}`,
+        message: `Includes ${formatCount(limits.maxTeamCount, 'team')} of up to ${limits.maxPlayerCount} players.`,
       };
   }
 }

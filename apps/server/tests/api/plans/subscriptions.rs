@@ -33,7 +33,8 @@ fn run_set_plan(app: &TestApp, arguments: &[&str]) -> Output {
 
 #[actix_web::test]
 async fn subscription_lists_limits_of_every_plan() {
-    let user = spawn_app().await.create_user().await;
+    let app = spawn_app().await;
+    let user = app.create_user().await;
 
     let subscription = user.get("/me/subscription").await.expect_success();
 
@@ -46,14 +47,15 @@ async fn subscription_lists_limits_of_every_plan() {
 
 #[actix_web::test]
 async fn verified_receipt_sets_plan() {
-    let (_, user) = create_subscriber("fake:pro:1").await;
+    let (_app, user) = create_subscriber("fake:pro:1").await;
 
     assert_eq!(get_plan_state(&user).await, json!(["pro", "active"]));
 }
 
 #[actix_web::test]
 async fn plan_reported_by_app_is_ignored() {
-    let user = spawn_app().await.create_user().await;
+    let app = spawn_app().await;
+    let user = app.create_user().await;
 
     let body = json!({ "receipt": "fake:pro:1", "plan": "club" });
     let subscription = user.post("/me/subscription/receipts", body).await.expect_success();
@@ -63,7 +65,8 @@ async fn plan_reported_by_app_is_ignored() {
 
 #[actix_web::test]
 async fn unconfirmed_receipt_is_refused() {
-    let user = spawn_app().await.create_user().await;
+    let app = spawn_app().await;
+    let user = app.create_user().await;
 
     submit_receipt(&user, "club").await.assert_error(409, "receiptNotValid");
 }
@@ -92,7 +95,7 @@ async fn receipt_pays_for_one_account() {
 
 #[actix_web::test]
 async fn restored_smaller_plan_does_not_replace_active_larger_one() {
-    let (_, user) = create_subscriber("fake:club:1").await;
+    let (_app, user) = create_subscriber("fake:club:1").await;
 
     submit_receipt(&user, "fake:pro:2").await.expect_success();
 
