@@ -31,7 +31,7 @@ export const BASELINE_LEVELS = {
   },
   noBaseline: {
     label: 'No usual yet',
-    getFill: (colors) => applyOpacity(colors.accent, 0.16),
+    getFill: (colors) => applyOpacity(colors.accent, 0.3),
     textColor: 'text',
   },
   noEntry: { label: 'No form', getFill: (colors) => colors.background, textColor: 'textMuted' },

@@ -79,11 +79,11 @@ export function sortRows(
   });
 }
 
-/** Returns "Ratio: provisional, 2 forms missing", or null when nothing weakens the ratio. */
+/** Returns "Ratio: provisional, 2 RPE forms missing", or null when nothing weakens the ratio. */
 export function describeRatioCaveats({ loadMetrics, missingFormCount }: ReportRow): string | null {
   const caveats = [
     loadMetrics.isProvisional && 'provisional',
-    missingFormCount > 0 && `${formatCount(missingFormCount, 'form')} missing`,
+    missingFormCount > 0 && `${formatCount(missingFormCount, 'RPE form')} missing`,
   ].filter(Boolean);
   return loadMetrics.ratio !== null && caveats.length > 0 ? `Ratio: ${caveats.join(', ')}` : null;
 }

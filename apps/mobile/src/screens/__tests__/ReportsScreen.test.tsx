@@ -121,7 +121,7 @@ describe('the player table', () => {
     );
 
     expect(screen.getByRole('button', { name: /^Maya Okafor, Score/ })).toHaveTextContent(
-      /Ratio: 2 forms missing.*High load.*1\.501/,
+      /Ratio: 2 RPE forms missing.*High load.*1\.501/,
     );
   });
 

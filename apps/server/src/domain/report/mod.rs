@@ -93,12 +93,15 @@ impl ReportData {
             .into_iter()
             .map(|bucket| Figures::calculate(players, bucket))
             .collect();
+        let bucket_scores = buckets
+            .iter()
+            .map(|bucket| (bucket.get_mean_score(), bucket.wellness_completion.completed));
         ReportSeries {
             current: Figures::calculate(players, self.scope.period),
             previous: self.calculate_previous_figures(players),
             rpe_completion: calculate_rpe_completion(players),
             alert_count: players.iter().map(|player| player.alert_count).sum(),
-            score_trend: calculate_trend(buckets.iter().map(Figures::get_mean_score))
+            score_trend: calculate_trend(bucket_scores)
                 .filter(|_| self.scope.range == ReportRange::Season),
             buckets,
         }

@@ -3,7 +3,7 @@ use utoipa::ToSchema;
 
 use crate::domain::wellness::calculate_mean;
 
-const MIN_POINT_COUNT: usize = 4;
+const MIN_BUCKET_COUNT: usize = 4;
 
 /// The least-squares line `intercept + slope * index` through a series of buckets.
 #[derive(Debug, Clone, Copy, PartialEq, Serialize, ToSchema)]
@@ -12,19 +12,22 @@ pub struct Trend {
     pub slope: f64,
 }
 
-/// Skips missing values. Returns `None` when fewer than `MIN_POINT_COUNT` remain.
-pub fn calculate_trend(values: impl Iterator<Item = Option<f64>>) -> Option<Trend> {
+/// Takes each bucket's mean and entry count. Every entry weighs the same, so that a week with one
+/// day of entries cannot tilt the line. Returns `None` with under `MIN_BUCKET_COUNT` means.
+pub fn calculate_trend(buckets: impl Iterator<Item = (Option<f64>, usize)>) -> Option<Trend> {
     let points: Vec<_> = (0_i32..)
-        .zip(values)
-        .filter_map(|(index, value)| Some((f64::from(index), value?)))
+        .zip(buckets)
+        .filter_map(|(index, (mean, entry_count))| Some(((f64::from(index), mean?), entry_count)))
         .collect();
-    if points.len() < MIN_POINT_COUNT {
+    if points.len() < MIN_BUCKET_COUNT {
         return None;
     }
-    let mean_x = calculate_mean(points.iter().map(|(x, _)| *x))?;
-    let mean_y = calculate_mean(points.iter().map(|(_, y)| *y))?;
-    let covariance = calculate_mean(points.iter().map(|(x, y)| (x - mean_x) * (y - mean_y)))?;
-    let variance = calculate_mean(points.iter().map(|(x, _)| (x - mean_x).powi(2)))?;
+    let list_points =
+        || points.iter().flat_map(|(point, count)| std::iter::repeat_n(*point, *count));
+    let mean_x = calculate_mean(list_points().map(|(x, _)| x))?;
+    let mean_y = calculate_mean(list_points().map(|(_, y)| y))?;
+    let covariance = calculate_mean(list_points().map(|(x, y)| (x - mean_x) * (y - mean_y)))?;
+    let variance = calculate_mean(list_points().map(|(x, _)| (x - mean_x).powi(2)))?;
     let slope = covariance / variance;
     Some(Trend { intercept: mean_y - slope * mean_x, slope })
 }
@@ -34,17 +37,27 @@ mod tests {
     use super::*;
 
     #[test]
-    fn missing_value_keeps_its_index() {
-        let values = [Some(80.0), Some(78.0), None, Some(74.0), Some(72.0)];
+    fn bucket_without_entries_keeps_its_index() {
+        let buckets =
+            [(Some(80.0), 1), (Some(78.0), 1), (None, 0), (Some(74.0), 1), (Some(72.0), 1)];
 
         assert_eq!(
-            calculate_trend(values.into_iter()),
+            calculate_trend(buckets.into_iter()),
             Some(Trend { intercept: 80.0, slope: -2.0 })
         );
     }
 
     #[test]
-    fn three_values_give_no_trend() {
-        assert_eq!(calculate_trend([Some(80.0), Some(70.0), Some(60.0)].into_iter()), None);
+    fn bucket_with_one_entry_barely_tilts_line() {
+        let buckets = [(Some(40.0), 1), (Some(80.0), 100), (Some(80.0), 100), (Some(80.0), 100)];
+
+        let slope = calculate_trend(buckets.into_iter()).unwrap().slope;
+
+        assert_eq!(format!("{slope:.1}"), "0.4");
+    }
+
+    #[test]
+    fn three_buckets_give_no_trend() {
+        assert_eq!(calculate_trend([(Some(80.0), 1); 3].into_iter()), None);
     }
 }
