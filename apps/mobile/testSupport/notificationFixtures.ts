@@ -24,7 +24,7 @@ export const WELLNESS_REMINDER: Message = {
   kind: 'wellnessReminder',
   category: 'wellness',
   title: 'U18: how are you today?',
-  body: 'Your wellness form takes 20 seconds.',
+  body: 'Five questions, ten seconds.',
   playerId: null,
   date: TODAY,
 };

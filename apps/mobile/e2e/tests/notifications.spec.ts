@@ -122,7 +122,7 @@ test("Monday's summary opens from the inbox", async ({ page }) => {
   await openApp(page, team.coach, { teamId: team.teamId });
 
   await getButton(page, /^Inbox/).click();
-  await getButton(page, /your weekly summary/).click();
+  await getButton(page, /Your weekly summary/).click();
 
   await expect(page.getByRole('heading', { name: '8 Mar to 14 Mar' })).toBeVisible();
   await expect(getButton(page, /Maya Okafor\s*1 alert\s*avg 55/)).toBeVisible();

@@ -19,13 +19,13 @@ const PLAYER_ROWS: ToggleRow[] = [
     category: 'wellness',
     icon: 'sunny-outline',
     title: 'Wellness reminder',
-    subtitle: "At 08:00, unless you've filled it in",
+    subtitle: 'Every morning at 08:00',
   },
   {
     category: 'rpe',
     icon: 'flash-outline',
     title: 'RPE reminder',
-    subtitle: '30 minutes after a session ends',
+    subtitle: '30 min after a session',
   },
   {
     category: 'sessions',

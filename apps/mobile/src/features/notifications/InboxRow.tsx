@@ -33,16 +33,24 @@ export function InboxRow({ item }: { item: Schemas['InboxItem'] }): ReactElement
     <ListRow
       icon={ICONS[message.kind]}
       tone={message.kind === 'lowWellness' ? 'lowWellness' : regularTone}
-      title={message.title}
+      title={getSubject(message.title, team?.name)}
+      showChevron={false}
       subtitle={message.body}
       onPress={() => openNotification(message)}
     >
       <Stack direction="row" gap="sm" wrap>
         <Text variant="caption" color="textMuted">
-          {day} · {formatTime(createdAt, timeZone)}
+          {team?.name} · {day} · {formatTime(createdAt, timeZone)}
         </Text>
         {isNew && <Badge label="New" tone="accent" />}
       </Stack>
     </ListRow>
   );
+}
+
+/** Removes the "Team: " prefix, so that a long team name does not truncate the title. */
+function getSubject(title: string, teamName: string | undefined): string {
+  const prefix = `${teamName}: `;
+  const subject = title.startsWith(prefix) ? title.slice(prefix.length) : title;
+  return subject.charAt(0).toUpperCase() + subject.slice(1);
 }

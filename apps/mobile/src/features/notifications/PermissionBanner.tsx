@@ -28,11 +28,7 @@ export function PermissionBanner(): ReactElement | null {
         tone="neutral"
         icon="notifications-off-outline"
         title="Notifications are off"
-        message={
-          isPlayer
-            ? "You won't be reminded of sessions or forms."
-            : "This phone won't warn you when a player's wellness is low."
-        }
+        message={isPlayer ? "You'll miss your reminders." : "This phone can't show warnings."}
         action={{ label: 'Open settings', onPress: askForPermission }}
       />
     );

@@ -97,7 +97,9 @@ export async function checkInbox(services: Services): Promise<void> {
   if (credentials === null) {
     return;
   }
-  await toggleStore.persist.rehydrate();
+  if (!toggleStore.persist.hasHydrated()) {
+    await toggleStore.persist.rehydrate();
+  }
   const api = createApiClient({ baseUrl: services.apiUrl, token: credentials.token });
   const [inbox, reminders] = await Promise.all([
     unwrap(api.GET('/notifications')),

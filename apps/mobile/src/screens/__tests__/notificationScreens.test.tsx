@@ -27,14 +27,14 @@ describe('the inbox', () => {
     expect(await screen.findByRole('button', { name: 'Inbox, 1 new' })).toBeOnTheScreen();
   });
 
-  test('lists a notification with its time', async () => {
+  test('lists a notification with its team and time', async () => {
     serveNotifications([buildInboxItem(WARNING, { createdAt: '2027-03-10T07:42:00Z' })]);
     await renderApp();
 
     await pressButton(/^Inbox/);
 
-    expect(await screen.findByText('U18: a player needs your attention')).toBeOnTheScreen();
-    expect(screen.getByText(/^Yesterday · 0?7:42/)).toBeOnTheScreen();
+    expect(await screen.findByText('A player needs your attention')).toBeOnTheScreen();
+    expect(screen.getByText(/^U18 · Yesterday · 0?7:42/)).toBeOnTheScreen();
   });
 
   test('marks its notifications as read when the user leaves', async () => {

@@ -59,7 +59,7 @@ pub fn build_wellness_reminder(
     expires_at: Timestamp,
 ) -> NotificationContent {
     let key = format!("wellnessReminder:{}:{date}", team.id);
-    let text = ("how are you today?", "Your wellness form takes 20 seconds.".to_owned());
+    let text = ("how are you today?", "Five questions, ten seconds.".to_owned());
     NotificationContent {
         date: Some(date),
         ..build_content(team, NotificationKind::WellnessReminder, key, text, expires_at)
