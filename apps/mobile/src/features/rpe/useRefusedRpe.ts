@@ -1,7 +1,7 @@
 import { isOfKind, useRejectedWrites } from '../../sync/useWrites';
 import { type RpeChange, rpeWrite } from './rpeWrite';
 
-export type RefusedRpe = { reason: string; changes: RpeChange[] };
+type RefusedRpe = { reason: string; changes: RpeChange[] };
 
 /** Returns the latest RPE write for the session that is under "Not saved". */
 export function useRefusedRpe(sessionId: string): RefusedRpe | undefined {
