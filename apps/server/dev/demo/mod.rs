@@ -3,6 +3,7 @@
 mod imports;
 pub mod logins;
 mod notifications;
+mod planning;
 mod roster;
 mod sessions;
 mod teams;
@@ -20,6 +21,7 @@ pub async fn seed_demo_data(state: &AppState) -> anyhow::Result<()> {
     wellness::seed_wellness(connection, &team, now).await?;
     imports::seed_imports(connection, &team).await?;
     sessions::seed_sessions(connection, &team, now).await?;
+    planning::seed_planning(connection, &team, now).await?;
     notifications::seed_notifications(connection, &team, now).await?;
     Ok(())
 }

@@ -149,6 +149,7 @@ async fn create_series(
         session_type: weekly.session_type,
         starts_at: resolve_local_time(&team.time_zone, date, weekly.time)?,
         planned_minutes: weekly.minutes,
+        planned_rpe: Some(weekly.typical_rpe.try_into()?),
         all_players: weekly.tag.is_none(),
         player_ids: players.map(|player| derive_id(player.name)).collect(),
         reminder_minutes: Some(60),

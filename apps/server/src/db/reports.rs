@@ -7,6 +7,7 @@ use futures_util::TryStreamExt;
 use super::players::Player;
 use super::prelude::*;
 use super::schema::{player_active_periods, rpe_entries, sessions, wellness_entries};
+use crate::domain::external_training::ExternalActivity;
 use crate::domain::report::period::Period;
 use crate::domain::report::records::{RpeRecord, WellnessRecord};
 use crate::domain::session::SessionType;
@@ -110,16 +111,19 @@ pub async fn list_rpe_records(
             rpe_entries::date,
             rpe_entries::session_id,
             sessions::session_type.nullable(),
+            rpe_entries::external_activity,
             rpe_entries::rpe.assume_not_null(),
             rpe_entries::minutes.assume_not_null(),
             rpe_entries::load.assume_not_null(),
         ))
-        .load_stream::<(Uuid, Date, Option<Uuid>, Option<SessionType>, i16, i16, i32)>(connection)
+        .load_stream::<(Uuid, Date, Option<Uuid>, Option<SessionType>, Option<ExternalActivity>, i16, i16, i32)>(connection)
         .await?;
     let mut records: HashMap<_, Vec<_>> = HashMap::new();
     while let Some(row) = rows.try_next().await? {
-        let (player_id, date, session_id, session_type, rpe, minutes, load) = row;
-        let record = RpeRecord { date, session_id, session_type, rpe, minutes, load };
+        let (player_id, date, session_id, session_type, external_activity, rpe, minutes, load) =
+            row;
+        let record =
+            RpeRecord { date, session_id, session_type, external_activity, rpe, minutes, load };
         records.entry(player_id).or_default().push(record);
     }
     Ok(records)

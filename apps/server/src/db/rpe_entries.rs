@@ -1,5 +1,6 @@
 use super::prelude::*;
 use super::schema::rpe_entries;
+use crate::domain::external_training::ExternalActivity;
 use crate::domain::wellness::EntrySource;
 
 /// `rpe`, `minutes` and `load` are `None` exactly when `absent` is true.
@@ -20,6 +21,7 @@ pub struct RpeEntry {
     pub captured_at: Timestamp,
     pub created_at: Timestamp,
     pub updated_at: Timestamp,
+    pub external_activity: Option<ExternalActivity>,
 }
 
 #[derive(QueryableByName)]
@@ -28,6 +30,13 @@ pub struct TitledRpeEntry {
     pub entry: RpeEntry,
     #[diesel(sql_type = sql_types::Nullable<sql_types::Text>)]
     pub session_title: Option<String>,
+}
+
+pub async fn find_entry(
+    connection: &mut Connection,
+    entry_id: Uuid,
+) -> QueryResult<Option<RpeEntry>> {
+    RpeEntry::query().find(entry_id).get_result(connection).await.optional()
 }
 
 pub async fn insert_entry(connection: &mut Connection, entry: &RpeEntry) -> QueryResult<usize> {

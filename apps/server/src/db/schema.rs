@@ -40,6 +40,19 @@ diesel::table! {
 }
 
 diesel::table! {
+    availability_periods (id) {
+        id -> Uuid,
+        team_id -> Uuid,
+        player_id -> Uuid,
+        status -> Text,
+        note -> Nullable<Text>,
+        expected_return_date -> Nullable<Date>,
+        starts_at -> Timestamptz,
+        ends_at -> Nullable<Timestamptz>,
+    }
+}
+
+diesel::table! {
     completion_checks (id) {
         id -> Int8,
         team_id -> Uuid,
@@ -221,6 +234,7 @@ diesel::table! {
         captured_at -> Timestamptz,
         created_at -> Timestamptz,
         updated_at -> Timestamptz,
+        external_activity -> Nullable<Text>,
     }
 }
 
@@ -257,6 +271,7 @@ diesel::table! {
         created_at -> Timestamptz,
         captured_at -> Timestamptz,
         deleted_at -> Nullable<Timestamptz>,
+        planned_rpe -> Nullable<Int2>,
     }
 }
 
@@ -384,6 +399,7 @@ diesel::allow_tables_to_appear_in_same_query!(
     alert_notes,
     alerts,
     auth_tokens,
+    availability_periods,
     completion_checks,
     device_tokens,
     idempotency_records,

@@ -2,12 +2,14 @@
 
 pub mod alert;
 pub mod app_identity;
+pub mod availability;
 pub mod body_region;
 pub mod bounded;
 pub mod calendar;
 pub mod completion;
 pub mod credentials;
 pub mod email_address;
+pub mod external_training;
 pub mod host;
 pub mod import;
 pub mod invite_code;

@@ -5,6 +5,7 @@ use itertools::Itertools;
 
 use super::alert_notes::{AlertNoteResponse, load_latest_notes};
 use super::alerts::AlertResponse;
+use super::availability::{RestrictedPlayer, list_restricted_players};
 use super::players::PlayerSummary;
 use super::prelude::*;
 use super::sessions::{SessionResponse, get_caller_schedule};
@@ -48,6 +49,8 @@ struct Dashboard {
     unread_comments: Vec<UnreadComment>,
     /// Active players without an entry today, by name.
     missing_players: Vec<PlayerSummary>,
+    /// Active players who are out, then those on modified training, by name.
+    restricted_players: Vec<RestrictedPlayer>,
 }
 
 #[derive(Serialize, ToSchema)]
@@ -88,6 +91,7 @@ async fn get_dashboard(
         db::wellness_entries::list_latest_unread_comments(connection, *id).await?;
     let rpe_completion =
         db::sessions::schedule::count_open_forms(connection, *id, caller.now).await?;
+    let periods = db::availability::load_current_periods(connection, *id).await?;
     let schedule = get_caller_schedule(&access, caller.now);
     let session_rows = schedule.list_upcoming(connection, None, UPCOMING_SESSION_COUNT).await?;
 
@@ -106,6 +110,10 @@ async fn get_dashboard(
         average_score: calculate_mean(player_days.iter().filter_map(|day| day.score)),
         attention: group_alerts_by_player(alerts, latest_notes, &player_days),
         unread_comments: list_unread_comments(commented_entries, &player_days),
+        restricted_players: list_restricted_players(
+            active_days.iter().map(|day| &day.player),
+            periods,
+        ),
         missing_players: missing_days.map(|day| (&day.player).into()).collect(),
     }))
 }

@@ -4,7 +4,9 @@ mod account;
 mod alert_notes;
 mod alerts;
 pub mod auth;
+mod availability;
 mod dashboard;
+mod external_training;
 pub mod http;
 mod imports;
 mod invites;
@@ -38,7 +40,9 @@ pub fn configure_routes(config: &mut ServiceConfig) {
         .configure(alert_notes::configure_routes)
         .configure(alerts::configure_routes)
         .configure(auth::configure_routes)
+        .configure(availability::configure_routes)
         .configure(dashboard::configure_routes)
+        .configure(external_training::configure_routes)
         .configure(imports::configure_routes)
         .configure(invites::configure_routes)
         .configure(live::configure_routes)

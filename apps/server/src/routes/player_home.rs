@@ -1,3 +1,4 @@
+use super::availability::OwnAvailability;
 use super::load::LoadTrend;
 use super::players::PlayerSummary;
 use super::prelude::*;
@@ -24,6 +25,9 @@ struct PlayerHome {
     player: PlayerSummary,
     /// False while the player is archived.
     active: bool,
+    /// Null for an available player.
+    #[schema(required)]
+    availability: Option<OwnAvailability>,
     wellness: WellnessTrend,
     load: LoadTrend,
     /// The first 30 sessions whose RPE form is open or has yet to open, earliest first.
@@ -44,12 +48,14 @@ async fn get_player_home(
         authorize_player(connection, caller, *id, Permission::Read(Role::Player)).await?;
     let schedule =
         Schedule { team_id: player.team_id, player_id: Some(player.id), now: caller.now };
+    let period = db::availability::find_current_period(connection, player.team_id, *id).await?;
     Ok(Json(PlayerHome {
         generated_at: caller.now,
         date: access.today,
         team: (&access).into(),
         player: (&player).into(),
         active: player.is_active(),
+        availability: period.map(Into::into),
         wellness: WellnessTrend::load(connection, &access, player.id).await?,
         load: LoadTrend::load(connection, &access, player.id, caller.now).await?,
         sessions: SessionResponse::load_current(connection, schedule, CURRENT_SESSION_COUNT)

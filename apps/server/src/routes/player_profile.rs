@@ -2,10 +2,13 @@ use itertools::Itertools;
 
 use super::alert_notes::{AlertNoteResponse, load_latest_notes};
 use super::alerts::{AlertResponse, SeenRequest};
+use super::availability::AvailabilityResponse;
 use super::load::LoadTrend;
 use super::players::PlayerResponse;
 use super::prelude::*;
 use super::wellness::WellnessTrend;
+use crate::domain::load::get_chronic_start;
+use crate::domain::load::plan::{PlanWeek, summarize_plan_weeks};
 use crate::domain::wellness::DatedComment;
 
 const MAX_UNREAD_COMMENT_COUNT: i64 = 30;
@@ -30,6 +33,11 @@ struct PlayerProfile {
     unread_comments: Vec<DatedComment>,
     wellness: WellnessTrend,
     load: LoadTrend,
+    /// Planned against actual load in the last 28 days, latest first.
+    plan_weeks: Vec<PlanWeek>,
+    /// Null for an available player.
+    #[schema(required)]
+    availability: Option<AvailabilityResponse>,
 }
 
 #[utoipa::path(responses((status = 200, description = "A player, for staff", body = PlayerProfile)))]
@@ -49,6 +57,10 @@ async fn get_player_profile(
         .sorted_by_key(|alert| alert.kind)
         .map(|alert| AlertResponse::new(alert, &player))
         .collect();
+    let period = db::availability::find_current_period(connection, player.team_id, *id).await?;
+    let first_date = get_chronic_start(access.today);
+    let plans =
+        db::planned_load::list_logged_plans(connection, *id, first_date, access.today).await?;
     Ok(Json(PlayerProfile {
         generated_at: caller.now,
         date: access.today,
@@ -63,6 +75,8 @@ async fn get_player_profile(
         .await?,
         wellness: WellnessTrend::load(connection, &access, player.id).await?,
         load: LoadTrend::load(connection, &access, player.id, caller.now).await?,
+        plan_weeks: summarize_plan_weeks(&plans, access.today),
+        availability: period.map(Into::into),
         player: PlayerResponse::load(&state, connection, player).await?,
     }))
 }

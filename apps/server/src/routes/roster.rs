@@ -1,5 +1,6 @@
 use itertools::Itertools;
 
+use super::availability::AvailabilityResponse;
 use super::prelude::*;
 use super::tags::TagResponse;
 use crate::db::roster::RosterRow;
@@ -40,6 +41,9 @@ struct RosterPlayer {
     recent_scores: Vec<Option<i16>>,
     /// The kinds of the player's unresolved alerts, most urgent first.
     alert_kinds: Vec<AlertKind>,
+    /// Null for an available player.
+    #[schema(required)]
+    availability: Option<AvailabilityResponse>,
 }
 
 #[derive(Clone, Copy, Serialize, ToSchema)]
@@ -49,7 +53,12 @@ struct DatedScore {
 }
 
 impl RosterPlayer {
-    fn new(row: RosterRow, alert_kinds: Vec<AlertKind>, today: Date) -> Self {
+    fn new(
+        row: RosterRow,
+        alert_kinds: Vec<AlertKind>,
+        availability: Option<AvailabilityResponse>,
+        today: Date,
+    ) -> Self {
         let scores: Vec<_> = std::iter::zip(row.entry_dates, row.entry_scores)
             .map(|(date, score)| DatedScore { date, score })
             .collect();
@@ -67,6 +76,7 @@ impl RosterPlayer {
                 .map(find_score)
                 .collect(),
             alert_kinds,
+            availability,
         }
     }
 }
@@ -83,6 +93,7 @@ async fn get_roster(
 
     let rows = db::roster::list_roster_rows(connection, *id, RECENT_DAY_COUNT).await?;
     let tags = db::tags::list_team_tags(connection, *id).await?;
+    let mut periods = db::availability::load_current_periods(connection, *id).await?;
     let mut alert_kinds_by_player = db::alerts::list_current_team_alerts(connection, *id)
         .await?
         .into_iter()
@@ -92,7 +103,8 @@ async fn get_roster(
 
     let players = rows.into_iter().map(|row| {
         let alert_kinds = alert_kinds_by_player.remove(&row.player.id).unwrap_or_default();
-        RosterPlayer::new(row, alert_kinds, access.today)
+        let availability = periods.remove(&row.player.id).map(Into::into);
+        RosterPlayer::new(row, alert_kinds, availability, access.today)
     });
     Ok(Json(Roster {
         date: access.today,

@@ -5,6 +5,7 @@ use super::http::queued_write::QueuedWriteHeaders;
 use super::prelude::*;
 use crate::db::rpe_entries::{RpeEntry, TitledRpeEntry};
 use crate::domain::calendar::BoundedDate;
+use crate::domain::external_training::ExternalActivity;
 use crate::domain::rpe::{Effort, Rpe, RpeAnswer};
 use crate::domain::session::Minutes;
 use crate::domain::wellness::EntrySource;
@@ -28,6 +29,9 @@ pub struct RpeEntryResponse {
     session_id: Option<Uuid>,
     #[schema(required)]
     session_title: Option<String>,
+    /// Null unless the player trained outside the team.
+    #[schema(required)]
+    external_activity: Option<ExternalActivity>,
     date: Date,
     absent: bool,
     #[schema(required)]
@@ -48,6 +52,7 @@ impl RpeEntryResponse {
             player_id: entry.player_id,
             session_id: entry.session_id,
             session_title,
+            external_activity: entry.external_activity,
             date: entry.date,
             absent: entry.absent,
             rpe: entry.rpe,

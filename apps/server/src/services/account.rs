@@ -86,6 +86,7 @@ async fn erase_player_identity(
     db::account::anonymize_player(connection, player_id, removed_at).await?;
     db::alert_notes::delete_player_notes(connection, player_id).await?;
     db::wellness_entries::erase_pain_regions(connection, player_id).await?;
+    db::availability::erase_notes(connection, player_id).await?;
     db::media::clear_image(connection, ImageOwner::Player(player_id)).await?;
     db::memberships::delete_player_invite(connection, player_id).await?;
     assign_tags(connection, player.team_id, player_id, &[]).await?;

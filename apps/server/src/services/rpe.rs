@@ -148,6 +148,7 @@ impl RpeForm<'_> {
             captured_at: self.captured_at,
             created_at: self.caller.now,
             updated_at: self.caller.now,
+            external_activity: None,
         }
     }
 }

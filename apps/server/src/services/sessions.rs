@@ -31,6 +31,7 @@ pub struct SessionDetails {
     pub session_type: SessionType,
     pub starts_at: Timestamp,
     pub planned_minutes: i16,
+    pub planned_rpe: Option<i16>,
     pub all_players: bool,
     /// Ignored with `all_players`.
     pub player_ids: BTreeSet<Uuid>,
@@ -58,6 +59,7 @@ pub async fn create_sessions(
         session_type: details.session_type,
         starts_at: details.starts_at,
         planned_minutes: details.planned_minutes,
+        planned_rpe: details.planned_rpe,
         ends_at: details.starts_at,
         rpe_closes_at: details.starts_at,
         all_players: details.all_players,
@@ -221,6 +223,7 @@ fn apply_edit(
     apply_change(&mut session.title, &original.title, &details.title);
     apply_change(&mut session.session_type, &original.session_type, &details.session_type);
     apply_change(&mut session.planned_minutes, &original.planned_minutes, &details.planned_minutes);
+    apply_change(&mut session.planned_rpe, &original.planned_rpe, &details.planned_rpe);
     let reminder_minutes = &mut session.reminder_minutes;
     apply_change(reminder_minutes, &original.reminder_minutes, &details.reminder_minutes);
     apply_change(&mut session.notes, &original.notes, &details.notes);

@@ -14,6 +14,7 @@ mod load;
 mod media;
 mod notifications;
 mod passkeys;
+mod planning;
 mod plans;
 mod players;
 mod production;

@@ -12,6 +12,7 @@ use super::formats::{
     INTEGER, create_date_format, create_header_format, create_low_wellness_format,
     create_number_format,
 };
+use crate::domain::external_training::ExternalActivity;
 use crate::domain::session::SessionType;
 
 const FIRST_ITEM_COLUMN: ColNum = 2;
@@ -88,11 +89,23 @@ pub fn write_rpe_sheet(sheet: &mut Worksheet, content: &WorkbookContent) -> Resu
         if let Some(session_type) = record.session_type {
             sheet.write_string(row, 3, get_session_type_label(session_type))?;
         }
+        if let Some(activity) = record.external_activity {
+            sheet.write_row(row, 2, [get_activity_label(activity), "Elsewhere"])?;
+        }
         sheet.write_row(row, 4, [record.rpe.into(), record.minutes.into(), record.load])?;
         last_row = row;
     }
     sheet.autofilter(0, 0, last_row, last_column)?;
     Ok(())
+}
+
+fn get_activity_label(activity: ExternalActivity) -> &'static str {
+    match activity {
+        ExternalActivity::School => "School",
+        ExternalActivity::OtherClub => "Another club",
+        ExternalActivity::Individual => "Own training",
+        ExternalActivity::Other => "Other sport",
+    }
 }
 
 fn get_session_type_label(session_type: SessionType) -> &'static str {

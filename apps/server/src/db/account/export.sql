@@ -87,17 +87,25 @@ SELECT jsonb_build_object(
         SELECT jsonb_build_object(
             'playerId', player_id, 'sessionId', session_id, 'date', date, 'absent', absent,
             'rpe', rpe, 'minutes', minutes, 'load', load, 'source', source,
-            'capturedAt', captured_at
+            'externalActivity', external_activity, 'capturedAt', captured_at
         )
         FROM rpe_entries
         WHERE player_id IN (TABLE all_players)
             AND (entered_by = $1 OR player_id IN (TABLE current_players))
         ORDER BY date, id
     ),
+    'availabilityPeriods', ARRAY(
+        SELECT jsonb_build_object(
+            'playerId', player_id, 'status', status, 'startsAt', starts_at, 'endsAt', ends_at,
+            'expectedReturnDate', expected_return_date
+        )
+        FROM availability_periods WHERE player_id IN (TABLE current_players) ORDER BY starts_at, id
+    ),
     'sessions', ARRAY(
         SELECT jsonb_build_object(
             'id', id, 'teamId', team_id, 'title', title, 'type', session_type,
             'startsAt', starts_at, 'plannedMinutes', planned_minutes, 'notes', notes,
+            'plannedRpe', CASE WHEN created_by = $1 THEN planned_rpe END,
             'createdByUser', created_by IS NOT DISTINCT FROM $1
         )
         FROM sessions

@@ -25,6 +25,7 @@ pub struct Session {
     pub created_at: Timestamp,
     pub captured_at: Timestamp,
     pub deleted_at: Option<Timestamp>,
+    pub planned_rpe: Option<i16>,
 }
 
 impl Session {

@@ -15,6 +15,9 @@ pub struct ScheduledSession {
     pub session: Session,
     #[diesel(sql_type = sql_types::Array<sql_types::Uuid>)]
     pub player_ids: Vec<Uuid>,
+    /// Whether the player of the `Schedule` is out at the start.
+    #[diesel(sql_type = sql_types::Bool)]
+    pub is_excused: bool,
     #[diesel(embed)]
     pub counts: FormCounts,
 }
@@ -53,7 +56,10 @@ macro_rules! select_sessions {
             "SELECT sessions.*, counts.*, ARRAY(
                  SELECT player_id FROM session_assignments
                  WHERE session_id = sessions.id AND NOT sessions.all_players AND $2 IS NULL
-             ) AS player_ids
+             ) AS player_ids, EXISTS (
+                 SELECT FROM session_availability
+                 WHERE session_id = sessions.id AND player_id = $2 AND status = 'out'
+             ) AS is_excused
              FROM sessions CROSS JOIN LATERAL (
                  SELECT count(*) FILTER (WHERE has_entry) AS completed_count,
                      count(*) AS expected_count

@@ -1,5 +1,7 @@
 //! Training load over rolling windows. All loads are in arbitrary units (AU).
 
+pub mod plan;
+
 use std::collections::BTreeMap;
 
 use jiff::civil::Date;
@@ -91,6 +93,12 @@ impl LoadHistory {
             *daily_loads.entry(date).or_default() += load;
         }
         Self { first_entry_date, daily_loads }
+    }
+
+    /// Extends the history as an entry of `load` on `date` would.
+    pub fn add_load(&mut self, date: Date, load: i32) {
+        *self.daily_loads.entry(date).or_default() += load;
+        self.first_entry_date = Some(self.first_entry_date.map_or(date, |first| first.min(date)));
     }
 
     pub fn has_entry_since(&self, date: Date) -> bool {

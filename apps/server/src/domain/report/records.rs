@@ -5,6 +5,7 @@ use uuid::Uuid;
 
 use super::period::Period;
 use crate::domain::completion::Completion;
+use crate::domain::external_training::ExternalActivity;
 use crate::domain::session::SessionType;
 use crate::domain::wellness::ItemScores;
 
@@ -21,6 +22,7 @@ pub struct RpeRecord {
     pub session_id: Option<Uuid>,
     /// `None` for load without a team session.
     pub session_type: Option<SessionType>,
+    pub external_activity: Option<ExternalActivity>,
     pub rpe: i16,
     pub minutes: i16,
     pub load: i32,

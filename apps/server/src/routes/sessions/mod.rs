@@ -1,3 +1,4 @@
+mod projection;
 mod reads;
 mod writes;
 
@@ -11,7 +12,10 @@ use crate::domain::session::{SessionType, calculate_correction_close};
 use crate::services::access::TeamAccess;
 
 pub fn configure_routes(config: &mut ServiceConfig) {
-    config.configure(reads::configure_routes).configure(writes::configure_routes);
+    config
+        .configure(projection::configure_routes)
+        .configure(reads::configure_routes)
+        .configure(writes::configure_routes);
 }
 
 /// Staff get all of the team's sessions, and a player gets their own.
@@ -32,6 +36,9 @@ pub struct SessionResponse {
     session_type: SessionType,
     starts_at: Timestamp,
     planned_minutes: i16,
+    /// Null for a player, whose rating it would bias.
+    #[schema(required)]
+    planned_rpe: Option<i16>,
     ends_at: Timestamp,
     /// The RPE form is open from `opensAt` to `closesAt`, inclusive.
     opens_at: Timestamp,
@@ -54,11 +61,13 @@ pub struct SessionResponse {
     /// The player's own entry. Null for staff.
     #[schema(required)]
     own_entry: Option<RpeEntryResponse>,
+    /// Whether the player is out at the start, and so owes no RPE. False for staff.
+    is_excused: bool,
 }
 
 impl SessionResponse {
     fn new(row: ScheduledSession, schedule: Schedule, own_entry: Option<RpeEntry>) -> Self {
-        let ScheduledSession { session, player_ids, counts } = row;
+        let ScheduledSession { session, player_ids, is_excused, counts } = row;
         let has_completion = schedule.player_id.is_none() && session.starts_at <= schedule.now;
         Self {
             id: session.id,
@@ -66,6 +75,7 @@ impl SessionResponse {
             session_type: session.session_type,
             starts_at: session.starts_at,
             planned_minutes: session.planned_minutes,
+            planned_rpe: session.planned_rpe.filter(|_| schedule.player_id.is_none()),
             ends_at: session.ends_at,
             opens_at: session.starts_at,
             closes_at: session.rpe_closes_at,
@@ -78,6 +88,7 @@ impl SessionResponse {
             completion: has_completion.then(|| counts.to_completion()),
             own_entry: own_entry
                 .map(|entry| RpeEntryResponse::new(entry, Some(session.title.clone()))),
+            is_excused,
             title: session.title,
             notes: session.notes,
         }

@@ -4,6 +4,7 @@ use utoipa::IntoParams;
 use super::{SessionResponse, get_caller_schedule};
 use crate::domain::calendar::{BoundedTimestamp, add_days};
 use crate::domain::session::resolve_local_time;
+use crate::routes::availability::AvailabilityResponse;
 use crate::routes::http::pagination::{Page, PageQuery};
 use crate::routes::load::DateRangeQuery;
 use crate::routes::players::PlayerSummary;
@@ -103,6 +104,9 @@ struct SessionParticipant {
     player: PlayerSummary,
     #[schema(required)]
     entry: Option<RpeEntryResponse>,
+    /// At the start of the session. Null for an available player.
+    #[schema(required)]
+    availability: Option<AvailabilityResponse>,
 }
 
 #[utoipa::path(responses((status = 200, description = "One session", body = SessionDetail)))]
@@ -127,11 +131,13 @@ async fn get_session(
         return Err(AppError::NotFound);
     }
     let session = SessionResponse::new(row, schedule, None);
+    let mut periods = db::availability::load_session_periods(connection, *id).await?;
     let participants = db::sessions::schedule::list_participants(connection, *id, caller.now)
         .await?
         .into_iter()
         .map(|player| SessionParticipant {
             player: (&player).into(),
+            availability: periods.remove(&player.id).map(Into::into),
             entry: (entries.iter().find(|entry| entry.player_id == player.id))
                 .map(|entry| RpeEntryResponse::new(entry.clone(), Some(session.title.clone()))),
         })

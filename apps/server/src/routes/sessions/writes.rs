@@ -3,6 +3,7 @@ use utoipa::IntoParams;
 
 use super::{SessionResponse, get_caller_schedule};
 use crate::domain::calendar::{BoundedDate, BoundedTimestamp};
+use crate::domain::rpe::Rpe;
 use crate::domain::session::{
     IsoWeekday, Minutes, ReminderMinutes, SeriesScope, SessionNotes, SessionTitle, SessionType,
     WeeklyRepeat,
@@ -28,6 +29,7 @@ struct SessionRequest {
     session_type: SessionType,
     starts_at: BoundedTimestamp,
     planned_minutes: Minutes,
+    planned_rpe: Option<Rpe>,
     all_players: bool,
     /// Ignored with `allPlayers`. Archived players are left out.
     #[serde(default)]
@@ -39,10 +41,16 @@ struct SessionRequest {
 
 /// Further occurrences after `startsAt`, at the same local time.
 #[derive(Deserialize, ToSchema)]
-struct RepeatRequest {
+pub struct RepeatRequest {
     weekdays: Vec<IsoWeekday>,
     /// The last possible date, at most one year after the first.
     until: BoundedDate,
+}
+
+impl From<RepeatRequest> for WeeklyRepeat {
+    fn from(request: RepeatRequest) -> Self {
+        Self { weekdays: request.weekdays, until: request.until.get() }
+    }
 }
 
 impl SessionRequest {
@@ -52,15 +60,14 @@ impl SessionRequest {
             session_type: self.session_type,
             starts_at: self.starts_at.get(),
             planned_minutes: self.planned_minutes.get(),
+            planned_rpe: self.planned_rpe.map(Rpe::get),
             all_players: self.all_players,
             player_ids: self.player_ids.into_iter().collect(),
             reminder_minutes: self.reminder_minutes.map(ReminderMinutes::get),
             notes: self.notes.and_then(SessionNotes::into_non_empty),
             captured_at,
         };
-        let repeat = (self.repeat)
-            .map(|repeat| WeeklyRepeat { weekdays: repeat.weekdays, until: repeat.until.get() });
-        (details, repeat)
+        (details, self.repeat.map(Into::into))
     }
 }
 

@@ -30,7 +30,8 @@ pub struct Fixture {
 pub fn create_session_body(player_id: &str) -> Value {
     json!({
         "id": Uuid::new_v4(), "title": "Pressing", "type": "training", "plannedMinutes": 60,
-        "startsAt": "2027-01-15T05:00:00Z", "allPlayers": false, "playerIds": [player_id]
+        "startsAt": "2027-01-15T05:00:00Z", "allPlayers": false, "playerIds": [player_id],
+        "plannedRpe": 6
     })
 }
 
@@ -93,6 +94,7 @@ impl Fixture {
         let path = template
             .replace("{code}", &self.invited_player.invite_code)
             .replace("{date}", "2027-01-15")
+            .replace("{entryId}", &self.resource_ids["/external-training/"])
             .replace("{monday}", "2027-01-04");
         let Some((prefix, suffix)) = path.split_once("{id}") else {
             return path;
@@ -120,11 +122,14 @@ async fn create_team_resources(
     let alert_id = get_string(&team.list_alerts().await[0], "id");
     let note = json!({ "id": Uuid::new_v4(), "text": "Iced the knee" });
     team.owner.post(&format!("/alerts/{alert_id}/notes"), note.clone()).await.expect_success();
+    team.set_status(player, "modified").await;
+    let entry_path = player.log_external_training(json!({})).await;
     team.upload_logo().await;
 
     HashMap::from([
         ("/alert-notes/", get_string(&note, "id")),
         ("/alerts/", alert_id),
+        ("/external-training/", entry_path.replace(&player.format_path("external-training/"), "")),
         ("/invites/", get_string(&emailed_player["invite"], "id")),
         ("/media/", player.upload_photo().await.replace("/media/", "")),
         ("/players/", player.id.clone()),

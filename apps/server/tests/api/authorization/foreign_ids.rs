@@ -37,6 +37,8 @@ fn list_rows(fixture: &Fixture, foreign: &ForeignIds) -> Vec<(u16, Request)> {
     let rpe_entry = json!({ "playerId": foreign.player, "rpe": 5, "minutes": 60 });
     let mut session_with_foreign_id = create_session_body(&fixture.player.id);
     session_with_foreign_id["id"] = json!(foreign.session);
+    let mut draft_of_foreign_session = create_session_body(&foreign.player);
+    draft_of_foreign_session["sessionId"] = json!(foreign.session);
     let import_options = format_import_options(&foreign.player);
     let import_fields = [("kind", "wellness"), ("options", import_options.as_str())];
     let tag_query = format!("range=week&tagId={}", foreign.tag);
@@ -51,6 +53,8 @@ fn list_rows(fixture: &Fixture, foreign: &ForeignIds) -> Vec<(u16, Request)> {
         (409, call("POST /teams/{id}/sessions").with_json(session_with_foreign_id)),
         (422, call("POST /teams/{id}/sessions").with_json(create_session_body(&foreign.player))),
         (422, call("PUT /sessions/{id}").with_json(create_session_body(&foreign.player))),
+        (422, call("POST /teams/{id}/load-projection").with_json(create_session_body(&foreign.player))),
+        (404, call("POST /teams/{id}/load-projection").with_json(draft_of_foreign_session)),
         (404, call("POST /sessions/{id}/rpe").with_json(rpe_entry.clone())),
         (404, call("POST /sessions/{id}/rpe/batch").with_json(json!({ "entries": [rpe_entry] }))),
         (404, call("POST /sessions/{id}/rpe/batch").with_json(json!({ "entries": [], "deletedPlayerIds": [foreign.player] }))),

@@ -1,6 +1,7 @@
 use super::fixture::{Fixture, NEW_USER_EMAIL, create_session_body, create_tag_body};
 use super::request::{Request, call};
 use crate::media::create_jpeg;
+use crate::planning::create_external_training_body;
 use crate::support::app::START_TIME;
 use crate::support::team::create_wellness_body;
 use crate::support::*;
@@ -130,6 +131,12 @@ pub fn list_rows(fixture: &Fixture) -> Vec<(Statuses, Request)> {
         (PLAYER_OR_STAFF, call("POST /sessions/{id}/rpe/batch").with_json(json!({ "entries": [rpe_entry] }))),
         (PLAYER_OR_STAFF, call("GET /players/{id}/rpe")),
         (PLAYER_OR_STAFF, call("GET /players/{id}/load").with_query(date_range)),
+
+        // Availability, planned load and external training
+        (STAFF_ON_PLAYER, call("PUT /players/{id}/availability").with_json(json!({ "status": "out" }))),
+        (STAFF, call("POST /teams/{id}/load-projection").with_json(create_session_body(player_id))),
+        (PLAYER_OR_STAFF, call("PUT /players/{id}/external-training/{entryId}").with_json(create_external_training_body(json!({})))),
+        (PLAYER_OR_STAFF, call("DELETE /players/{id}/external-training/{entryId}")),
 
         // Imports
         (STAFF, call("POST /teams/{id}/imports/preview").with_file(&[("kind", "roster")], roster_file)),

@@ -220,3 +220,16 @@ async fn device_reminders_stay_below_the_ios_limit() {
     let reminders = maya.client.get("/reminders").await.expect_success();
     assert_eq!(reminders["items"].as_array().unwrap().len(), 60);
 }
+
+#[actix_web::test]
+async fn player_who_is_out_gets_no_session_or_rpe_reminder() {
+    let (team, maya, _) = arrange_session().await;
+    team.add_player_with_device("Bea").await;
+    team.set_status(&maya, "out").await;
+
+    let reminder_counts = count_pushes_at(&team.app, REMINDER_TITLE, &["16:30"]).await;
+    let rpe_counts = count_pushes_at(&team.app, RPE_TITLE, &["19:00"]).await;
+
+    assert_eq!([reminder_counts, rpe_counts], [[0], [0]]);
+    assert_eq!(team.app.list_push_titles("Bea", RPE_TITLE).await, [RPE_TITLE]);
+}

@@ -250,3 +250,14 @@ async fn tag_filters_workbook_and_appears_in_title() {
     assert_eq!(read_sheet(&mut workbook, "Wellness").len(), 1);
     assert_eq!(read_sheet(&mut workbook, "Summary")[0][0], "U18 · Keepers");
 }
+
+#[actix_web::test]
+async fn rpe_sheet_labels_external_training() {
+    let team = spawn_app().await.create_team().await;
+    team.add_player("Bea").await.log_external_training(json!({})).await;
+
+    let rows = export_sheet(&team, "range=week", "RPE").await;
+
+    let expected = json!([{ "date": 46402.0 }, "Bea", "School", "Elsewhere", 5.0, 60.0, 300.0]);
+    assert_eq!(rows[1], expected);
+}
