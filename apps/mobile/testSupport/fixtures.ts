@@ -88,6 +88,7 @@ export function buildPlayerHome(
     team: buildTeam(),
     player: { id: PLAYER_ID, name: 'Bea Ibáñez', photoUrl: null },
     active: true,
+    availability: null,
     wellness: buildWellnessTrend(),
     load: buildLoadTrend(),
     sessions: [],

@@ -15,6 +15,7 @@ export function buildSession(overrides: Partial<Schemas['Session']> = {}): Schem
     type: 'training',
     startsAt,
     plannedMinutes: 90,
+    plannedRpe: null,
     opensAt: startsAt,
     endsAt: addHours(1.5),
     closesAt: addHours(49.5),
@@ -27,6 +28,7 @@ export function buildSession(overrides: Partial<Schemas['Session']> = {}): Schem
     playerIds: [],
     completion: null,
     ownEntry: null,
+    isExcused: false,
     ...overrides,
   };
 }
@@ -37,6 +39,7 @@ export function buildRpeEntry(overrides: Partial<Schemas['RpeEntry']> = {}): Sch
     playerId: PLAYER_ID,
     sessionId: SESSION_ID,
     sessionTitle: 'Pressing',
+    externalActivity: null,
     date: TODAY,
     absent: false,
     rpe: 7,
@@ -55,6 +58,7 @@ export function buildParticipant(
 ): Schemas['SessionParticipant'] {
   return {
     player: { id: name, name, photoUrl: null },
+    availability: null,
     entry: entry ? buildRpeEntry({ id: `rpe-${name}`, playerId: name, ...entry }) : null,
   };
 }

@@ -57,6 +57,7 @@ export function buildDashboard(
     attention: [],
     unreadComments: [],
     missingPlayers: [],
+    restrictedPlayers: [],
     ...overrides,
   };
 }
@@ -73,6 +74,7 @@ export function buildRosterPlayer(
     latestScore: null,
     recentScores: [],
     alertKinds: [],
+    availability: null,
     ...overrides,
   };
 }
@@ -106,6 +108,8 @@ export function buildPlayerProfile(
     unreadComments: [],
     wellness: buildWellnessTrend(),
     load: buildLoadTrend(),
+    planWeeks: [],
+    availability: null,
     ...overrides,
   };
 }

@@ -7,6 +7,7 @@ import { alertRoutes } from './routes/alertRoutes';
 import { importRoutes } from './routes/importRoutes';
 import { joinRoutes } from './routes/joinRoutes';
 import { notificationRoutes, weeklySummaryRoutes } from './routes/notificationRoutes';
+import { planningRoutes } from './routes/planningRoutes';
 import { planRoutes } from './routes/planRoutes';
 import { playerRoutes } from './routes/playerRoutes';
 import { reportRoutes } from './routes/reportRoutes';
@@ -44,6 +45,7 @@ export const rootStack = createNativeStackNavigator({
     TeamMember: {
       if: useHasTeam,
       screens: {
+        ...planningRoutes,
         ...sessionRoutes,
         ...wellnessRoutes,
       },

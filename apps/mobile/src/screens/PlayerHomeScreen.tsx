@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { useCurrentPlayerId } from '../auth/currentTeam';
+import { OwnAvailabilityBanner } from '../features/availability/OwnAvailabilityBanner';
+import { LogExternalTrainingCard } from '../features/externalTraining/LogExternalTrainingCard';
 import { WeekLoadCard } from '../features/load/WeekLoadCard';
 import { PermissionBanner } from '../features/notifications/PermissionBanner';
 import { SyncStatusBanner } from '../features/outbox/SyncStatusBanner';
@@ -43,12 +45,14 @@ export function PlayerHomeScreen(): ReactElement {
       <PermissionBanner />
       <PasskeyOffer />
       <QueryContent query={homeQuery} skeleton={<Skeleton height={160} />}>
-        {({ active, sessions, load }) => (
+        {({ active, availability, sessions, load }) => (
           <>
+            {active && <OwnAvailabilityBanner availability={availability} />}
             {active && <OpenRpeForms sessions={sessions} updatedAt={updatedAt} />}
             <SectionLabel title="Your week" />
             <WellnessWeekCard playerId={playerId} />
             <WeekLoadCard playerId={playerId} trend={load} updatedAt={updatedAt} />
+            {active && <LogExternalTrainingCard playerId={playerId} />}
             <UpcomingSessions
               title="Coming up"
               sessions={sessions}

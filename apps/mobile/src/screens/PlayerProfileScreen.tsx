@@ -4,8 +4,10 @@ import type { ReactNode } from 'react';
 import type { Schemas } from '../api/types';
 import { PlayerAlertList } from '../features/alerts/PlayerAlertList';
 import { useMarkSeen } from '../features/alerts/useMarkSeen';
+import { AvailabilityCard } from '../features/availability/AvailabilityCard';
 import { PlayerLoadCard } from '../features/load/PlayerLoadCard';
 import { RecentRpeEntries } from '../features/load/RecentRpeEntries';
+import { PlanComparisonCard } from '../features/plannedLoad/PlanComparisonCard';
 import { NewCommentCards } from '../features/players/NewCommentCards';
 import { PlayerActionButton } from '../features/players/PlayerActionButton';
 import { PlayerHeader } from '../features/players/PlayerHeader';
@@ -50,9 +52,13 @@ function ProfileContent({ profile, updatedAt }: ProfileContentProps): ReactNode 
       <PlayerHeader player={player} />
       <PlayerStatusNotice player={player} />
       <PlayerAlertList alerts={alerts} latestNote={latestNote} />
+      {player.active && (
+        <AvailabilityCard playerId={player.id} availability={profile.availability} />
+      )}
       <NewCommentCards key={player.id} unreadComments={unreadComments} />
       <WellnessChartCard playerId={player.id} trend={wellness} updatedAt={updatedAt} />
       <PlayerLoadCard playerId={player.id} trend={load} updatedAt={updatedAt} />
+      <PlanComparisonCard weeks={profile.planWeeks} />
       <RecentWellnessEntries playerId={player.id} trend={wellness} updatedAt={updatedAt} />
       <RecentRpeEntries playerId={player.id} trend={load} updatedAt={updatedAt} />
     </>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { RestrictedPlayerSection } from '../features/availability/RestrictedPlayerSection';
 import { AttentionSection } from '../features/dashboard/AttentionSection';
 import { CompletionBar } from '../features/dashboard/CompletionBar';
 import { useDashboardQuery } from '../features/dashboard/dashboardQueries';
@@ -51,6 +52,7 @@ export function TeamDashboardScreen(): ReactNode {
               </TodayCard>
               <AttentionSection dashboard={dashboard} />
               <UnreadCommentSection comments={dashboard.unreadComments} />
+              <RestrictedPlayerSection dashboard={dashboard} />
               <UpcomingSessions
                 title="Next session"
                 sessions={dashboard.upcomingSessions}

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import type { Schemas } from '../../api/types';
 import { Badge, ListRow, Stack, Text } from '../../ui';
 import { AlertBadge } from '../alerts/AlertBadge';
+import { AvailabilityBadge } from '../availability/AvailabilityBadge';
 import { PlayerAvatar } from './PlayerAvatar';
 import { RosterScore } from './RosterScore';
 
@@ -33,6 +34,9 @@ export function RosterRow({ player, teamTags }: Props): ReactNode {
           <Badge key={id} label={label} color={color} />
         ))}
         {hiddenTagCount > 0 && <Badge label={`+${hiddenTagCount}`} />}
+        {player.active && player.availability && (
+          <AvailabilityBadge availability={player.availability} showsReturnDate />
+        )}
         {player.alertKinds.map((kind) => (
           <AlertBadge key={kind} kind={kind} />
         ))}

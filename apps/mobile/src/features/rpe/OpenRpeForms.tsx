@@ -23,7 +23,7 @@ export function OpenRpeForms({ sessions, updatedAt }: Props): ReactNode {
   const listedSessions = useLocalSessions(sessions, updatedAt).filter((session) =>
     session.ownEntry
       ? session.ownEntry.isPending
-      : hasEnded(session, now) && isRpeFormOpen(session, now),
+      : !session.isExcused && hasEnded(session, now) && isRpeFormOpen(session, now),
   );
 
   if (listedSessions.length === 0) return null;

@@ -13,6 +13,7 @@ export function OwnRpeCard({ session }: { session: LocalSession }): ReactNode {
   const { ownEntry } = session;
 
   function describeFormState(): string {
+    if (session.isExcused) return "You're marked as out, so no rating is needed";
     if (isRpeFormOpen(session, now)) return describeTimeLeft(session.closesAt, now);
     return hasStarted(session, now) ? 'The form has closed' : 'Opens when the session starts';
   }

@@ -3,19 +3,29 @@ import type { ReactNode } from 'react';
 
 import { formatNumber, formatRelativeDate } from '../../lib/format';
 import { useToday } from '../../sync/useNow';
-import { BadgeRow, ListRow, Stack, Text } from '../../ui';
+import { Badge, BadgeRow, ListRow, Stack, Text } from '../../ui';
+import { toEditableEntry } from '../externalTraining/externalEntry';
+import { ACTIVITY_LABELS } from '../externalTraining/externalTrainingWrite';
 import { PendingSyncBadge } from '../outbox/PendingSyncBadge';
 import { describeAnswer, getAnswer } from './rpeAnswer';
 import type { LocalRpeEntry } from './rpeOverlay';
 
 export function RpeEntryRow({ entry }: { entry: LocalRpeEntry }): ReactNode {
   const navigation = useNavigation();
-  const { sessionId, load } = entry;
+  const today = useToday();
+  const { playerId, sessionId, externalActivity, load } = entry;
+  const editableEntry = toEditableEntry(entry, today);
+  const openEntry = sessionId
+    ? () => navigation.navigate('SessionDetail', { sessionId })
+    : editableEntry &&
+      (() => navigation.navigate('ExternalTraining', { playerId, entry: editableEntry }));
 
   return (
     <ListRow
-      title={entry.sessionTitle ?? 'Training'}
-      subtitle={`${formatRelativeDate(entry.date, useToday())} · ${describeAnswer(getAnswer(entry))}`}
+      title={
+        externalActivity ? ACTIVITY_LABELS[externalActivity] : (entry.sessionTitle ?? 'Training')
+      }
+      subtitle={`${formatRelativeDate(entry.date, today)} · ${describeAnswer(getAnswer(entry))}`}
       trailing={
         load !== null && (
           <Stack gap="none" align="flex-end">
@@ -28,12 +38,13 @@ export function RpeEntryRow({ entry }: { entry: LocalRpeEntry }): ReactNode {
           </Stack>
         )
       }
-      showChevron={sessionId !== null}
-      onPress={sessionId ? () => navigation.navigate('SessionDetail', { sessionId }) : undefined}
+      showChevron={openEntry !== undefined}
+      onPress={openEntry}
     >
-      {entry.isPending && (
+      {(externalActivity !== null || entry.isPending) && (
         <BadgeRow>
-          <PendingSyncBadge />
+          {externalActivity !== null && <Badge label="Elsewhere" icon="location-outline" />}
+          {entry.isPending && <PendingSyncBadge />}
         </BadgeRow>
       )}
     </ListRow>

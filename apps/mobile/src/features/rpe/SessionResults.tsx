@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { useNow } from '../../sync/useNow';
 import { BadgeRow, Banner, ListRow, RowGroup, SectionLabel, SkeletonList, Text } from '../../ui';
+import { AvailabilityBadge } from '../availability/AvailabilityBadge';
 import { PendingSyncBadge } from '../outbox/PendingSyncBadge';
 import { PlayerAvatar } from '../players/PlayerAvatar';
 import { hasStarted } from '../sessions/sessionPhase';
@@ -19,7 +20,9 @@ export function SessionResults({ detail }: { detail: LocalSessionDetail }): Reac
     .filter(({ entry }) => entry && !entry.absent)
     .sort((left, right) => (right.entry?.load ?? 0) - (left.entry?.load ?? 0));
   const absent = participants.filter(({ entry }) => entry?.absent);
-  const missing = participants.filter(({ entry }) => !entry);
+  const unanswered = participants.filter(({ entry }) => !entry);
+  const out = unanswered.filter(({ availability }) => availability?.status === 'out');
+  const missing = unanswered.filter(({ availability }) => availability?.status !== 'out');
   const efforts = answered
     .map(({ entry }) => (entry ? getAnswer(entry) : 'absent'))
     .filter((answer) => answer !== 'absent');
@@ -30,10 +33,12 @@ export function SessionResults({ detail }: { detail: LocalSessionDetail }): Reac
     <>
       {isStarted && isComplete && <RpeSpreadCard efforts={efforts} missingCount={missing.length} />}
       {isStarted && !isComplete && <ResultsPlaceholder isLoading={detail.isLoading} />}
+      {!isStarted && <ParticipantSection title="Out" participants={out} />}
       {!isStarted && <ParticipantSection title="Players" participants={missing} />}
       {isStarted && isComplete && <ParticipantSection title="Missing" participants={missing} />}
       <ParticipantSection title="Answered" participants={answered} />
       <ParticipantSection title="Absent" participants={absent} />
+      {isStarted && <ParticipantSection title="Out" participants={out} />}
     </>
   );
 }
@@ -59,11 +64,11 @@ function ParticipantSection({ title, participants }: SectionProps): ReactNode {
     <>
       <SectionLabel title={`${title} · ${participants.length}`} />
       <RowGroup>
-        {participants.map(({ player, entry }) => (
+        {participants.map(({ player, entry, availability }) => (
           <ListRow
             key={player.id}
             title={player.name}
-            subtitle={entry && describeAnswer(getAnswer(entry))}
+            subtitle={entry ? describeAnswer(getAnswer(entry)) : (availability?.note ?? undefined)}
             leading={<PlayerAvatar player={player} />}
             trailing={
               entry?.load == null ? undefined : (
@@ -75,9 +80,10 @@ function ParticipantSection({ title, participants }: SectionProps): ReactNode {
             showChevron
             onPress={() => navigation.navigate('PlayerProfile', { playerId: player.id })}
           >
-            {entry?.isPending && (
+            {(availability !== null || entry?.isPending) && (
               <BadgeRow>
-                <PendingSyncBadge />
+                {availability && <AvailabilityBadge availability={availability} showsReturnDate />}
+                {entry?.isPending && <PendingSyncBadge />}
               </BadgeRow>
             )}
           </ListRow>

@@ -2,6 +2,8 @@ import { useMemo } from 'react';
 
 import type { Schemas } from '../../api/types';
 import { useOverlayWrites } from '../../sync/useWrites';
+import { applyExternalTrainingWrites } from '../externalTraining/externalTrainingOverlay';
+import { externalTrainingWrite } from '../externalTraining/externalTrainingWrite';
 import { calculateLoad } from './rpeAnswer';
 import { type RpeChange, type RpePayload, rpeWrite } from './rpeWrite';
 
@@ -38,7 +40,16 @@ export function applyRpeChanges(
         ? { absent: true, rpe: null, minutes: null, load: null }
         : { absent: false, ...answer, load: calculateLoad(answer) };
     const id = `${sessionId}/${playerId}`;
-    result.push({ id, playerId, sessionId, sessionTitle, date, isPending, ...values });
+    result.push({
+      id,
+      playerId,
+      sessionId,
+      sessionTitle,
+      externalActivity: null,
+      date,
+      isPending,
+      ...values,
+    });
   }
   return result;
 }
@@ -50,12 +61,14 @@ export function usePlayerRpeEntries(
   updatedAt: number,
 ): LocalRpeEntry[] {
   const changes = useLocalRpeChanges(updatedAt);
+  const externalWrites = useOverlayWrites(externalTrainingWrite, updatedAt);
   return useMemo(() => {
+    const playerWrites = externalWrites.filter(({ payload }) => payload.playerId === playerId);
     const playerChanges = changes.filter((change) => change.playerId === playerId);
     const getSortKey = ({ date, id, isPending }: LocalRpeEntry) =>
       `${date} ${isPending ? 1 : 0} ${id}`;
-    return applyRpeChanges(entries, playerChanges).sort((left, right) =>
-      getSortKey(left) < getSortKey(right) ? 1 : -1,
+    return applyExternalTrainingWrites(applyRpeChanges(entries, playerChanges), playerWrites).sort(
+      (left, right) => (getSortKey(left) < getSortKey(right) ? 1 : -1),
     );
-  }, [changes, entries, playerId]);
+  }, [changes, entries, externalWrites, playerId]);
 }

@@ -6,6 +6,7 @@ import { applyRpeChanges, type LocalRpeEntry, useLocalRpeChanges } from './rpeOv
 export interface Participant {
   player: Schemas['PlayerSummary'];
   entry: LocalRpeEntry | undefined;
+  availability: Schemas['Availability'] | null;
 }
 
 /**
@@ -20,13 +21,14 @@ export function useParticipants(detail: LocalSessionDetail): Participant[] | und
     useLocalRpeChanges(updatedAt).filter(({ sessionId }) => sessionId === session.id),
   );
   const players =
-    participants?.map(({ player }) => player) ??
-    roster?.players.filter(
-      ({ id, active }) => active && (session.allPlayers || session.playerIds.includes(id)),
-    );
+    participants ??
+    roster?.players
+      .filter(({ id, active }) => active && (session.allPlayers || session.playerIds.includes(id)))
+      .map((player) => ({ player, availability: player.availability }));
 
-  return players?.map((player) => ({
+  return players?.map(({ player, availability }) => ({
     player,
+    availability,
     entry: entries.find(({ playerId }) => playerId === player.id),
   }));
 }

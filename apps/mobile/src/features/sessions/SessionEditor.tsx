@@ -62,7 +62,7 @@ export function SessionEditor({ defaultValues, session }: Props): ReactNode {
       }
     >
       <ReadOnlyBanner />
-      <SessionEditorFields control={form.control} canRepeat={!session} />
+      <SessionEditorFields control={form.control} session={session} />
       <SeriesScopeSheet
         visible={isScopeSheetOpen}
         onChoose={submitInScope}

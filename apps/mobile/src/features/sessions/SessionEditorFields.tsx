@@ -5,6 +5,7 @@ import { useCurrentTeam } from '../../auth/currentTeam';
 import { useNow } from '../../sync/useNow';
 import { Field, FormTextField, OptionPickerField, SegmentedControl, Stack } from '../../ui';
 import { DateField, TimeField } from '../../ui/pickers';
+import { PlannedRpeField } from '../plannedLoad/PlannedRpeField';
 import { AssignmentField } from './AssignmentField';
 import { MinutesCard } from './MinutesCard';
 import { RepeatField } from './RepeatField';
@@ -16,6 +17,7 @@ import {
 } from './sessionForm';
 import { describeForeignZone, describeReminder } from './sessionText';
 import { SESSION_TYPES } from './sessionTypes';
+import type { EditedSession } from './sessionWrite';
 
 const TYPE_OPTIONS = sessionFormSchema.shape.type.options.map((value) => ({
   value,
@@ -26,9 +28,9 @@ const REMINDER_OPTIONS = [null, 15, 30, 60, 120].map((value) => ({
   label: describeReminder(value),
 }));
 
-type Props = { control: SessionFormControl; canRepeat: boolean };
+type Props = { control: SessionFormControl; session: EditedSession | undefined };
 
-export function SessionEditorFields({ control, canRepeat }: Props): ReactNode {
+export function SessionEditorFields({ control, session }: Props): ReactNode {
   const zoneHint = describeForeignZone(useNow(), useCurrentTeam().timeZone);
 
   return (
@@ -83,8 +85,9 @@ export function SessionEditorFields({ control, canRepeat }: Props): ReactNode {
           <MinutesCard label="Planned minutes" value={value} onChange={onChange} />
         )}
       />
-      {canRepeat && <RepeatField control={control} />}
+      {!session && <RepeatField control={control} />}
       <AssignmentField control={control} />
+      <PlannedRpeField control={control} session={session} />
       <Controller
         control={control}
         name="reminderMinutes"

@@ -16,6 +16,7 @@ import {
   Text,
 } from '../../ui';
 import { PendingSyncBadge } from '../outbox/PendingSyncBadge';
+import { calculateLoad, formatLoad } from '../rpe/rpeAnswer';
 import type { LocalSession } from './sessionOverlay';
 import { describeAssignment, describeReminder, formatSessionTime } from './sessionText';
 import { SESSION_TYPES } from './sessionTypes';
@@ -25,6 +26,7 @@ export function SessionSummaryCard({ session }: { session: LocalSession }): Reac
   const isStaff = useIsStaff();
   const day = formatRelativeDate(getCalendarDate(session.startsAt, timeZone), useToday());
   const times = `${formatTime(session.startsAt, timeZone)}–${formatSessionTime(session.endsAt, timeZone)}`;
+  const { plannedRpe: rpe, plannedMinutes: minutes } = session;
   const { label, icon } = SESSION_TYPES[session.type];
 
   return (
@@ -44,7 +46,13 @@ export function SessionSummaryCard({ session }: { session: LocalSession }): Reac
       </Stack>
       <Divider />
       <Stack gap="sm">
-        <Fact icon="time-outline" text={`${day} · ${times} · ${session.plannedMinutes} min`} />
+        <Fact icon="time-outline" text={`${day} · ${times} · ${minutes} min`} />
+        {rpe !== null && (
+          <Fact
+            icon="speedometer-outline"
+            text={`Planned RPE ${rpe} · ${formatLoad(calculateLoad({ rpe, minutes }))}`}
+          />
+        )}
         {isStaff && <Fact icon="people-outline" text={describeAssignment(session)} />}
         <Fact icon="notifications-outline" text={describeReminder(session.reminderMinutes)} />
         {session.notes ? <Fact icon="document-text-outline" text={session.notes} /> : null}

@@ -24,7 +24,7 @@ type PayloadOf<Action> = Extract<SessionPayload, { action: Action }>;
 
 const MINUTE_MS = 60_000;
 const RPE_FORM_MINUTES = 48 * 60;
-const NO_RESULTS = { completion: null, ownEntry: null };
+const NO_RESULTS = { completion: null, ownEntry: null, isExcused: false };
 
 /** Returns `sessions` with `writes` applied, earliest first. It can add sessions of any date. */
 export function applySessionWrites(
@@ -84,7 +84,7 @@ function estimateTimes({ startsAt, plannedMinutes }: SessionFields) {
 }
 
 function applyFields(
-  session: EditedSession & Pick<LocalSession, 'completion' | 'ownEntry'>,
+  session: EditedSession & Pick<LocalSession, 'completion' | 'ownEntry' | 'isExcused'>,
   fields: SessionFields,
 ): LocalSession {
   return { ...session, ...fields, ...estimateTimes(fields) };
@@ -116,6 +116,7 @@ function applyChangedFields(session: LocalSession, payload: PayloadOf<'update'>)
     type: getValue('type'),
     startsAt: moveStart(session.startsAt, payload),
     plannedMinutes: getValue('plannedMinutes'),
+    plannedRpe: getValue('plannedRpe'),
     allPlayers: getValue('allPlayers'),
     playerIds: getValue('playerIds'),
     reminderMinutes: getValue('reminderMinutes'),

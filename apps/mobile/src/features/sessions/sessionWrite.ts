@@ -16,6 +16,7 @@ export type SessionFields = Pick<
   | 'type'
   | 'startsAt'
   | 'plannedMinutes'
+  | 'plannedRpe'
   | 'allPlayers'
   | 'playerIds'
   | 'reminderMinutes'
@@ -60,6 +61,7 @@ export const sessionWrite: WriteKind<SessionPayload> = {
       SESSION_TYPES[fields.type].label,
       `${date} ${formatSessionTime(fields.startsAt, payload.timeZone)}`,
       `${fields.plannedMinutes} min`,
+      ...(fields.plannedRpe === null ? [] : [`Planned RPE ${fields.plannedRpe}`]),
       describeAssignment(fields),
       describeReminder(fields.reminderMinutes),
     ].join(' · ');

@@ -1,0 +1,122 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Controller, useForm, useWatch } from 'react-hook-form';
+import { z } from 'zod';
+
+import { applyServerError } from '../../api/formErrors';
+import type { Schemas } from '../../api/types';
+import {
+  Button,
+  FormTextField,
+  IconTile,
+  OptionRow,
+  RowGroup,
+  Screen,
+  Stack,
+  Text,
+  useSnackbar,
+  useUnsavedChangesGuard,
+} from '../../ui';
+import { FormError } from '../forms/FormError';
+import { createTextSchema } from '../forms/textSchema';
+import { AVAILABILITY_STATUSES } from './availabilityText';
+import { ReturnDateField } from './ReturnDateField';
+import { useSetAvailabilityMutation } from './useSetAvailabilityMutation';
+
+const MAX_NOTE_LENGTH = 280;
+
+const formSchema = z.object({
+  status: z.enum(['available', 'modified', 'out']),
+  note: createTextSchema(MAX_NOTE_LENGTH),
+  expectedReturnDate: z.string().nullable(),
+});
+
+export function AvailabilityForm({ profile }: { profile: Schemas['PlayerProfile'] }): ReactNode {
+  const { player, availability } = profile;
+  const navigation = useNavigation();
+  const showSnackbar = useSnackbar();
+  const setAvailability = useSetAvailabilityMutation(player.id);
+  const form = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: {
+      status: availability?.status ?? 'available',
+      note: availability?.note ?? '',
+      expectedReturnDate: availability?.expectedReturnDate ?? null,
+    },
+  });
+  const { control, formState } = form;
+  const selectedStatus = useWatch({ control, name: 'status' });
+  const { allowLeave } = useUnsavedChangesGuard(formState.isDirty);
+
+  const submitForm = form.handleSubmit((values) =>
+    setAvailability.mutate(values, {
+      onSuccess: () => {
+        showSnackbar({ message: 'Availability saved' });
+        allowLeave();
+        navigation.goBack();
+      },
+      onError: (error) => applyServerError(form, error),
+    }),
+  );
+
+  return (
+    <Screen
+      footer={
+        <>
+          <FormError errors={formState.errors} />
+          <Button
+            label="Save availability"
+            disabled={!formState.isDirty}
+            loading={setAvailability.isPending}
+            onPress={submitForm}
+          />
+        </>
+      }
+    >
+      <Text color="textMuted" align="center">
+        {player.name}
+      </Text>
+      <Stack role="radiogroup" aria-label="Availability">
+        <RowGroup>
+          {formSchema.shape.status.options.map((status) => {
+            const { label, description, icon, tone } = AVAILABILITY_STATUSES[status];
+            return (
+              <OptionRow
+                key={status}
+                title={label}
+                subtitle={description}
+                leading={<IconTile icon={icon} tone={tone} />}
+                selected={status === selectedStatus}
+                onPress={() => form.setValue('status', status, { shouldDirty: true })}
+              />
+            );
+          })}
+        </RowGroup>
+      </Stack>
+      {selectedStatus !== 'available' && (
+        <Stack gap="lg">
+          <Controller
+            control={control}
+            name="expectedReturnDate"
+            render={({ field: { value, onChange }, fieldState: { error } }) => (
+              <ReturnDateField value={value} error={error?.message} onChange={onChange} />
+            )}
+          />
+          <FormTextField
+            control={control}
+            name="note"
+            label="Staff note"
+            placeholder="What happened, what to avoid (optional)"
+            hint="Only staff see this note. The player sees the status and the date."
+            maxCodePoints={MAX_NOTE_LENGTH}
+            multiline
+          />
+        </Stack>
+      )}
+      <Text variant="caption" color="textMuted">
+        The status applies to sessions that start from now, until you change it.
+      </Text>
+    </Screen>
+  );
+}

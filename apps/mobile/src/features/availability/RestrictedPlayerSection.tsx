@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import type { Schemas } from '../../api/types';
+import { useToday } from '../../sync/useNow';
+import { ListRow, RowGroup, SectionLabel, Text } from '../../ui';
+import { PlayerAvatar } from '../players/PlayerAvatar';
+import { AvailabilityBadge } from './AvailabilityBadge';
+import { describeReturn } from './availabilityText';
+
+export function RestrictedPlayerSection({
+  dashboard: { restrictedPlayers, playerCount },
+}: {
+  dashboard: Schemas['Dashboard'];
+}): ReactNode {
+  const navigation = useNavigation();
+  const today = useToday();
+  if (restrictedPlayers.length === 0) return null;
+
+  return (
+    <>
+      <SectionLabel
+        title={`Availability · ${playerCount - restrictedPlayers.length} of ${playerCount} in full`}
+      />
+      <RowGroup>
+        {restrictedPlayers.map(({ player, availability }) => (
+          <ListRow
+            key={player.id}
+            title={player.name}
+            badge={<AvailabilityBadge availability={availability} />}
+            leading={<PlayerAvatar player={player} />}
+            showChevron={false}
+            onPress={() => navigation.navigate('PlayerProfile', { playerId: player.id })}
+          >
+            {availability.note ? <Text numberOfLines={2}>{availability.note}</Text> : null}
+            <Text variant="caption" color="textMuted">
+              {describeReturn(availability.expectedReturnDate, today)}
+            </Text>
+          </ListRow>
+        ))}
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,84 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { server } from '../../../testSupport/fakeServer';
+import { buildMembership, buildPlayerHome, NOW, PLAYER_ID } from '../../../testSupport/fixtures';
+import { fillField, pressButton, setOnline } from '../../../testSupport/interactions';
+import { navigateTo, renderApp } from '../../../testSupport/renderApp';
+import {
+  buildParticipant,
+  buildSession,
+  serveSessionDetail,
+  SESSION_ID,
+} from '../../../testSupport/sessionFixtures';
+import { buildPlayerProfile } from '../../../testSupport/staffFixtures';
+
+const OUT = { status: 'out', note: 'Knee', expectedReturnDate: '2027-03-18', since: NOW } as const;
+
+async function openProfile(profile = buildPlayerProfile()) {
+  server.on('GET /players/{id}/profile', profile);
+  server.on('POST /players/{id}/seen', null);
+  server.on('PUT /players/{id}/availability', null);
+  await renderApp();
+  navigateTo('PlayerProfile', { playerId: PLAYER_ID });
+}
+
+async function fillOutForm() {
+  await pressButton(/Available/);
+  fireEvent.press(await screen.findByRole('radio', { name: /Owes no RPE/ }));
+  fireEvent.press(screen.getByRole('radio', { name: '1 week' }));
+  await fillField('Staff note', 'Knee');
+}
+
+test('staff mark a player as out with a note and a return date', async () => {
+  await openProfile();
+  await fillOutForm();
+
+  await pressButton('Save availability');
+
+  expect(server.getRequestBodies('PUT /players/{id}/availability')).toEqual([
+    { status: 'out', note: 'Knee', expectedReturnDate: '2027-03-18' },
+  ]);
+});
+
+test('a failed save keeps the note', async () => {
+  await openProfile();
+  await fillOutForm();
+  setOnline(false);
+
+  await pressButton('Save availability');
+
+  expect(await screen.findByRole('alert')).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Knee')).toBeOnTheScreen();
+});
+
+test('a return date that has passed reads as overdue', async () => {
+  const availability = { ...OUT, expectedReturnDate: '2027-03-09' };
+
+  await openProfile(buildPlayerProfile({ availability }));
+
+  expect(await screen.findByText(/^Was due back Tue,? 9 Mar$/)).toBeOnTheScreen();
+});
+
+test('a player who is out is not listed as missing', async () => {
+  serveSessionDetail(buildSession(), [
+    buildParticipant('Amir'),
+    { ...buildParticipant('Maya'), availability: OUT },
+  ]);
+  await renderApp();
+
+  navigateTo('SessionDetail', { sessionId: SESSION_ID });
+
+  expect(await screen.findByText('Out · 1')).toBeOnTheScreen();
+  expect(screen.getByText('Missing · 1')).toBeOnTheScreen();
+});
+
+test('Player home asks a player who is out for no RPE', async () => {
+  const sessions = [buildSession({ isExcused: true })];
+  const availability = { status: 'out', expectedReturnDate: null } as const;
+  server.on('GET /players/{id}/home', buildPlayerHome({ availability, sessions }));
+
+  await renderApp({ membership: buildMembership('player') });
+
+  expect(await screen.findByText("You're marked as out")).toBeOnTheScreen();
+  expect(screen.queryByText('How hard was it?')).toBeNull();
+});
