@@ -10,13 +10,25 @@ export interface Passkeys {
 type CreationOptions = Parameters<typeof NativePasskeys.create>[0];
 type RequestOptions = Parameters<typeof NativePasskeys.get>[0];
 
+/** The library's own result types refer to a package that it does not depend on. */
+interface NativeCredential {
+  id: string;
+  rawId: string;
+  response: {
+    clientDataJSON: string;
+    attestationObject?: string;
+    authenticatorData?: string;
+    signature?: string;
+  };
+}
+
 // Results keep only the fields that the server verifies: the others differ between platforms.
 export const passkeys: Passkeys = {
   isSupported: NativePasskeys.isSupported,
   createCredential: async (options) => {
-    const result = await NativePasskeys.create(options as CreationOptions).catch(
-      ignoreCancellation,
-    );
+    const result: NativeCredential | null = await NativePasskeys.create(
+      options as CreationOptions,
+    ).catch(ignoreCancellation);
     if (result === null) {
       return null;
     }
@@ -24,7 +36,9 @@ export const passkeys: Passkeys = {
     return { ...getIdentity(result), response: { clientDataJSON, attestationObject } };
   },
   createAssertion: async (options) => {
-    const result = await NativePasskeys.get(options as RequestOptions).catch(ignoreCancellation);
+    const result: NativeCredential | null = await NativePasskeys.get(
+      options as RequestOptions,
+    ).catch(ignoreCancellation);
     if (result === null) {
       return null;
     }
@@ -33,7 +47,7 @@ export const passkeys: Passkeys = {
   },
 };
 
-function getIdentity({ id, rawId }: { id: string; rawId: string }): object {
+function getIdentity({ id, rawId }: NativeCredential): object {
   return { id, rawId, type: 'public-key' };
 }
 
