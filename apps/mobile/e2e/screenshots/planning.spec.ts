@@ -16,7 +16,7 @@ function scrollToTop(locator: Locator) {
 
 test('availability and planned against actual load', async ({ page }) => {
   await openDemoApp(page, 'coach@squadwell.test');
-  await scrollToTop(getText(page, /^Availability · /));
+  await scrollToTop(getText(page, /^Out or modified/));
   await captureScreen(page, 'availability-dashboard');
 
   await openTab(page, 'Players');
@@ -50,6 +50,12 @@ test('a planned session and its projection', async ({ page }) => {
   await getText(page, /would be above/).waitFor();
   await scrollToTop(getText(page, /^Planned RPE$/));
   await captureScreen(page, 'planned-load-projection');
+
+  await getButton(page, /^Planned RPE:/).click();
+  await page.getByRole('radio', { name: '10 · Maximal' }).click();
+  await getText(page, /players? would be above/).waitFor();
+  await scrollToTop(getText(page, /^Planned RPE$/));
+  await captureScreen(page, 'planned-load-projection-high');
 });
 
 test('training elsewhere', async ({ page }) => {

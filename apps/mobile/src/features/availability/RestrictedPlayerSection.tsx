@@ -8,20 +8,17 @@ import { PlayerAvatar } from '../players/PlayerAvatar';
 import { AvailabilityBadge } from './AvailabilityBadge';
 import { describeReturn } from './availabilityText';
 
-export function RestrictedPlayerSection({
-  dashboard: { restrictedPlayers, playerCount },
-}: {
-  dashboard: Schemas['Dashboard'];
-}): ReactNode {
+type Props = { dashboard: Schemas['Dashboard'] };
+
+export function RestrictedPlayerSection({ dashboard }: Props): ReactNode {
   const navigation = useNavigation();
   const today = useToday();
+  const { restrictedPlayers } = dashboard;
   if (restrictedPlayers.length === 0) return null;
 
   return (
     <>
-      <SectionLabel
-        title={`Availability · ${playerCount - restrictedPlayers.length} of ${playerCount} in full`}
-      />
+      <SectionLabel title={`Out or modified · ${restrictedPlayers.length}`} />
       <RowGroup>
         {restrictedPlayers.map(({ player, availability }) => (
           <ListRow

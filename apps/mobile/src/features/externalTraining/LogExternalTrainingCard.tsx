@@ -12,7 +12,7 @@ export function LogExternalTrainingCard({ playerId }: { playerId: string }): Rea
     <NavigationCard
       icon="add-circle-outline"
       title="Log training elsewhere"
-      subtitle="School, another club, on your own"
+      subtitle="At school or another club"
       onPress={() => navigation.navigate('ExternalTraining', { playerId })}
     />
   );

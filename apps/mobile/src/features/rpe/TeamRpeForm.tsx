@@ -34,9 +34,9 @@ export function TeamRpeForm({ detail }: { detail: LocalSessionDetail }): ReactNo
   const [defaultMinutes, setDefaultMinutes] = useState(session.plannedMinutes);
   const [showsErrors, setShowsErrors] = useState(false);
 
-  const rows = (participants ?? []).map(({ player, entry }) => {
+  const rows = (participants ?? []).map(({ player, entry, availability }) => {
     const draft = drafts[player.id] ?? createDraft(entry);
-    return { player, entry, draft, ...parseDraft(draft, defaultMinutes) };
+    return { player, entry, availability, draft, ...parseDraft(draft, defaultMinutes) };
   });
   const changes = rows.flatMap(({ player, entry, answer }) =>
     answer === undefined || matchesEntry(answer, entry)
@@ -106,10 +106,11 @@ export function TeamRpeForm({ detail }: { detail: LocalSessionDetail }): ReactNo
       ) : (
         <RowGroup>
           <TeamRpeHeader />
-          {rows.map(({ player, entry, draft, error }) => (
+          {rows.map(({ player, entry, availability, draft, error }) => (
             <TeamRpeRow
               key={player.id}
               name={player.name}
+              isOut={availability?.status === 'out'}
               draft={draft}
               defaultMinutes={defaultMinutes}
               error={showsErrors ? error : undefined}

@@ -31,6 +31,8 @@ export function TeamRpeHeader(): ReactNode {
 
 type Props = {
   name: string;
+  /** An empty row of a player who is out is not a missing form. */
+  isOut: boolean;
   draft: RpeDraft;
   defaultMinutes: number;
   error: DraftError | undefined;
@@ -41,6 +43,7 @@ type Props = {
 
 export function TeamRpeRow({
   name,
+  isOut,
   draft,
   defaultMinutes,
   error,
@@ -57,6 +60,7 @@ export function TeamRpeRow({
         <Stack direction="row" gap="xs">
           <Text variant="bodyStrong" color={absent ? 'textMuted' : 'text'} style={styles.name}>
             {name}
+            {isOut && <Text color="textMuted"> · Out</Text>}
           </Text>
           <NumberCell
             aria-label={`RPE of ${name}`}

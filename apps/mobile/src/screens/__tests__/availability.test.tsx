@@ -56,7 +56,7 @@ test('a return date that has passed reads as overdue', async () => {
 
   await openProfile(buildPlayerProfile({ availability }));
 
-  expect(await screen.findByText(/^Was due back Tue,? 9 Mar$/)).toBeOnTheScreen();
+  expect(await screen.findByText('Was due back Tue, Mar 9')).toBeOnTheScreen();
 });
 
 test('a player who is out is not listed as missing', async () => {

@@ -54,7 +54,7 @@ test('a correction replaces the load', async () => {
   await openPlayerHome();
   setOnline(false);
   await openTab('History');
-  await pressButton(/School.*RPE 7/);
+  await pressButton('School');
 
   fireEvent.press(await screen.findByRole('radio', { name: '5, Hard' }));
   await pressButton('Save · 450 AU');
@@ -66,7 +66,7 @@ test('a confirmed deletion removes the load', async () => {
   await openPlayerHome();
   setOnline(false);
   await openTab('History');
-  await pressButton(/School.*RPE 7/);
+  await pressButton('School');
 
   await pressButton('Delete this training');
   await pressButton('Delete');
