@@ -37,9 +37,6 @@ test("the demo team's weekly summary", async ({ page }) => {
   await expect(getText(page, /Worth a conversation/)).toBeVisible();
   await captureScreen(page, 'weekly-summary');
 
-  await getText(page, /Worth a conversation/).evaluate((label) => label.scrollIntoView());
-  await captureScreen(page, 'weekly-summary-players');
-
   await getText(page, /Last synced/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'weekly-summary-charts');
 });

@@ -8,7 +8,10 @@ const SERVER_DIRECTORY = path.resolve(__dirname, '../../../server');
 
 /** Starts a second dev server process on the tests' database. Its clock is the real time. */
 export async function startSecondServer(): Promise<{ url: string; stop: () => void }> {
-  const targetDirectory = path.resolve(SERVER_DIRECTORY, process.env.CARGO_TARGET_DIR ?? 'target');
+  const targetDirectory = path.resolve(
+    SERVER_DIRECTORY,
+    String(process.env.CARGO_TARGET_DIR ?? 'target'),
+  );
   const child = spawn(path.join(targetDirectory, 'debug/examples/dev-server'), ['--no-demo-data'], {
     env: { ...process.env, PORT: String(PORT), DATABASE_URL },
     stdio: ['ignore', 'pipe', 'inherit'],

@@ -40,7 +40,7 @@ const MESSAGE = {
   payload: '{}',
 } as const;
 const RESPONSE = {
-  notification: { request: { content: { data: { payload: '{}' } as object } } },
+  notification: { request: { content: { data: { payload: '{}' } } } },
 } as Notifications.NotificationResponse;
 
 beforeEach(() => jest.clearAllMocks());

@@ -1,18 +1,18 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { FakePush } from '../../../../testSupport/FakePush';
-import { server } from '../../../../testSupport/fakeServer';
-import { FakeWebSocket } from '../../../../testSupport/FakeWebSocket';
-import { buildMembership, buildUser } from '../../../../testSupport/fixtures';
-import { advanceTime } from '../../../../testSupport/interactions';
+import { FakePush } from '../../../testSupport/FakePush';
+import { server } from '../../../testSupport/fakeServer';
+import { FakeWebSocket } from '../../../testSupport/FakeWebSocket';
+import { buildMembership, buildUser } from '../../../testSupport/fixtures';
+import { advanceTime } from '../../../testSupport/interactions';
 import {
   serveNotifications,
   WARNING,
   WELLNESS_REMINDER,
-} from '../../../../testSupport/notificationFixtures';
-import { navigateTo, renderApp, restartApp } from '../../../../testSupport/renderApp';
-import type { Schemas } from '../../../api/types';
-import { navigationRef } from '../../../navigation/AppNavigation';
+} from '../../../testSupport/notificationFixtures';
+import { navigateTo, renderApp, restartApp } from '../../../testSupport/renderApp';
+import type { Schemas } from '../../api/types';
+import { navigationRef } from '../AppNavigation';
 
 type Message = Schemas['NotificationMessage'];
 
