@@ -41,7 +41,7 @@ const MESSAGE = {
 } as const;
 const RESPONSE = {
   notification: { request: { content: { data: { payload: '{}' } } } },
-} as Notifications.NotificationResponse;
+} as unknown as Notifications.NotificationResponse;
 
 beforeEach(() => jest.clearAllMocks());
 
