@@ -4,12 +4,12 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
 import { App } from './src/App';
-import { checkInbox } from './src/features/notifications/delivery';
+import { runBackgroundSync } from './src/backgroundSync';
 import { parseApiUrl } from './src/platform/apiUrl';
 import { createDeviceServices } from './src/platform/deviceServices';
-import { defineInboxTask } from './src/platform/inboxTask';
+import { defineBackgroundTask } from './src/platform/backgroundTask';
 
 const services = createDeviceServices(parseApiUrl(process.env.EXPO_PUBLIC_API_URL));
 
-defineInboxTask(() => checkInbox(services));
+defineBackgroundTask(() => runBackgroundSync(services));
 registerRootComponent(() => createElement(App, { services }));

@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
 import { createDeviceServices } from '../src/platform/deviceServices';
+import { createPhotoPicker } from '../src/platform/photoPicker';
 import type { Services } from '../src/platform/services';
 import { browserPhotoFiles } from './standIns/browserPhotoFiles';
 import { browserFileSharing } from './standIns/browserFileSharing';
@@ -23,6 +24,7 @@ function getDevApiUrl(): string {
 /** Replace the modules that exist only on iOS and Android. */
 const browserStandIns: Partial<Services> = {
   photoFiles: browserPhotoFiles,
+  photoPicker: createPhotoPicker((uri) => URL.revokeObjectURL(uri)),
   fileSharing: browserFileSharing,
   push: browserPush,
   secureStorage: browserSecureStorage,

@@ -5,11 +5,11 @@ import { registerRootComponent } from 'expo';
 import { createElement, lazy, Suspense } from 'react';
 import { Platform } from 'react-native';
 
-import { checkInbox } from '../src/features/notifications/delivery';
-import { defineInboxTask } from '../src/platform/inboxTask';
+import { runBackgroundSync } from '../src/backgroundSync';
+import { defineBackgroundTask } from '../src/platform/backgroundTask';
 
 if (Platform.OS !== 'web') {
-  defineInboxTask(async () => checkInbox((await import('./devServices')).devServices));
+  defineBackgroundTask(async () => runBackgroundSync((await import('./devServices')).devServices));
 }
 
 // In a browser, CanvasKit must be loaded before any module that imports Skia.

@@ -6,9 +6,9 @@ import { recordServerTime } from './serverClock';
 import type { Schemas } from './types';
 
 const REQUEST_TIMEOUT_MS = 15_000;
-/** An import uploads up to 10 MB, and an export downloads a few. */
+/** For imports, exports and photos, which a weak signal cannot transfer in `REQUEST_TIMEOUT_MS`. */
 const FILE_TRANSFER_TIMEOUT_MS = 120_000;
-const FILE_TRANSFER_URL_PATTERN = /\/imports(\/preview)?$|\/export\.xlsx\?/;
+const FILE_TRANSFER_URL_PATTERN = /\/(imports|imports\/preview|media|me\/export)$|\/export\.xlsx\?/;
 
 export type ApiClient = Client<paths>;
 

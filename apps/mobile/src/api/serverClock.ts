@@ -1,17 +1,10 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createStore } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { createPersistedStore } from '../lib/persistedStore';
 
 /** Offset changes below this value are network latency, not clock error. */
 const OFFSET_TOLERANCE_MS = 2_000;
 
 /** Holds the last known server time minus device time, across restarts. */
-export const serverClockStore = createStore(
-  persist(() => ({ offsetMs: 0 }), {
-    name: 'serverClock',
-    storage: createJSONStorage(() => AsyncStorage),
-  }),
-);
+export const serverClockStore = createPersistedStore('serverClock', { offsetMs: 0 });
 
 /** Updates the offset from the RFC 3339 value of an `X-Server-Time` header. */
 export function recordServerTime(headerValue: string | null): void {

@@ -22,6 +22,7 @@ type SignOutListener = () => Promise<unknown> | void;
 
 interface AuthState {
   credentials: Credentials | null;
+  /** The reason for the latest sign-out since the app started. */
   signOutReason?: SignOutReason;
 }
 
@@ -52,7 +53,7 @@ export function AuthProvider({ children }: { children: ReactNode }): ReactElemen
         signOutListeners,
         signIn: async (credentials) => {
           await saveCredentials(secureStorage, credentials);
-          setState({ credentials });
+          setState((current) => ({ ...current, credentials }));
         },
         signOut: async (signOutReason) => {
           await deleteCredentials(secureStorage);

@@ -1,14 +1,9 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createStore } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { createPersistedStore } from '../lib/persistedStore';
 
 /** Holds the team that was opened last on this device, across restarts. */
-export const selectedTeamStore = createStore(
-  persist<{ teamId: string | null }>(() => ({ teamId: null }), {
-    name: 'selectedTeam',
-    storage: createJSONStorage(() => AsyncStorage),
-  }),
-);
+export const selectedTeamStore = createPersistedStore<{ teamId: string | null }>('selectedTeam', {
+  teamId: null,
+});
 
 export function selectTeam(teamId: string | null): void {
   void selectedTeamStore.setState({ teamId });

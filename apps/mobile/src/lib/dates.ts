@@ -10,8 +10,8 @@ export type LocalTime = string;
 /** A `Date`, epoch milliseconds or an RFC 3339 timestamp. */
 export type Instant = Date | number | string;
 
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
+export const MINUTE_MS = 60_000;
+export const DAY_MS = 24 * 60 * MINUTE_MS;
 
 export function getDeviceTimeZone(): string {
   return getCalendars()[0].timeZone ?? 'UTC';

@@ -4,9 +4,11 @@ import {
   type CalendarDate,
   getCalendarDate,
   getDayDifference,
+  getDeviceTimeZone,
   getLocalTime,
   type Instant,
   type LocalTime,
+  MINUTE_MS,
   toUtcDate,
 } from './dates';
 import { SystemDateTimeFormat, SystemNumberFormat } from './systemIntl';
@@ -59,6 +61,11 @@ export function formatDate(date: CalendarDate, style: DateStyle = 'medium'): str
   return formatUtcDate(toUtcDate(date), DATE_STYLES[style]);
 }
 
+/** Returns "11 Mar 2027" in the device's time zone, for an instant that belongs to no team. */
+export function formatDeviceDate(instant: Instant): string {
+  return formatDate(getCalendarDate(instant, getDeviceTimeZone()), 'full');
+}
+
 /** Returns "Today", "Yesterday", "Tomorrow" or the date, with its year when it is distant. */
 export function formatRelativeDate(date: CalendarDate, today: CalendarDate): string {
   const dayDifference = getDayDifference(date, today);
@@ -89,7 +96,7 @@ export function formatRelativeDateTime(
 
 /** Returns "just now", "5 min ago", "3 h ago" or "2 days ago". */
 export function formatElapsedTime(elapsedMs: number): string {
-  const minutes = Math.floor(elapsedMs / 60_000);
+  const minutes = Math.floor(elapsedMs / MINUTE_MS);
   const hours = Math.floor(minutes / 60);
   if (minutes < 1) return 'just now';
   if (hours < 1) return `${minutes} min ago`;

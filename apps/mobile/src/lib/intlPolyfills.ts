@@ -15,4 +15,8 @@ import { getDeviceTimeZone } from './dates';
 type PolyfilledDateTimeFormat = { __setDefaultTimeZone?: (timeZone: string) => void };
 
 // The polyfill defaults to UTC, which would shift the days that the date picker formats.
-(Intl.DateTimeFormat as PolyfilledDateTimeFormat).__setDefaultTimeZone?.(getDeviceTimeZone());
+try {
+  (Intl.DateTimeFormat as PolyfilledDateTimeFormat).__setDefaultTimeZone?.(getDeviceTimeZone());
+} catch {
+  // Android can report a zone such as `GMT+05:30`, which the polyfill rejects. UTC then stays.
+}

@@ -3,7 +3,7 @@ import { createURL } from 'expo-linking';
 import * as SplashScreen from 'expo-splash-screen';
 import { type ReactElement, useMemo } from 'react';
 
-import { useIsSignedIn } from '../auth/AuthProvider';
+import { useAuth, useIsSignedIn } from '../auth/AuthProvider';
 import { useServices } from '../platform/services';
 import { useNavigationTheme } from '../theme';
 import { MembershipGate } from './MembershipGate';
@@ -17,10 +17,16 @@ export const navigationRef = createNavigationContainerRef();
 export function AppNavigation(): ReactElement {
   // Invite links are on the API server's origin.
   const { apiUrl } = useServices();
-  // Only routes with a `linking` entry open from a link. `Tabs` goes beneath them, for Back.
+  const hasSignedOut = useAuth().signOutReason !== undefined;
   const linking = useMemo(
-    () => ({ prefixes: [createURL('/'), apiUrl], config: { initialRouteName: 'Tabs' } }),
-    [apiUrl],
+    () => ({
+      prefixes: [createURL('/'), apiUrl],
+      // Only routes with a `linking` entry open from a link. `Tabs` goes beneath them, for Back.
+      config: { initialRouteName: 'Tabs' },
+      // Each mount reads the link that launched the app, which must not reopen for the next user.
+      getInitialURL: hasSignedOut ? () => null : undefined,
+    }),
+    [apiUrl, hasSignedOut],
   );
 
   const navigation = (

@@ -1,5 +1,7 @@
 import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
 
+import type { DeleteFile } from './deleteLocalFile';
+
 const MAX_IMAGE_BYTES = 300_000;
 
 /** Tried in order, until the result fits. The last setting of each format always does. */
@@ -17,7 +19,11 @@ const ENCODER_SETTINGS = {
 };
 
 /** Returns the URI of a temporary copy of at most 1024 px on each side and `MAX_IMAGE_BYTES`. */
-export async function compressImage(uri: string, format: 'jpeg' | 'png'): Promise<string> {
+export async function compressImage(
+  uri: string,
+  format: 'jpeg' | 'png',
+  deleteFile: DeleteFile,
+): Promise<string> {
   const original = await ImageManipulator.manipulate(uri).renderAsync();
   for (const { maxDimension, ...saveOptions } of ENCODER_SETTINGS[format]) {
     const image = await ImageManipulator.manipulate(uri)
@@ -27,6 +33,7 @@ export async function compressImage(uri: string, format: 'jpeg' | 'png'): Promis
     if (result.base64 !== undefined && (result.base64.length * 3) / 4 <= MAX_IMAGE_BYTES) {
       return result.uri;
     }
+    deleteFile(result.uri);
   }
   throw new Error(`No ${format} setting gives at most ${MAX_IMAGE_BYTES} bytes`);
 }

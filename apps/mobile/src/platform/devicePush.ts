@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
-import { startInboxTask, stopInboxTask } from './inboxTask';
+import { startBackgroundTask, stopBackgroundTask } from './backgroundTask';
 import type { Push, PushChannel, PushMessage, PushPermission } from './push';
 
 const TOKEN_KEY = 'pushToken';
@@ -42,12 +42,12 @@ export const devicePush: Push = {
   register: async (token) => {
     await AsyncStorage.setItem(TOKEN_KEY, token);
     await createChannels();
-    await startInboxTask();
+    await startBackgroundTask();
   },
   unregister: async () => {
     await Notifications.cancelAllScheduledNotificationsAsync();
     await Notifications.dismissAllNotificationsAsync();
-    await stopInboxTask();
+    await stopBackgroundTask();
   },
   show: async (message) => {
     // On Android, showing a notification leaves a scheduled one with the same id in place.

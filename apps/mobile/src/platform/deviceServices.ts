@@ -1,9 +1,10 @@
 import { operatorBilling } from './billing';
+import { deleteLocalFile } from './deleteLocalFile';
 import { devicePush } from './devicePush';
 import { fileSharing } from './fileSharing';
 import { passkeys } from './passkeys';
 import { photoFiles } from './photoFiles';
-import { photoPicker } from './photoPicker';
+import { createPhotoPicker } from './photoPicker';
 import { secureStorage } from './secureStorage';
 import type { Services } from './services';
 
@@ -15,7 +16,7 @@ export function createDeviceServices(apiUrl: string): Services {
     fileSharing,
     passkeys,
     photoFiles,
-    photoPicker,
+    photoPicker: createPhotoPicker(deleteLocalFile),
     push: devicePush,
     secureStorage,
   };

@@ -1,6 +1,8 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 
+import { deleteLocalFile } from './deleteLocalFile';
+
 export interface PickedDocument {
   name: string;
   /** A `FormData` part. */
@@ -17,9 +19,9 @@ export async function pickDocument(): Promise<PickedDocument | null> {
   if (!asset) return null;
   if (asset.file) return { name: asset.name, content: asset.file, discard: () => {} };
 
-  const copy = new File(asset.uri);
-  const discard = (): void => {
-    if (copy.exists) copy.delete();
+  return {
+    name: asset.name,
+    content: new File(asset.uri),
+    discard: () => deleteLocalFile(asset.uri),
   };
-  return { name: asset.name, content: copy, discard };
 }

@@ -1,5 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
+import { deleteLocalFile } from './deleteLocalFile';
+
 /** Images that wait for their upload. They go by name, because iOS moves the app's directories. */
 export interface PhotoFiles {
   saveFile: (name: string, temporaryUri: string) => Promise<void>;
@@ -23,10 +25,5 @@ export const photoFiles: PhotoFiles = {
     const file = getFile(name);
     return Promise.resolve(file.exists ? file : null);
   },
-  deleteFile: (name) => {
-    const file = getFile(name);
-    if (file.exists) {
-      file.delete();
-    }
-  },
+  deleteFile: (name) => deleteLocalFile(getFile(name).uri),
 };

@@ -24,9 +24,9 @@ export interface Push {
   openSettings: () => Promise<void>;
   /** Returns the registered installation id, or a new random one. */
   getToken: () => Promise<string>;
-  /** Stores `token` as the installation id, and starts the background inbox check. */
+  /** Stores `token` as the installation id, and starts the background task. */
   register: (token: string) => Promise<void>;
-  /** Stops the background inbox check, and removes every scheduled and shown message. */
+  /** Stops the background task, and removes every scheduled and shown message. */
   unregister: () => Promise<void>;
   show: (message: PushMessage) => Promise<void>;
   /** `date` is on the device's clock. */

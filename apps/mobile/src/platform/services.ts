@@ -16,7 +16,7 @@ export interface SecureStorage {
 
 /** The dependencies that an entry point passes to `<App>`. */
 export interface Services {
-  /** Base URL of the API server. */
+  /** Base URL of the API server, without a trailing slash. */
   apiUrl: string;
   billing: Billing;
   fileSharing: FileSharing;

@@ -12,10 +12,10 @@ import { FormError } from '../features/forms/FormError';
 import { FormIntro } from '../features/forms/FormIntro';
 import { teamNameSchema } from '../features/teams/teamNameSchema';
 import { useCreateTeamMutation } from '../features/teams/teamQueries';
+import { TimeZoneField } from '../features/teams/TimeZoneField';
 import { useOpenTeam } from '../features/teams/useOpenTeam';
 import { getDeviceTimeZone } from '../lib/dates';
-import { listTimeZoneOptions } from '../lib/timeZones';
-import { Button, FormTextField, OptionPickerField, Screen, useUnsavedChangesGuard } from '../ui';
+import { Button, FormTextField, Screen, useUnsavedChangesGuard } from '../ui';
 
 const newTeamSchema = z.object({
   name: teamNameSchema,
@@ -88,10 +88,8 @@ export function NewTeamScreen(): ReactElement {
         control={form.control}
         name="timeZone"
         render={({ field, fieldState }) => (
-          <OptionPickerField
-            label="Time zone"
+          <TimeZoneField
             hint="Days, reminders and session times follow it."
-            options={listTimeZoneOptions(field.value)}
             value={field.value}
             onChange={field.onChange}
             error={fieldState.error?.message}

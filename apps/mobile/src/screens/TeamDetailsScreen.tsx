@@ -12,19 +12,11 @@ import { createTextSchema } from '../features/forms/textSchema';
 import { TeamLogoPicker } from '../features/photos/TeamLogoPicker';
 import { ReadOnlyBanner } from '../features/teams/ReadOnlyBanner';
 import { teamNameSchema } from '../features/teams/teamNameSchema';
+import { TimeZoneField } from '../features/teams/TimeZoneField';
 import { useIsTeamWritable } from '../features/teams/useIsTeamWritable';
 import { TeamDetailsSummary } from '../features/teamSettings/TeamDetailsSummary';
 import { useUpdateTeamMutation } from '../features/teamSettings/teamSettingsQueries';
-import { listTimeZoneOptions } from '../lib/timeZones';
-import {
-  Button,
-  FormTextField,
-  OptionPickerField,
-  Screen,
-  Stack,
-  useSnackbar,
-  useUnsavedChangesGuard,
-} from '../ui';
+import { Button, FormTextField, Screen, Stack, useSnackbar, useUnsavedChangesGuard } from '../ui';
 
 const MAX_SPORT_LENGTH = 40;
 
@@ -94,10 +86,8 @@ export function TeamDetailsScreen(): ReactNode {
           control={form.control}
           name="timeZone"
           render={({ field, fieldState }) => (
-            <OptionPickerField
-              label="Time zone"
+            <TimeZoneField
               hint="Days and reminders follow it from now on. Past forms keep their dates."
-              options={listTimeZoneOptions(field.value)}
               value={field.value}
               onChange={field.onChange}
               error={fieldState.error?.message}

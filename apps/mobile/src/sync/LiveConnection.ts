@@ -1,9 +1,9 @@
 import type { Schemas } from '../api/types';
+import { calculateRetryDelay } from '../lib/backoff';
 
 const READY_TIMEOUT_MS = 15_000;
 /** The server sends a heartbeat every 25 s. */
 const SILENCE_TIMEOUT_MS = 60_000;
-const INITIAL_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 30_000;
 
 interface LiveConnectionOptions {
@@ -30,7 +30,7 @@ export class LiveConnection {
       return;
     }
     const { apiUrl, token } = this.options;
-    const socket = new WebSocket(`${apiUrl.replace(/^http/, 'ws').replace(/\/$/, '')}/live`);
+    const socket = new WebSocket(`${apiUrl.replace(/^http/, 'ws')}/live`);
     socket.onopen = () => socket.send(JSON.stringify({ token }));
     socket.onmessage = ({ data }) => this.handleMessage(String(data));
     socket.onclose = () => this.scheduleReconnect();
@@ -58,13 +58,8 @@ export class LiveConnection {
 
   private scheduleReconnect(): void {
     this.disconnect();
-    const maxDelayMs = Math.min(
-      INITIAL_RETRY_DELAY_MS * 2 ** this.failureCount,
-      MAX_RETRY_DELAY_MS,
-    );
+    this.setTimer(() => this.connect(), calculateRetryDelay(this.failureCount, MAX_RETRY_DELAY_MS));
     this.failureCount += 1;
-    // The jitter spreads the clients of a restarted server over time.
-    this.setTimer(() => this.connect(), maxDelayMs * (0.5 + Math.random() / 2));
   }
 
   private setTimer(callback: () => void, delayMs: number): void {

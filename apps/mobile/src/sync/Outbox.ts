@@ -1,16 +1,23 @@
 import { randomUUID } from 'expo-crypto';
 import { createStore } from 'zustand';
 
-import { isRejection } from '../api/ApiError';
 import type { ApiClient } from '../api/client';
-import { getErrorMessage } from '../api/errorMessages';
+import { calculateRetryDelay } from '../lib/backoff';
+import { DAY_MS } from '../lib/dates';
+import { createMutex } from '../lib/mutex';
 import type { OutboxStorage } from './outboxStorage';
-import type { Write, WriteDescription, WriteKind, WriteState } from './writeKind';
+import { sendWrite } from './sendWrite';
+import {
+  getWriteKind,
+  type Write,
+  type WriteDescription,
+  type WriteKind,
+  type WriteState,
+} from './writeKind';
 
-const INITIAL_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 60_000;
 /** A synced write is kept this long, to overlay cached queries that were fetched before it. */
-const SYNCED_RETENTION_MS = 24 * 60 * 60 * 1000;
+const SYNCED_RETENTION_MS = DAY_MS;
 
 interface OutboxOptions {
   api: ApiClient;
@@ -26,7 +33,7 @@ export class Outbox {
   readonly store = createStore<{ writes: Write[] }>(() => ({ writes: [] }));
 
   private readonly options: OutboxOptions;
-  private lastStorageOperation: Promise<unknown> = Promise.resolve();
+  private readonly runExclusively = createMutex();
   private isRunning = false;
   private isSending = false;
   private failureCount = 0;
@@ -59,7 +66,7 @@ export class Outbox {
   ): Promise<void> {
     const write: Write = {
       id: randomUUID(),
-      kindName: this.getKind(kind.name).name,
+      kindName: getWriteKind(this.options.kinds, kind.name).name,
       teamId,
       payload,
       capturedAt: Date.now(),
@@ -83,9 +90,13 @@ export class Outbox {
     return this.updateWrites((writes) => writes.filter(({ id }) => id !== writeId));
   }
 
-  /** Deletes the writes that the server already holds, and keeps the others. */
-  deleteSyncedWrites(): Promise<void> {
-    return this.updateWrites((writes) => writes.filter(({ status }) => status !== 'synced'));
+  /** Deletes the writes that the server already holds: those of `teamId`, or of every team. */
+  deleteSyncedWrites(teamId?: string): Promise<void> {
+    return this.updateWrites((writes) =>
+      writes.filter(
+        (write) => write.status !== 'synced' || write.teamId !== (teamId ?? write.teamId),
+      ),
+    );
   }
 
   /** Sends the pending writes now, without waiting for the retry delay. */
@@ -97,22 +108,14 @@ export class Outbox {
   }
 
   describeWrite({ kindName, payload }: Write): WriteDescription {
-    return this.getKind(kindName).describe(payload);
-  }
-
-  private getKind(name: string): WriteKind {
-    const kind = this.options.kinds.find((candidate) => candidate.name === name);
-    if (kind === undefined) {
-      throw new Error(`Write kind "${name}" is missing from writeKinds`);
-    }
-    return kind;
+    return getWriteKind(this.options.kinds, kindName).describe(payload);
   }
 
   private async sendPendingWrites(): Promise<void> {
     this.isSending = true;
     try {
       for (let write = this.findNextWrite(); write; write = this.findNextWrite()) {
-        await this.settleWrite(write, await this.sendWrite(write));
+        await this.settleWrite(write, await sendWrite(this.options.api, this.options.kinds, write));
         this.failureCount = 0;
       }
     } catch {
@@ -125,23 +128,6 @@ export class Outbox {
   private findNextWrite(): Write | undefined {
     const { writes } = this.store.getState();
     return this.isRunning ? writes.find(({ status }) => status === 'pending') : undefined;
-  }
-
-  /** Resolves to the write's final state, and rejects when it must be sent again. */
-  private async sendWrite(write: Write): Promise<WriteState> {
-    try {
-      await this.getKind(write.kindName).send(this.options.api, write.payload, {
-        'Idempotency-Key': write.id,
-        'X-Queue-Age-Ms': Math.max(0, Date.now() - write.capturedAt),
-      });
-      return { status: 'synced', syncedAt: Date.now() };
-    } catch (error) {
-      // 401 signs the user out, which stops the outbox until their next sign-in.
-      if (isRejection(error) && error.status !== 401) {
-        return { status: 'rejected', reason: getErrorMessage(error) };
-      }
-      throw error;
-    }
   }
 
   private async settleWrite(write: Write, state: WriteState): Promise<void> {
@@ -162,13 +148,9 @@ export class Outbox {
     if (!this.isRunning) {
       return;
     }
-    const maxDelayMs = Math.min(
-      INITIAL_RETRY_DELAY_MS * 2 ** this.failureCount,
-      MAX_RETRY_DELAY_MS,
-    );
+    const delayMs = calculateRetryDelay(this.failureCount, MAX_RETRY_DELAY_MS);
     this.failureCount += 1;
-    // Jitter keeps a team's devices from retrying together after an outage.
-    this.retryTimer = setTimeout(() => this.flush(), maxDelayMs * (0.5 + Math.random() / 2));
+    this.retryTimer = setTimeout(() => this.flush(), delayMs);
   }
 
   private updateWrites(update: (writes: Write[]) => Write[]): Promise<void> {
@@ -177,12 +159,6 @@ export class Outbox {
       await this.options.storage.save(writes);
       this.store.setState({ writes });
     });
-  }
-
-  private runExclusively(operation: () => Promise<void>): Promise<void> {
-    const result = this.lastStorageOperation.then(operation);
-    this.lastStorageOperation = Promise.allSettled([result]);
-    return result;
   }
 }
 

@@ -1,5 +1,6 @@
 import { createContext, type ReactElement, type ReactNode } from 'react';
 
+import { useLostTeamListener } from '../auth/useLostTeamListener';
 import { useRequiredContext } from '../lib/useRequiredContext';
 import type { Outbox } from './Outbox';
 import { useRunningOutbox } from './useRunningOutbox';
@@ -20,6 +21,7 @@ export function OutboxProvider({
   children,
 }: OutboxProviderProps): ReactElement | null {
   const outbox = useRunningOutbox(userId, kinds);
+  useLostTeamListener((teamId) => outbox?.deleteSyncedWrites(teamId));
   return outbox && <OutboxContext value={outbox}>{children}</OutboxContext>;
 }
 

@@ -33,7 +33,8 @@ export function QueryCacheProvider({ userId, children }: QueryCacheProviderProps
         buster: Constants.expoConfig?.version,
         dehydrateOptions: {
           // The default would drop a query's data after a failed refetch.
-          shouldDehydrateQuery: ({ state }) => state.data !== undefined,
+          // A query without a cache time, such as an import's preview, never reaches the disk.
+          shouldDehydrateQuery: ({ state, gcTime }) => state.data !== undefined && gcTime > 0,
           shouldDehydrateMutation: () => false,
         },
       }}

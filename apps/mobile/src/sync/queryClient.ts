@@ -1,10 +1,11 @@
 import { QueryClient } from '@tanstack/react-query';
 
 import { isRejection } from '../api/ApiError';
+import { DAY_MS } from '../lib/dates';
 
 const STALE_TIME_MS = 15_000;
 /** Unused queries stay available offline for this long. */
-const GARBAGE_COLLECTION_TIME_MS = 14 * 24 * 60 * 60 * 1000;
+const GARBAGE_COLLECTION_TIME_MS = 14 * DAY_MS;
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({

@@ -3,9 +3,7 @@ import { useMemo, useSyncExternalStore } from 'react';
 
 import { getServerNow, serverClockStore } from '../api/serverClock';
 import { useCurrentTeam } from '../auth/currentTeam';
-import { type CalendarDate, getCalendarDate } from '../lib/dates';
-
-const MINUTE_MS = 60_000;
+import { type CalendarDate, getCalendarDate, MINUTE_MS } from '../lib/dates';
 
 /** Returns the server-corrected time, rounded down to the minute. It re-renders every minute. */
 export function useNow(): Date {

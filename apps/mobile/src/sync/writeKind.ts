@@ -38,3 +38,11 @@ export type WriteState =
 export type Write<Payload = unknown> = WriteFields<Payload> & WriteState;
 
 export type RejectedWrite = Extract<Write, { status: 'rejected' }>;
+
+export function getWriteKind(kinds: readonly WriteKind[], name: string): WriteKind {
+  const kind = kinds.find((candidate) => candidate.name === name);
+  if (kind === undefined) {
+    throw new Error(`Write kind "${name}" is missing from writeKinds`);
+  }
+  return kind;
+}

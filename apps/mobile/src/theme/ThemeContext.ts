@@ -11,7 +11,7 @@ export type Theme = {
   setAppearance: (appearance: Appearance) => void;
 };
 
-/** The default value lets the error boundary, which is outside the provider, use the UI kit. */
+/** The default value lets a part of the UI kit render without the provider. */
 export const ThemeContext = createContext<Theme>({
   colors: createColors('dark', DEFAULT_APPEARANCE.accent),
   scheme: 'dark',

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -37,10 +38,12 @@ export function BottomSheet({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  // A notification or a link can open another screen, which the modal would cover.
+  const isFocused = useIsFocused();
 
   return (
     <Modal
-      visible={visible}
+      visible={visible && isFocused}
       onRequestClose={onClose}
       aria-label={title}
       animationType={isMotionReduced ? 'none' : 'fade'}

@@ -44,6 +44,7 @@ export function CardList<Item>({
       keyExtractor={getKey}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       showsVerticalScrollIndicator={false}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingBottom: bottomInset + spacing.lg }}

@@ -2,13 +2,13 @@ import {
   createContext,
   type PropsWithChildren,
   type ReactNode,
-  use,
   useCallback,
   useState,
 } from 'react';
 import { Keyboard } from 'react-native';
 import { Portal } from 'react-native-paper';
 
+import { useRequiredContext } from '../lib/useRequiredContext';
 import { ConfirmDialog, type ConfirmOptions } from './ConfirmDialog';
 
 type Confirm = (options: ConfirmOptions) => Promise<boolean>;
@@ -45,7 +45,5 @@ export function ConfirmProvider({ children }: PropsWithChildren): ReactNode {
 
 /** Returns a function that shows the confirmation dialog and resolves to the user's answer. */
 export function useConfirm(): Confirm {
-  const confirm = use(ConfirmContext);
-  if (!confirm) throw new Error('useConfirm requires a UiProvider ancestor');
-  return confirm;
+  return useRequiredContext(ConfirmContext, 'ConfirmContext');
 }

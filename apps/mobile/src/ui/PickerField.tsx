@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 
 import { fontFamilies, spacing } from '../theme';
 import { Field, type FieldProps } from './Field';
@@ -27,7 +28,14 @@ export function PickerField({
 
   return (
     <Field {...fieldProps}>
-      <Touchable onPress={onPress} aria-label={`${fieldProps.label}: ${text}`} style={frameStyle}>
+      <Touchable
+        onPress={() => {
+          Keyboard.dismiss();
+          onPress();
+        }}
+        aria-label={`${fieldProps.label}: ${text}`}
+        style={frameStyle}
+      >
         <Text
           variant="subheading"
           color={valueText === undefined ? 'textMuted' : 'text'}

@@ -2,13 +2,14 @@ import {
   createContext,
   type PropsWithChildren,
   type ReactNode,
-  use,
   useCallback,
   useState,
 } from 'react';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 
+import { useRequiredContext } from '../lib/useRequiredContext';
 import { radius, useTheme } from '../theme';
 import type { Action } from './types';
 
@@ -25,11 +26,14 @@ const SnackbarContext = createContext<ShowSnackbar | null>(null);
 
 export function SnackbarProvider({ children }: PropsWithChildren): ReactNode {
   const { colors } = useTheme();
+  const keyboardHeight = useKeyboardState(({ height, isVisible }) => (isVisible ? height : 0));
   const [snackbar, setSnackbar] = useState<(SnackbarOptions & { id: number }) | null>(null);
 
   // A new `id` remounts the snackbar, which restarts its timer.
   const showSnackbar = useCallback<ShowSnackbar>((options) => {
     setSnackbar((previous) => ({ ...options, id: (previous?.id ?? 0) + 1 }));
+    // The snackbar's live region works only on Android.
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(options.message);
   }, []);
 
   return (
@@ -42,7 +46,7 @@ export function SnackbarProvider({ children }: PropsWithChildren): ReactNode {
           action={snackbar.action}
           duration={snackbar.action ? DURATION_WITH_ACTION_MS : DURATION_MS}
           onDismiss={() => setSnackbar((current) => (current === snackbar ? null : current))}
-          wrapperStyle={styles.wrapper}
+          wrapperStyle={{ bottom: keyboardHeight + BOTTOM_OFFSET }}
           style={[styles.snackbar, { borderColor: colors.borderStrong }]}
         >
           {snackbar.message}
@@ -54,12 +58,9 @@ export function SnackbarProvider({ children }: PropsWithChildren): ReactNode {
 
 /** Returns a function that shows a short message, with an optional action such as Undo. */
 export function useSnackbar(): ShowSnackbar {
-  const showSnackbar = use(SnackbarContext);
-  if (!showSnackbar) throw new Error('useSnackbar requires a UiProvider ancestor');
-  return showSnackbar;
+  return useRequiredContext(SnackbarContext, 'SnackbarContext');
 }
 
 const styles = StyleSheet.create({
-  wrapper: { bottom: BOTTOM_OFFSET },
   snackbar: { borderRadius: radius.md, borderWidth: StyleSheet.hairlineWidth },
 });

@@ -18,6 +18,7 @@ export * from './FloatingButton';
 export * from './FormTextField';
 export * from './haptics';
 export * from './HeaderIconButton';
+export * from './HeaderMenu';
 export * from './Icon';
 export * from './IconTile';
 export * from './LastSyncedLabel';

@@ -55,3 +55,16 @@ test('X-Server-Time corrects the device clock', async () => {
 
   expect(getServerNow().toISOString()).toBe('2027-03-12T10:01:00.123Z');
 });
+
+test('a photo upload times out after 120 s', async () => {
+  server.on('POST /media', () => new Promise<never>(jest.fn()));
+  const api = createApiClient({ baseUrl: 'https://api.squadwell.test' });
+  const onRejected = jest.fn();
+  unwrap(api.POST('/media', { body: { file: '' } })).catch(onRejected);
+
+  await jest.advanceTimersByTimeAsync(119_999);
+  expect(onRejected).not.toHaveBeenCalled();
+  await jest.advanceTimersByTimeAsync(1);
+
+  expect(onRejected).toHaveBeenCalledWith(expect.objectContaining({ code: 'timeout' }));
+});

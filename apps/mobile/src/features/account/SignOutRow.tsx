@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 
 import { useApi } from '../../api/ApiContext';
-import { getErrorMessage } from '../../api/errorMessages';
 import { useAuth } from '../../auth/AuthProvider';
-import { ListRow, useConfirm, useSnackbar } from '../../ui';
+import { ListRow, useConfirm } from '../../ui';
+import { useErrorSnackbar } from '../forms/useErrorSnackbar';
 import { useUnsentWarning } from './useUnsentWarning';
 
 export function SignOutRow(): ReactElement {
   const api = useApi();
   const { signOut } = useAuth();
   const confirm = useConfirm();
-  const showSnackbar = useSnackbar();
+  const showError = useErrorSnackbar();
   const unsentWarning = useUnsentWarning();
 
   async function confirmSignOut(): Promise<void> {
@@ -28,7 +28,7 @@ export function SignOutRow(): ReactElement {
       // Signing out also works offline: a token that is not revoked expires on the server.
       void Promise.allSettled([api.POST('/auth/signout')]);
     } catch (error) {
-      showSnackbar({ message: getErrorMessage(error) });
+      showError(error);
     }
   }
 

@@ -8,7 +8,7 @@ import { useAuth } from '../../auth/AuthProvider';
 import { useServices } from '../../platform/services';
 import { useOutbox } from '../../sync/OutboxProvider';
 import { useImageOutbox } from '../photos/ImageOutboxProvider';
-import { useDiscardImageWrite } from '../photos/imageWrites';
+import { useDiscardImageWrite } from '../photos/useImageWrites';
 
 export function useRenameUserMutation(): UseMutationResult<Schemas['User'], Error, string> {
   const api = useApi();

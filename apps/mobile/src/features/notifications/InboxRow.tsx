@@ -4,6 +4,7 @@ import type { Schemas } from '../../api/types';
 import { useMeQuery } from '../../auth/useMeQuery';
 import { getCalendarDate, getDeviceTimeZone } from '../../lib/dates';
 import { formatRelativeDate, formatTime } from '../../lib/format';
+import { capitalize } from '../../lib/text';
 import { useNow } from '../../sync/useNow';
 import { Badge, type IconName, ListRow, Stack, Text } from '../../ui';
 import { openNotification } from './useNotificationRouting';
@@ -52,5 +53,5 @@ export function InboxRow({ item }: { item: Schemas['InboxItem'] }): ReactElement
 function getSubject(title: string, teamName: string | undefined): string {
   const prefix = `${teamName}: `;
   const subject = title.startsWith(prefix) ? title.slice(prefix.length) : title;
-  return subject.charAt(0).toUpperCase() + subject.slice(1);
+  return capitalize(subject);
 }

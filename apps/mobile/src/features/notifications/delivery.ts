@@ -5,7 +5,7 @@ import { loadCredentials } from '../../auth/credentials';
 import type { Push, PushMessage } from '../../platform/push';
 import type { Services } from '../../platform/services';
 import { type DeliveryLog, updateDeliveryLog } from './deliveryLog';
-import { getRemindedFormKey } from './forms';
+import { getRemindedFormKey } from './formKeys';
 import { toggleStore } from './toggleStore';
 
 type Message = Schemas['NotificationMessage'];
@@ -91,7 +91,7 @@ export async function showInboxItems(
   }
 }
 
-/** The background task: shows what is new in the inbox, and refreshes the reminders. */
+/** For the background task: shows what is new in the inbox, and refreshes the reminders. */
 export async function checkInbox(services: Services): Promise<void> {
   const credentials = await loadCredentials(services.secureStorage);
   if (credentials === null) {

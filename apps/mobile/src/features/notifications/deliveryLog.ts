@@ -2,11 +2,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { Schemas } from '../../api/types';
 import { loadCredentials } from '../../auth/credentials';
+import { DAY_MS } from '../../lib/dates';
+import { createMutex } from '../../lib/mutex';
 import type { Services } from '../../platform/services';
 
 const STORAGE_KEY = 'deliveryLog';
 /** As long as the server keeps a notification. */
-const ENTRY_LIFETIME_MS = 30 * 24 * 60 * 60 * 1000;
+const ENTRY_LIFETIME_MS = 30 * DAY_MS;
 
 export interface DeliveryEntry {
   /** A `scheduled` reminder that the system no longer lists has been shown. */
@@ -29,13 +31,7 @@ export interface DeliveryLog {
   entries: Record<string, DeliveryEntry>;
 }
 
-let lastOperation: Promise<unknown> = Promise.resolve();
-
-function runExclusively<Result>(operation: () => Promise<Result>): Promise<Result> {
-  const result = lastOperation.then(operation);
-  lastOperation = result.catch(() => undefined);
-  return result;
-}
+const runExclusively = createMutex();
 
 /**
  * Lets `update` change the log of `userId`, one call at a time, and saves it even when `update`

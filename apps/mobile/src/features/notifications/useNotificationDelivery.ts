@@ -12,7 +12,7 @@ import { useServices } from '../../platform/services';
 import { useOutbox } from '../../sync/OutboxProvider';
 import { scheduleReminders, showInboxItems } from './delivery';
 import { clearDeliveries } from './deliveryLog';
-import { listSubmittedFormKeys } from './forms';
+import { listSubmittedFormKeys } from './formKeys';
 import { useInboxQuery, useRemindersQuery } from './notificationQueries';
 import { toggleStore } from './toggleStore';
 import { usePushPermission } from './usePushPermission';

@@ -1,18 +1,17 @@
 import type { ReactElement } from 'react';
 
-import { getErrorMessage } from '../../api/errorMessages';
 import { useOutbox } from '../../sync/OutboxProvider';
 import type { Write } from '../../sync/writeKind';
-import { Banner, Button, Card, Stack, Text, useConfirm, useSnackbar } from '../../ui';
+import { Banner, Button, Card, Stack, Text, useConfirm } from '../../ui';
+import { useErrorSnackbar } from '../forms/useErrorSnackbar';
 import { PendingSyncBadge } from './PendingSyncBadge';
 
 /** Shows a pending write, or a rejected one with its reason and actions. */
 export function UnsentWriteCard({ write }: { write: Write }): ReactElement {
   const outbox = useOutbox();
   const confirm = useConfirm();
-  const showSnackbar = useSnackbar();
+  const showError = useErrorSnackbar();
   const { title, content } = outbox.describeWrite(write);
-  const showError = (error: unknown) => showSnackbar({ message: getErrorMessage(error) });
 
   async function dismissWrite(): Promise<void> {
     const isConfirmed = await confirm({

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { useEnqueueWrite } from '../../sync/useWrites';
 import type { WriteKind } from '../../sync/writeKind';
@@ -24,12 +24,17 @@ export function useQueuedSave<Payload>(
   const enqueueWrite = useEnqueueWrite(kind);
   const { allowLeave } = useUnsavedChangesGuard(hasUnsavedChanges);
   const [status, setStatus] = useState<'idle' | 'saving' | 'failed'>('idle');
+  // A second tap can arrive before `status` has rendered.
+  const isLockedRef = useRef(false);
 
   async function save(payload: Payload, successMessage: string): Promise<void> {
+    if (isLockedRef.current) return;
+    isLockedRef.current = true;
     setStatus('saving');
     try {
       await enqueueWrite(payload);
     } catch {
+      isLockedRef.current = false;
       setStatus('failed');
       return;
     }

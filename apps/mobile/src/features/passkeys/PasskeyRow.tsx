@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { Schemas } from '../../api/types';
-import { getCalendarDate, getDeviceTimeZone } from '../../lib/dates';
-import { formatDate } from '../../lib/format';
+import { formatDeviceDate } from '../../lib/format';
 import { HeaderIconButton, ListRow, useConfirm } from '../../ui';
 import { useErrorSnackbar } from '../forms/useErrorSnackbar';
 import { useRemovePasskeyMutation } from './passkeyQueries';
@@ -12,7 +11,8 @@ export function PasskeyRow({ passkey }: { passkey: Schemas['Passkey'] }): ReactE
   const confirm = useConfirm();
   const showError = useErrorSnackbar();
   const removePasskey = useRemovePasskeyMutation();
-  const lastUse = lastUsedAt === null ? 'Not used yet' : `Last used ${formatDay(lastUsedAt)}`;
+  const lastUse =
+    lastUsedAt === null ? 'Not used yet' : `Last used ${formatDeviceDate(lastUsedAt)}`;
 
   async function confirmRemoval(): Promise<void> {
     const isConfirmed = await confirm({
@@ -30,7 +30,7 @@ export function PasskeyRow({ passkey }: { passkey: Schemas['Passkey'] }): ReactE
     <ListRow
       icon="key-outline"
       title={name}
-      subtitle={`Added ${formatDay(createdAt)}\n${lastUse}`}
+      subtitle={`Added ${formatDeviceDate(createdAt)}\n${lastUse}`}
       trailing={
         <HeaderIconButton
           icon="trash-outline"
@@ -41,8 +41,4 @@ export function PasskeyRow({ passkey }: { passkey: Schemas['Passkey'] }): ReactE
       }
     />
   );
-}
-
-function formatDay(timestamp: string): string {
-  return formatDate(getCalendarDate(timestamp, getDeviceTimeZone()), 'full');
 }

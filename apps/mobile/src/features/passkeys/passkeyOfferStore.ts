@@ -1,16 +1,9 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createStore } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { createPersistedStore } from '../../lib/persistedStore';
 
 type OfferStatusByUserId = Record<string, 'due' | 'answered' | undefined>;
 
 /** Remembers, on this device, who is still to be offered a passkey. */
-export const passkeyOfferStore = createStore(
-  persist<OfferStatusByUserId>(() => ({}), {
-    name: 'passkeyOffers',
-    storage: createJSONStorage(() => AsyncStorage),
-  }),
-);
+export const passkeyOfferStore = createPersistedStore<OfferStatusByUserId>('passkeyOffers', {});
 
 /** Has no effect after the user has answered an offer. */
 export function schedulePasskeyOffer(userId: string): void {

@@ -7,7 +7,7 @@ import { radius, useTheme } from '../../theme';
 import { Banner, BottomSheet, Icon, ListRow, Touchable } from '../../ui';
 import { useImageOutbox } from './ImageOutboxProvider';
 import type { ImageTarget } from './imageWrite';
-import { useEnqueueImage, useUnconfirmedImage } from './imageWrites';
+import { useEnqueueImage, useUnconfirmedImage } from './useImageWrites';
 import { useImageSource } from './useImageSource';
 
 const BADGE_SIZE = 26;

@@ -1,19 +1,19 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { Image } from 'expo-image';
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { meKey, teamKey } from '../../api/queryKeys';
 import { useSignOutListener } from '../../auth/AuthProvider';
-import { useMeQuery } from '../../auth/useMeQuery';
+import { useLostTeamListener } from '../../auth/useLostTeamListener';
 import { useSnackbar } from '../../ui';
 import { useImageOutbox } from './ImageOutboxProvider';
-import { useDiscardImageWrite } from './imageWrites';
+import { useDiscardImageWrite } from './useImageWrites';
 
 /** Deletes the images that this device no longer needs, or that its user may no longer see. */
 export function useImageCleanup(): void {
   useSettledWriteCleanup();
-  useFormerTeamImageCleanup();
+  useLostTeamListener(clearImageCache);
   useSignOutListener(clearImageCache);
 }
 
@@ -47,21 +47,6 @@ function useSettledWriteCleanup(): void {
     );
     void Promise.all(refetches).then(() => discardWrite(write));
   }, [discardWrite, outbox, queryClient, showSnackbar, write]);
-}
-
-function useFormerTeamImageCleanup(): void {
-  const memberships = useMeQuery().data?.memberships;
-  const previousMembershipsRef = useRef(memberships);
-
-  useEffect(() => {
-    const hasLeftTeam = previousMembershipsRef.current?.some(
-      (previous) => !memberships?.some(({ id }) => id === previous.id),
-    );
-    previousMembershipsRef.current = memberships;
-    if (hasLeftTeam) {
-      void clearImageCache();
-    }
-  }, [memberships]);
 }
 
 function clearImageCache(): Promise<unknown> {

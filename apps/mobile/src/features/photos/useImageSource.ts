@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 
 import { useAuth } from '../../auth/AuthProvider';
 import { useServices } from '../../platform/services';
-import { useUnconfirmedImage } from './imageWrites';
+import { useUnconfirmedImage } from './useImageWrites';
 
 /** Returns the photo or logo of `targetId`: one that waits for its upload, or else the one at `url`. */
 export function useImageSource(targetId: string, url: string | null): ImageSource | null {
@@ -19,7 +19,7 @@ export function useImageSource(targetId: string, url: string | null): ImageSourc
     return url === null
       ? null
       : {
-          uri: `${apiUrl.replace(/\/$/, '')}${url}`,
+          uri: `${apiUrl}${url}`,
           headers: { Authorization: `Bearer ${token}` },
         };
   }, [apiUrl, photoFiles, token, unconfirmedImage, url]);

@@ -1,14 +1,9 @@
 import type { ReactNode } from 'react';
 
 import type { Schemas } from '../../api/types';
-import { getCalendarDate, getDeviceTimeZone } from '../../lib/dates';
-import { formatDate } from '../../lib/format';
+import { formatDeviceDate } from '../../lib/format';
 import { Banner } from '../../ui';
 import { PLAN_NAMES } from './planText';
-
-function formatDeviceDate(instant: string): string {
-  return formatDate(getCalendarDate(instant, getDeviceTimeZone()), 'full');
-}
 
 /** Says when a paid plan renews, lapses or has lapsed. */
 export function SubscriptionNotice({

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useLayoutEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import type { Schemas } from '../../api/types';
-import { ActionSheet, HeaderIconButton, type SheetAction, useConfirm, useSnackbar } from '../../ui';
+import { HeaderMenu, type SheetAction, useConfirm, useSnackbar } from '../../ui';
 import { useErrorSnackbar } from '../forms/useErrorSnackbar';
 import { useIsTeamWritable } from '../teams/useIsTeamWritable';
 import { useArchivePlayerMutation, useRemovePlayerMutation } from './playerQueries';
 
-/** Adds a button to the screen's header, and renders the sheet that it opens. */
 export function PlayerMenu({ player }: { player: Schemas['Player'] }): ReactNode {
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -16,7 +15,6 @@ export function PlayerMenu({ player }: { player: Schemas['Player'] }): ReactNode
   const isWritable = useIsTeamWritable();
   const archivePlayer = useArchivePlayerMutation(player.id);
   const removePlayer = useRemovePlayerMutation(player.id);
-  const [isOpen, setIsOpen] = useState(false);
 
   async function confirmAndArchive(): Promise<void> {
     const isConfirmed = await confirm({
@@ -75,27 +73,10 @@ export function PlayerMenu({ player }: { player: Schemas['Player'] }): ReactNode
       onPress: () => void confirmAndRemove(),
     });
   }
-  const hasActions = actions.length > 0;
-
-  useLayoutEffect(() => {
-    navigation.setOptions({
-      headerRight: () =>
-        hasActions && (
-          <HeaderIconButton
-            icon="ellipsis-horizontal"
-            label="Player options"
-            onPress={() => setIsOpen(true)}
-          />
-        ),
-    });
-  }, [hasActions, navigation]);
 
   return (
-    <ActionSheet
-      visible={isOpen}
-      onClose={() => setIsOpen(false)}
-      title={player.name}
-      actions={actions}
-    />
+    actions.length > 0 && (
+      <HeaderMenu label="Player options" title={player.name} actions={actions} />
+    )
   );
 }

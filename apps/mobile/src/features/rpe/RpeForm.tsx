@@ -14,9 +14,9 @@ import { PrivacyNote } from '../wellness/PrivacyNote';
 import { calculateLoad, type Effort, formatLoad, getAnswer, type RpeAnswer } from './rpeAnswer';
 import { RpeScale } from './RpeScale';
 import { createRpePayload, rpeWrite } from './rpeWrite';
-import { useRefusedRpe } from './useRefusedRpe';
+import { useRejectedRpe } from './useRejectedRpe';
 
-/** The signed-in player's form. It starts from their entry, or from an answer that was refused. */
+/** The signed-in player's form. It starts from their entry, or from an answer that was rejected. */
 export function RpeForm({ session }: { session: LocalSession }): ReactNode {
   const playerId = useCurrentPlayerId();
   const { timeZone } = useCurrentTeam();
@@ -24,13 +24,13 @@ export function RpeForm({ session }: { session: LocalSession }): ReactNode {
   const now = useNow();
   const isOpen = isRpeFormOpen(session, now);
   const canSubmit = useIsTeamWritable() && isOpen;
-  const refusal = useRefusedRpe(session.id);
+  const rejection = useRejectedRpe(session.id);
   const [edits, setEdits] = useState<Partial<Effort>>({});
   const { save, isSaving, errorMessage } = useQueuedSave(rpeWrite, Object.keys(edits).length > 0);
 
   const previousAnswer = session.ownEntry
     ? getAnswer(session.ownEntry)
-    : refusal?.changes[0]?.answer;
+    : rejection?.changes[0]?.answer;
   const previousEffort = previousAnswer === 'absent' ? null : previousAnswer;
   const { rpe, minutes = session.plannedMinutes } = { ...previousEffort, ...edits };
   const effort = rpe === undefined ? undefined : { rpe, minutes };
@@ -66,8 +66,8 @@ export function RpeForm({ session }: { session: LocalSession }): ReactNode {
         {session.title} · {formatSessionDateTime(session.startsAt, timeZone, today)}
       </Text>
       <ReadOnlyBanner />
-      {refusal && !session.ownEntry && (
-        <Banner tone="error" title="Your answer wasn't saved" message={refusal.reason} />
+      {rejection && !session.ownEntry && (
+        <Banner tone="error" title="Your answer wasn't saved" message={rejection.reason} />
       )}
       {!isOpen && (
         <Banner

@@ -1,34 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useLayoutEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { useCurrentTeam } from '../../auth/currentTeam';
 import { useEnqueueWrite } from '../../sync/useWrites';
-import { ActionSheet, HeaderIconButton, type SheetAction, useConfirm, useSnackbar } from '../../ui';
+import { HeaderMenu, type SheetAction, useConfirm, useSnackbar } from '../../ui';
 import { ENQUEUE_FAILURE_MESSAGE } from '../outbox/enqueueFailureMessage';
 import type { LocalSession } from './sessionOverlay';
 import { type SeriesScope, sessionWrite } from './sessionWrite';
 
-/** Adds a button to the screen's header, and renders the sheet that it opens. */
 export function SessionMenu({ session }: { session: LocalSession }): ReactNode {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const showSnackbar = useSnackbar();
   const { timeZone } = useCurrentTeam();
   const enqueueWrite = useEnqueueWrite(sessionWrite);
-  const [isOpen, setIsOpen] = useState(false);
-
-  useLayoutEffect(() => {
-    navigation.setOptions({
-      headerRight: () => (
-        <HeaderIconButton
-          icon="ellipsis-horizontal"
-          label="Session options"
-          onPress={() => setIsOpen(true)}
-        />
-      ),
-    });
-    return () => navigation.setOptions({ headerRight: undefined });
-  }, [navigation]);
 
   async function confirmAndDelete(scope: SeriesScope): Promise<void> {
     const isSingle = scope === 'this';
@@ -76,12 +61,5 @@ export function SessionMenu({ session }: { session: LocalSession }): ReactNode {
     });
   }
 
-  return (
-    <ActionSheet
-      visible={isOpen}
-      onClose={() => setIsOpen(false)}
-      title={session.title}
-      actions={actions}
-    />
-  );
+  return <HeaderMenu label="Session options" title={session.title} actions={actions} />;
 }

@@ -7,6 +7,7 @@ import {
   getDayDifference,
   getIsoWeekday,
   getLocalTime,
+  MINUTE_MS,
   toInstant,
 } from '../../lib/dates';
 import type { Write } from '../../sync/writeKind';
@@ -22,7 +23,6 @@ export type LocalSession = Omit<Schemas['Session'], 'ownEntry' | 'reminderAt' | 
 
 type PayloadOf<Action> = Extract<SessionPayload, { action: Action }>;
 
-const MINUTE_MS = 60_000;
 const RPE_FORM_MINUTES = 48 * 60;
 const NO_RESULTS = { completion: null, ownEntry: null, isExcused: false };
 

@@ -1,11 +1,10 @@
 import type { Schemas } from '../../api/types';
+import { MINUTE_MS } from '../../lib/dates';
 
 type SessionTimes = Pick<
   Schemas['Session'],
   'opensAt' | 'endsAt' | 'closesAt' | 'correctableUntil'
 >;
-
-const MINUTE_MS = 60_000;
 
 /** `now` comes from `useNow`, which rounds down, so an instant in the current minute has passed. */
 function hasPassed(instant: string, now: Date): boolean {

@@ -4,6 +4,7 @@ import {
   differsFromDeviceTime,
   getCalendarDate,
   type Instant,
+  MINUTE_MS,
 } from '../../lib/dates';
 import { formatCount, formatRelativeDate, formatTime } from '../../lib/format';
 import { formatTimeZone } from '../../lib/timeZones';
@@ -32,7 +33,7 @@ export function formatSessionDateTime(
 
 /** Returns "46 h left" or "20 min left". */
 export function describeTimeLeft(closesAt: string, now: Date): string {
-  const minutes = Math.floor((Date.parse(closesAt) - now.getTime()) / 60_000);
+  const minutes = Math.floor((Date.parse(closesAt) - now.getTime()) / MINUTE_MS);
   return `${minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h`} left`;
 }
 

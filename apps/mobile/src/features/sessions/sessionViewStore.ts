@@ -1,13 +1,9 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createStore } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { createPersistedStore } from '../../lib/persistedStore';
 
 /** Holds this device's view of the Sessions tab, across restarts. */
-export const sessionViewStore = createStore(
-  persist<{ view: 'list' | 'calendar' }>(() => ({ view: 'list' }), {
-    name: 'sessionsView',
-    storage: createJSONStorage(() => AsyncStorage),
-  }),
+export const sessionViewStore = createPersistedStore<{ view: 'list' | 'calendar' }>(
+  'sessionsView',
+  { view: 'list' },
 );
 
 export function toggleSessionView(): void {

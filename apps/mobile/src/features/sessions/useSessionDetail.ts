@@ -5,8 +5,9 @@ import { ApiError } from '../../api/ApiError';
 import type { Schemas } from '../../api/types';
 import { useCurrentTeamId } from '../../auth/currentTeam';
 import type { QueryState } from '../../ui';
+import { findCachedSession } from './findCachedSession';
 import type { LocalSession } from './sessionOverlay';
-import { findCachedSession, useSessionDetailQuery } from './sessionQueries';
+import { useSessionDetailQuery } from './sessionQueries';
 import { useLocalSessions } from './useLocalSessions';
 
 export interface LocalSessionDetail {

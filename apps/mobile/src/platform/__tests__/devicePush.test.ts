@@ -4,7 +4,7 @@ import * as TaskManager from 'expo-task-manager';
 import { Platform } from 'react-native';
 
 import { devicePush } from '../devicePush';
-import { defineInboxTask } from '../inboxTask';
+import { defineBackgroundTask } from '../backgroundTask';
 
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-background-task', () => ({
@@ -126,7 +126,7 @@ test('the registered token is returned from then on', async () => {
 test('registering starts the background task', async () => {
   await devicePush.register('token');
 
-  expect(BackgroundTask.registerTaskAsync).toHaveBeenCalledWith('inboxCheck', {
+  expect(BackgroundTask.registerTaskAsync).toHaveBeenCalledWith('backgroundSync', {
     minimumInterval: 15,
   });
 });
@@ -136,7 +136,7 @@ test('unregistering leaves no notification and no task', async () => {
 
   expect(notifications.cancelAllScheduledNotificationsAsync).toHaveBeenCalled();
   expect(notifications.dismissAllNotificationsAsync).toHaveBeenCalled();
-  expect(BackgroundTask.unregisterTaskAsync).toHaveBeenCalledWith('inboxCheck');
+  expect(BackgroundTask.unregisterTaskAsync).toHaveBeenCalledWith('backgroundSync');
 });
 
 test('the tap that started the app is handled and cleared', () => {
@@ -159,13 +159,13 @@ test('a tap while the app runs is handled', () => {
 });
 
 test('a failed inbox check is reported to the system', async () => {
-  defineInboxTask(() => Promise.reject(new Error('offline')));
+  defineBackgroundTask(() => Promise.reject(new Error('offline')));
   const executeTask = jest.mocked(TaskManager.defineTask).mock.calls[0]?.[1];
 
   const result: unknown = await executeTask?.({
     data: null,
     error: null,
-    executionInfo: { eventId: '1', taskName: 'inboxCheck' },
+    executionInfo: { eventId: '1', taskName: 'backgroundSync' },
   });
 
   expect(result).toBe(BackgroundTask.BackgroundTaskResult.Failed);

@@ -204,3 +204,16 @@ test('every write is stored once and in order, under any faults and restarts', a
 
   await fc.assert(scenario, { seed: 20270311, numRuns: 50 });
 });
+
+test.each([
+  ['team-1', []],
+  ['team-2', ['synced']],
+])('deleting the synced writes of %s leaves %j of team-1', async (teamId, expected) => {
+  server.on(ROUTE, buildWellnessEntry());
+  const outbox = await startOutbox();
+  await enqueueEntry(outbox);
+
+  await outbox.deleteSyncedWrites(teamId);
+
+  expect(listStatuses(outbox)).toEqual(expected);
+});

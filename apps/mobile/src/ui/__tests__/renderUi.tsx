@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { NavigationContainer } from '@react-navigation/native';
 import { render } from '@testing-library/react-native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -11,7 +12,9 @@ beforeAll(() => Ionicons.loadFont());
 function Providers({ children }: PropsWithChildren) {
   return (
     <GestureHandlerRootView>
-      <UiProvider>{children}</UiProvider>
+      <UiProvider>
+        <NavigationContainer>{children}</NavigationContainer>
+      </UiProvider>
     </GestureHandlerRootView>
   );
 }

@@ -1,10 +1,10 @@
 import { isOfKind, useRejectedWrites } from '../../sync/useWrites';
 import { type RpeChange, rpeWrite } from './rpeWrite';
 
-type RefusedRpe = { reason: string; changes: RpeChange[] };
+type RejectedRpe = { reason: string; changes: RpeChange[] };
 
 /** Returns the latest RPE write for the session that is under "Not saved". */
-export function useRefusedRpe(sessionId: string): RefusedRpe | undefined {
+export function useRejectedRpe(sessionId: string): RejectedRpe | undefined {
   return useRejectedWrites()
     .flatMap((write) =>
       isOfKind(write, rpeWrite) && write.payload.sessionId === sessionId
