@@ -9,6 +9,9 @@ const CSS_BY_FILE_NAME = {
   'icon.png': 'body { background: #3CC8F0 }',
   // Android shows only the central 61% of an adaptive icon's foreground for certain.
   'adaptive-icon.png': 'rect { display: none } svg { scale: 0.72 }',
+  // Android draws a notification's icon from its alpha channel alone.
+  'notification-icon.png':
+    'rect { display: none } svg { scale: 1.45; filter: brightness(0) invert(1) }',
   'splash-icon.png': '',
 };
 
