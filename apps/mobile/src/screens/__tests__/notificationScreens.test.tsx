@@ -55,7 +55,9 @@ describe('the inbox', () => {
 
     await pressButton('Choose your notifications');
 
-    expect(await screen.findAllByRole('switch')).toHaveLength(5);
+    expect(
+      await screen.findAllByLabelText(/(warnings|completion|summary|reminders)$/),
+    ).toHaveLength(5);
   });
 });
 
