@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
 import type { Schemas } from '../../api/types';
-import { formatCount, formatDate } from '../../lib/format';
+import { formatCount, formatDate, formatRelativeDate } from '../../lib/format';
 import { useToday } from '../../sync/useNow';
 import { Button, Divider, Icon, ListRow, Stack, Text } from '../../ui';
 import { formatRatio, HIGH_LOAD_RATIO } from '../load/loadText';
@@ -51,7 +51,7 @@ export function ProjectionResult({ projection }: { projection: Projection }): Re
               <ListRow
                 title={player.name}
                 subtitle={[
-                  `Peak ${date === today ? 'today' : formatDate(date)}`,
+                  formatRelativeDate(date, today),
                   currentRatio !== null && `now ${formatRatio(currentRatio)}`,
                   isProvisional && 'provisional',
                 ]
