@@ -1,3 +1,4 @@
+use diesel::pg::sql_state::T_R_DEADLOCK_DETECTED;
 use diesel::result::{DatabaseErrorKind, Error as DieselError};
 use diesel_async::pooled_connection::deadpool::PoolError;
 use serde::Serialize;
@@ -41,6 +42,8 @@ pub enum AppError {
     EmailUnavailable(#[source] anyhow::Error),
     #[error("the media store is unavailable")]
     MediaUnavailable(#[source] std::io::Error),
+    #[error("the transaction conflicted with a concurrent one; retry the request")]
+    TransactionConflict(#[source] DieselError),
     #[error("the database is unavailable")]
     DatabaseUnavailable(#[source] anyhow::Error),
     #[error("internal error")]
@@ -90,15 +93,22 @@ impl From<DieselError> for AppError {
             UniqueViolation,
         };
         match error {
-            // Services check references first, so a violation means a concurrent deletion.
-            DieselError::NotFound | DieselError::DatabaseError(ForeignKeyViolation, _) => {
-                Self::NotFound
+            DieselError::NotFound => Self::NotFound,
+            // Services check references first, so a violation means a concurrent deletion. The
+            // deleted row can be incidental, such as a notification's recipient, so only a retry
+            // shows whether the request is still valid.
+            DieselError::DatabaseError(ForeignKeyViolation | SerializationFailure, _) => {
+                Self::TransactionConflict(error)
+            }
+            DieselError::DatabaseError(_, ref info)
+                if info.sqlstate() == Some(T_R_DEADLOCK_DETECTED) =>
+            {
+                Self::TransactionConflict(error)
             }
             DieselError::DatabaseError(UniqueViolation, _) => Conflict::AlreadyExists.into(),
-            DieselError::DatabaseError(
-                ClosedConnection | UnableToSendCommand | SerializationFailure,
-                _,
-            ) => Self::DatabaseUnavailable(error.into()),
+            DieselError::DatabaseError(ClosedConnection | UnableToSendCommand, _) => {
+                Self::DatabaseUnavailable(error.into())
+            }
             _ => Self::Internal(error.into()),
         }
     }

@@ -25,7 +25,7 @@ pub async fn seed_notifications(
         }
     }
 
-    let midnight = team.time_zone.zone().to_timestamp(today.into())?;
+    let midnight = team.time_zone.get_day_start(today)?;
     diesel::update(notifications::table)
         .filter(notifications::team_id.eq(team.id).and(notifications::created_at.lt(midnight)))
         .filter(notifications::kind.ne(NotificationKind::WeeklySummary))

@@ -113,7 +113,7 @@ pub async fn seed_sessions(
                     create_series(connection, team, weekly_session, first_date).await?;
                 }
             }
-            let since = resolve_local_time(&team.time_zone, first_date, Time::midnight())?;
+            let since = team.time_zone.get_day_start(first_date)?;
             let rows = schedule.list_starting_in(connection, since..now).await?;
             let ended_sessions: Vec<_> = (rows.iter().map(|row| &row.session))
                 .filter(|session| session.ends_at <= now && find_weekly_session(session).is_some())

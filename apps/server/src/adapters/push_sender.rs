@@ -3,7 +3,8 @@ use itertools::Itertools;
 use uuid::Uuid;
 
 use crate::db::connection::Connection;
-use crate::db::user_events::{MAX_USER_IDS_PER_EVENT, UserEvent, publish_user_event};
+use crate::db::events::MAX_IDS_PER_EVENT;
+use crate::db::user_events::{UserEvent, publish_user_event};
 use crate::error::AppResult;
 
 /// One notification for one device.
@@ -28,7 +29,7 @@ pub struct SocketPushSender;
 impl PushSender for SocketPushSender {
     async fn send_pushes(&self, connection: &mut Connection, pushes: &[Push]) -> AppResult<()> {
         let user_ids = pushes.iter().map(|push| push.user_id).unique().collect_vec();
-        for chunk in user_ids.chunks(MAX_USER_IDS_PER_EVENT) {
+        for chunk in user_ids.chunks(MAX_IDS_PER_EVENT) {
             publish_user_event(connection, &UserEvent::InboxChanged(chunk.to_vec())).await?;
         }
         Ok(())

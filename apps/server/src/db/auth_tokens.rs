@@ -49,3 +49,9 @@ pub async fn delete_tokens_unused_since(
         .execute(connection)
         .await
 }
+
+pub async fn delete_user_tokens(connection: &mut Connection, user_id: Uuid) -> QueryResult<usize> {
+    diesel::delete(auth_tokens::table.filter(auth_tokens::user_id.eq(user_id)))
+        .execute(connection)
+        .await
+}

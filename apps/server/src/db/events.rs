@@ -1,5 +1,7 @@
 //! Change events for live updates. They name what changed and hold no values.
 
+use std::collections::BTreeSet;
+
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
@@ -7,6 +9,8 @@ use super::prelude::*;
 use crate::error::AppResult;
 
 pub const TEAM_EVENT_CHANNEL: &str = "team_events";
+/// A NOTIFY payload is limited to 8,000 bytes.
+pub const MAX_IDS_PER_EVENT: usize = 150;
 
 #[derive(Debug, Clone, Copy, PartialEq, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -24,7 +28,7 @@ pub enum Topic {
 #[derive(Debug, Clone, PartialEq, Serialize, Deserialize)]
 pub enum Audience {
     Staff,
-    /// At most 150 ids, because a NOTIFY payload is limited to 8,000 bytes.
+    /// At most `MAX_IDS_PER_EVENT` ids.
     StaffAndPlayers(Vec<Uuid>),
     WholeTeam,
 }
@@ -49,5 +53,18 @@ pub async fn publish_event(
         .bind::<sql_types::Text, _>(serde_json::to_string(&TeamEvent { team_id, topic, audience })?)
         .execute(connection)
         .await?;
+    Ok(())
+}
+
+/// Publishes to staff and to any number of players. Publishes nothing without players.
+pub async fn publish_to_players(
+    connection: &mut Connection,
+    team_id: Uuid,
+    topic: Topic,
+    player_ids: BTreeSet<Uuid>,
+) -> AppResult<()> {
+    for chunk in Vec::from_iter(player_ids).chunks(MAX_IDS_PER_EVENT) {
+        publish_event(connection, team_id, topic, Audience::StaffAndPlayers(chunk.into())).await?;
+    }
     Ok(())
 }

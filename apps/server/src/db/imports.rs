@@ -5,7 +5,6 @@ use std::ops::RangeInclusive;
 
 use sql_types::{Array, Bool, Nullable, SmallInt, Text, Timestamptz};
 
-use super::players::Player;
 use super::prelude::*;
 use super::prepared_sql::PreparedSql;
 use super::schema::{players, rpe_entries, wellness_entries};
@@ -21,23 +20,6 @@ pub struct ImportOrigin<'a> {
     pub team: &'a Team,
     pub user_id: Uuid,
     pub now: Timestamp,
-}
-
-/// Includes archived and removed players.
-pub async fn list_team_players(
-    connection: &mut Connection,
-    team_id: Uuid,
-) -> QueryResult<Vec<Player>> {
-    Player::query().filter(players::team_id.eq(team_id)).load(connection).await
-}
-
-/// Locks in the order of the ids, like every writer that locks several players.
-pub async fn lock_team_players(
-    connection: &mut Connection,
-    team_id: Uuid,
-) -> QueryResult<Vec<Player>> {
-    let query = Player::query().filter(players::team_id.eq(team_id)).order(players::id);
-    query.for_no_key_update().load(connection).await
 }
 
 pub async fn set_player_position(
@@ -195,9 +177,9 @@ fn start_insert<Values>(
     get_date: fn(&Values) -> Date,
 ) -> PreparedSql<'static> {
     let dates = collect_column(changes, |change| get_date(&change.values));
-    let zone = origin.team.time_zone.zone();
+    let time_zone = &origin.team.time_zone;
     let capture_times =
-        collect_column(&dates, |date| zone.to_timestamp((*date).into()).unwrap_or(origin.now));
+        collect_column(&dates, |date| time_zone.get_day_start(*date).unwrap_or(origin.now));
     prepare_sql(sql)
         .bind::<sql_types::Uuid, _>(origin.team.id)
         .bind::<sql_types::Uuid, _>(origin.user_id)

@@ -3,6 +3,7 @@ use super::prelude::*;
 use super::schema::{memberships, players, teams, users};
 use super::subscriptions::is_over_team_limit;
 use super::teams::Team;
+use super::users::User;
 use crate::domain::membership::{InviteEmailStatus, MembershipStatus, Role};
 
 /// A user's role in a team, or an invite to take that role.
@@ -128,92 +129,6 @@ pub async fn list_staff_display_names(
         .await
 }
 
-pub async fn find_invite_for_update(
-    connection: &mut Connection,
-    invite_code: &str,
-    now: Timestamp,
-) -> QueryResult<Option<Membership>> {
-    Membership::query()
-        .filter(memberships::invite_code.eq(invite_code))
-        .filter(memberships::invite_expires_at.gt(now))
-        .for_update()
-        .get_result(connection)
-        .await
-        .optional()
-}
-
-pub async fn activate_membership(
-    connection: &mut Connection,
-    membership_id: Uuid,
-    user_id: Uuid,
-) -> QueryResult<usize> {
-    diesel::update(memberships::table.find(membership_id))
-        .set((
-            memberships::user_id.eq(user_id),
-            memberships::status.eq(MembershipStatus::Active),
-            memberships::invite_code.eq(None::<String>),
-            memberships::invite_expires_at.eq(None::<Timestamp>),
-            memberships::invited_email.eq(None::<String>),
-            memberships::invite_email_status.eq(None::<InviteEmailStatus>),
-        ))
-        .execute(connection)
-        .await
-}
-
-pub async fn delete_player_invite(
-    connection: &mut Connection,
-    player_id: Uuid,
-) -> QueryResult<usize> {
-    diesel::delete(memberships::table)
-        .filter(memberships::player_id.eq(player_id))
-        .filter(memberships::status.eq(MembershipStatus::Invited))
-        .execute(connection)
-        .await
-}
-
-pub async fn delete_staff_invite(
-    connection: &mut Connection,
-    team_id: Uuid,
-    email: &str,
-) -> QueryResult<usize> {
-    diesel::delete(memberships::table)
-        .filter(memberships::team_id.eq(team_id).and(memberships::role.eq(Role::Staff)))
-        .filter(memberships::status.eq(MembershipStatus::Invited))
-        .filter(memberships::invited_email.eq(email))
-        .execute(connection)
-        .await
-}
-
-pub async fn set_invited_email(
-    connection: &mut Connection,
-    player_id: Uuid,
-    email: Option<&str>,
-) -> QueryResult<usize> {
-    diesel::update(memberships::table)
-        .filter(memberships::player_id.eq(player_id))
-        .filter(memberships::status.eq(MembershipStatus::Invited))
-        .set((
-            memberships::invited_email.eq(email),
-            memberships::invite_email_status.eq(None::<InviteEmailStatus>),
-        ))
-        .execute(connection)
-        .await
-}
-
-/// Does nothing when the invite was redeemed, revoked or readdressed since `email` was read.
-pub async fn set_invite_email_status(
-    connection: &mut Connection,
-    invite_id: Uuid,
-    email: &str,
-    status: InviteEmailStatus,
-) -> QueryResult<usize> {
-    diesel::update(memberships::table.find(invite_id))
-        .filter(memberships::invited_email.eq(email))
-        .set(memberships::invite_email_status.eq(status))
-        .execute(connection)
-        .await
-}
-
 /// Lists the team's active players by name, each with their active membership or pending invite.
 pub async fn list_player_memberships(
     connection: &mut Connection,
@@ -253,5 +168,20 @@ pub async fn set_role(
     diesel::update(memberships::table.find(membership_id))
         .set(memberships::role.eq(role))
         .execute(connection)
+        .await
+}
+
+/// Lists the owner, then the staff and their pending invites, oldest first. An invite has no user.
+pub async fn list_staff_memberships(
+    connection: &mut Connection,
+    team_id: Uuid,
+) -> QueryResult<Vec<(Membership, Option<User>)>> {
+    memberships::table
+        .left_join(users::table)
+        .filter(memberships::team_id.eq(team_id).and(memberships::role.ne(Role::Player)))
+        .filter(memberships::status.ne(MembershipStatus::Removed))
+        .order((memberships::role.ne(Role::Owner), memberships::created_at, memberships::id))
+        .select((Membership::as_select(), Option::<User>::as_select()))
+        .load(connection)
         .await
 }

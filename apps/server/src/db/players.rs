@@ -19,6 +19,10 @@ impl Player {
     pub fn is_active(&self) -> bool {
         self.archived_at.is_none()
     }
+
+    pub fn was_archived_by(&self, timestamp: Timestamp) -> bool {
+        self.archived_at.is_some_and(|archived_at| archived_at <= timestamp)
+    }
 }
 
 pub async fn find_player(
@@ -120,4 +124,21 @@ async fn open_active_period(
         .execute(connection)
         .await?;
     Ok(())
+}
+
+/// Includes archived and removed players.
+pub async fn list_team_players(
+    connection: &mut Connection,
+    team_id: Uuid,
+) -> QueryResult<Vec<Player>> {
+    Player::query().filter(players::team_id.eq(team_id)).load(connection).await
+}
+
+/// Locks in the order of the ids, like every writer that locks several players.
+pub async fn lock_team_players(
+    connection: &mut Connection,
+    team_id: Uuid,
+) -> QueryResult<Vec<Player>> {
+    let query = Player::query().filter(players::team_id.eq(team_id)).order(players::id);
+    query.for_no_key_update().load(connection).await
 }

@@ -2,10 +2,10 @@ use diesel::deserialize::{self, FromSql};
 use diesel::pg::{Pg, PgValue};
 use diesel::serialize::{self, Output, ToSql};
 
+use super::players::lock_team_players;
 use super::prelude::*;
-use super::schema::{completion_checks, players, teams, wellness_entries};
+use super::schema::{completion_checks, sessions, teams};
 use crate::domain::calendar::TeamTimeZone;
-use crate::domain::wellness::ItemScores;
 
 #[derive(Debug, Clone, HasQuery, Insertable)]
 #[diesel(table_name = teams)]
@@ -60,8 +60,12 @@ pub async fn update_team_details(
     connection: &mut Connection,
     team_id: Uuid,
     details: &TeamDetails,
-) -> QueryResult<usize> {
-    diesel::update(teams::table.find(team_id)).set(details).execute(connection).await
+) -> QueryResult<Team> {
+    diesel::update(teams::table.find(team_id))
+        .set(details)
+        .returning(Team::as_returning())
+        .get_result(connection)
+        .await
 }
 
 pub async fn set_low_wellness_threshold(
@@ -99,28 +103,14 @@ pub async fn set_owner(
 
 /// Deletes the team and, through foreign keys, every row that refers to it.
 pub async fn delete_team(connection: &mut Connection, team_id: Uuid) -> QueryResult<usize> {
-    // An entry write locks its player and then references the team. The same order here avoids a
-    // deadlock with it.
-    diesel::delete(players::table.filter(players::team_id.eq(team_id))).execute(connection).await?;
+    // An entry write locks its session, then its players, and then references the team. The same
+    // order here avoids a deadlock with it.
+    let team_sessions = sessions::table.filter(sessions::team_id.eq(team_id));
+    team_sessions.select(sessions::id).for_no_key_update().execute(connection).await?;
+    lock_team_players(connection, team_id).await?;
     // This queue has no foreign key.
     diesel::delete(completion_checks::table.filter(completion_checks::team_id.eq(team_id)))
         .execute(connection)
         .await?;
     diesel::delete(teams::table.find(team_id)).execute(connection).await
-}
-
-/// Lists the answers of the team's wellness entries from `first_date` to `last_date`, inclusive.
-pub async fn list_item_scores(
-    connection: &mut Connection,
-    team_id: Uuid,
-    first_date: Date,
-    last_date: Date,
-) -> QueryResult<Vec<ItemScores>> {
-    use wellness_entries::{date, fatigue, mood, pain, sleep, stress};
-    let rows: Vec<(i16, i16, i16, i16, i16)> = wellness_entries::table
-        .filter(wellness_entries::team_id.eq(team_id).and(date.between(first_date, last_date)))
-        .select((sleep, pain, fatigue, stress, mood))
-        .load(connection)
-        .await?;
-    Ok(rows.into_iter().map(|row| ItemScores::from_array(row.into())).collect())
 }

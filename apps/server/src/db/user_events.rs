@@ -10,8 +10,6 @@ use crate::domain::membership::{MembershipStatus, Role};
 use crate::error::AppResult;
 
 pub const USER_EVENT_CHANNEL: &str = "user_events";
-/// A NOTIFY payload is limited to 8,000 bytes.
-pub const MAX_USER_IDS_PER_EVENT: usize = 150;
 
 #[derive(Debug, Serialize, Deserialize)]
 pub enum UserEvent {

@@ -46,3 +46,25 @@ pub async fn find_or_insert_user(
         .get_result(connection)
         .await
 }
+
+/// Until the transaction ends, this also blocks the insertion of any row that refers to the user.
+pub async fn lock_user(connection: &mut Connection, user_id: Uuid) -> QueryResult<User> {
+    User::query().find(user_id).for_update().get_result(connection).await
+}
+
+pub async fn set_display_name(
+    connection: &mut Connection,
+    user_id: Uuid,
+    display_name: &str,
+) -> QueryResult<User> {
+    diesel::update(users::table.find(user_id))
+        .set(users::display_name.eq(display_name))
+        .returning(User::as_returning())
+        .get_result(connection)
+        .await
+}
+
+/// Cascades to the user's credentials, tokens, memberships, subscription and notifications.
+pub async fn delete_user(connection: &mut Connection, user_id: Uuid) -> QueryResult<usize> {
+    diesel::delete(users::table.find(user_id)).execute(connection).await
+}

@@ -184,3 +184,19 @@ pub async fn list_latest_unread_comments(
     .load(connection)
     .await
 }
+
+/// Lists the answers of the team's wellness entries from `first_date` to `last_date`, inclusive.
+pub async fn list_item_scores(
+    connection: &mut Connection,
+    team_id: Uuid,
+    first_date: Date,
+    last_date: Date,
+) -> QueryResult<Vec<ItemScores>> {
+    use wellness_entries::{date, fatigue, mood, pain, sleep, stress};
+    let rows: Vec<(i16, i16, i16, i16, i16)> = wellness_entries::table
+        .filter(wellness_entries::team_id.eq(team_id).and(date.between(first_date, last_date)))
+        .select((sleep, pain, fatigue, stress, mood))
+        .load(connection)
+        .await?;
+    Ok(rows.into_iter().map(|row| ItemScores::from_array(row.into())).collect())
+}

@@ -7,6 +7,9 @@ use super::body_region::BodyRegions;
 use super::bounded::bounded_text;
 use super::wellness::{Baseline, ItemScores};
 
+/// Per player and date, because the alerts of one date share their notes.
+pub const MAX_NOTE_COUNT: usize = 50;
+
 bounded_text!(AlertNoteText, 1..=500, Multiple);
 
 /// In order of urgency.

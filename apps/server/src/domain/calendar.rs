@@ -5,7 +5,7 @@ use std::str::FromStr;
 use diesel::deserialize::FromSqlRow;
 use diesel::expression::AsExpression;
 use jiff::civil::Date;
-use jiff::tz::TimeZone;
+use jiff::tz::{TimeZone, TimeZoneDatabase};
 use jiff::{Timestamp, ToSpan};
 use serde::Deserialize;
 use utoipa::ToSchema;
@@ -105,6 +105,11 @@ impl TeamTimeZone {
     pub fn get_local_date(&self, timestamp: Timestamp) -> Date {
         self.zone.to_datetime(timestamp).date()
     }
+
+    /// Returns the first instant of `date`, also where a clock change skips midnight.
+    pub fn get_day_start(&self, date: Date) -> Result<Timestamp, jiff::Error> {
+        self.zone.to_timestamp(date.into())
+    }
 }
 
 impl TryFrom<String> for TeamTimeZone {
@@ -112,7 +117,9 @@ impl TryFrom<String> for TeamTimeZone {
 
     fn try_from(name: String) -> Result<Self, Self::Error> {
         let create_error = || InvalidValue("must be an IANA time zone name".to_owned());
-        let zone = TimeZone::get(&name).map_err(|_| create_error())?;
+        // The host's database can differ between processes, and a stored name that one of them
+        // lacks would fail every job batch that contains the team.
+        let zone = TimeZoneDatabase::bundled().get(&name).map_err(|_| create_error())?;
         let name = zone.iana_name().ok_or_else(create_error)?.to_owned();
         Ok(Self { name, zone })
     }

@@ -67,7 +67,7 @@ async fn export_personal_data(
 #[utoipa::path(responses((status = 204, description = "All of the caller's bearer tokens were revoked")))]
 #[post("/auth/signout/all")]
 async fn sign_out_all_devices(state: Data<AppState>, caller: Caller) -> AppResult<HttpResponse> {
-    db::account::delete_user_tokens(&mut *state.pool.get().await?, caller.user_id).await?;
+    db::auth_tokens::delete_user_tokens(&mut *state.pool.get().await?, caller.user_id).await?;
     Ok(HttpResponse::NoContent().finish())
 }
 

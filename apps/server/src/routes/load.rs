@@ -1,4 +1,3 @@
-use jiff::civil::Time;
 use utoipa::IntoParams;
 
 use super::prelude::*;
@@ -7,7 +6,6 @@ use crate::db::connection::Connection;
 use crate::domain::calendar::{BoundedDate, list_dates};
 use crate::domain::completion::Completion;
 use crate::domain::load::{LoadMetrics, get_chronic_start};
-use crate::domain::session::resolve_local_time;
 use crate::services::access::TeamAccess;
 
 const MAX_LOAD_DAY_COUNT: i32 = 366;
@@ -39,7 +37,7 @@ impl LoadTrend {
         now: Timestamp,
     ) -> AppResult<Self> {
         let (from, to) = (get_chronic_start(access.today), access.today);
-        let since = resolve_local_time(&access.team.time_zone, from, Time::midnight())?;
+        let since = access.team.time_zone.get_day_start(from)?;
         let history = db::load::get_load_history(connection, player_id, to, to).await?;
         let forms = db::sessions::schedule::count_player_forms(
             connection,

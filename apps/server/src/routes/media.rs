@@ -60,7 +60,7 @@ async fn upload_media(
             return Err(AppError::invalid_input("playerId", reason));
         }
     };
-    let url = services::media::upload_image(&state, caller, owner, form.file.data).await?;
+    let url = services::media::upload_image(&state, caller, owner, form.file.data.into()).await?;
     Ok(Json(MediaResponse { url }))
 }
 

@@ -6,6 +6,7 @@ mod alerts;
 pub mod auth;
 mod availability;
 mod dashboard;
+mod device_tokens;
 mod external_training;
 pub mod http;
 mod imports;
@@ -30,6 +31,7 @@ mod staff;
 mod tags;
 mod team_settings;
 mod teams;
+mod weekly_summary;
 mod wellness;
 
 use utoipa_actix_web::service_config::ServiceConfig;
@@ -42,6 +44,7 @@ pub fn configure_routes(config: &mut ServiceConfig) {
         .configure(auth::configure_routes)
         .configure(availability::configure_routes)
         .configure(dashboard::configure_routes)
+        .configure(device_tokens::configure_routes)
         .configure(external_training::configure_routes)
         .configure(imports::configure_routes)
         .configure(invites::configure_routes)
@@ -64,6 +67,7 @@ pub fn configure_routes(config: &mut ServiceConfig) {
         .configure(tags::configure_routes)
         .configure(team_settings::configure_routes)
         .configure(teams::configure_routes)
+        .configure(weekly_summary::configure_routes)
         .configure(wellness::configure_routes);
 }
 

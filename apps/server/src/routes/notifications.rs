@@ -1,58 +1,18 @@
-use super::http::authentication::Authentication;
 use super::http::pagination::{Page, PageQuery};
 use super::prelude::*;
-use crate::db::device_tokens::{Device, NotificationToggles};
 use crate::db::notifications::InboxRow;
-use crate::domain::calendar::{BoundedDate, BoundedTimestamp};
-use crate::domain::notification::{
-    DevicePlatform, DeviceToken, NotificationCategory, NotificationId, NotificationKind,
-};
-use crate::domain::report::period::Period;
-use crate::domain::report::{ReportRow, ReportSeries};
+use crate::domain::calendar::BoundedTimestamp;
+use crate::domain::notification::{NotificationCategory, NotificationId, NotificationKind};
 use crate::services::notifications::device_reminders::{DeviceReminder, list_device_reminders};
 use crate::services::notifications::remind_missing::{ReminderResult, remind_missing_players};
-use crate::services::notifications::weekly_summary::load_week;
 
 pub fn configure_routes(config: &mut ServiceConfig) {
     config
-        .service(register_device_token)
         .service(list_notifications)
         .service(mark_notifications_received)
         .service(mark_notifications_read)
         .service(list_reminders)
-        .service(remind_missing)
-        .service(get_weekly_summary);
-}
-
-#[derive(Deserialize, ToSchema)]
-struct DeviceTokenRequest {
-    token: DeviceToken,
-    platform: DevicePlatform,
-    /// All are on when absent.
-    #[serde(default)]
-    toggles: NotificationToggles,
-}
-
-#[utoipa::path(
-    request_body = DeviceTokenRequest,
-    responses((status = 204, description = "The device belongs to the caller until they sign out"))
-)]
-#[post("/device-tokens")]
-async fn register_device_token(
-    state: Data<AppState>,
-    Authentication { caller, token_id }: Authentication,
-    JsonBody(body): JsonBody<DeviceTokenRequest>,
-) -> AppResult<HttpResponse> {
-    let device = Device {
-        token: body.token.into_string(),
-        user_id: caller.user_id,
-        auth_token_id: Some(token_id),
-        platform: body.platform,
-        toggles: body.toggles,
-        updated_at: caller.now,
-    };
-    db::device_tokens::upsert_device(&mut *state.pool.get().await?, &device).await?;
-    Ok(HttpResponse::NoContent().finish())
+        .service(remind_missing);
 }
 
 /// What a device shows, and where a tap leads.
@@ -218,32 +178,4 @@ async fn remind_missing(
     id: Path<Uuid>,
 ) -> AppResult<Json<ReminderResult>> {
     Ok(Json(remind_missing_players(&mut *state.pool.get().await?, caller, *id).await?))
-}
-
-#[derive(Serialize, ToSchema)]
-struct WeeklySummary {
-    period: Period,
-    /// Its buckets are the 7 days.
-    team: ReportSeries,
-    players: Vec<ReportRow>,
-}
-
-#[utoipa::path(responses(
-    (status = 200, description = "One finished week, Monday to Sunday", body = WeeklySummary)
-))]
-#[get("/teams/{id}/weekly-summaries/{monday}")]
-async fn get_weekly_summary(
-    state: Data<AppState>,
-    caller: Caller,
-    path: Path<(Uuid, BoundedDate)>,
-) -> AppResult<Json<WeeklySummary>> {
-    let (id, monday) = *path;
-    let connection = &mut *state.pool.get().await?;
-    let access = authorize_team(connection, caller, id, Permission::Read(Role::Staff)).await?;
-    let week = load_week(connection, access, monday.get(), caller.now).await?;
-    Ok(Json(WeeklySummary {
-        period: week.scope.period,
-        team: week.calculate_series(&week.players),
-        players: week.calculate_rows(),
-    }))
 }

@@ -46,7 +46,7 @@ async fn list_staff(
     let connection = &mut *state.pool.get().await?;
     let access = authorize_team(connection, caller, *id, Permission::Read(Role::Staff)).await?;
     let mut staff = StaffList::default();
-    for (membership, user) in db::staff::list_staff_memberships(connection, *id).await? {
+    for (membership, user) in db::memberships::list_staff_memberships(connection, *id).await? {
         if let Some(user) = user {
             staff.members.push(StaffMember {
                 membership_id: membership.id,

@@ -90,7 +90,8 @@ async fn get_threshold_preview(
     let connection = &mut *state.pool.get().await?;
     let access = authorize_team(connection, caller, *id, Permission::Read(Role::Staff)).await?;
     let first_date = add_days(access.today, 1 - PREVIEW_DAY_COUNT);
-    let entries = db::teams::list_item_scores(connection, *id, first_date, access.today).await?;
+    let entries =
+        db::wellness_entries::list_item_scores(connection, *id, first_date, access.today).await?;
     let options = LOW_WELLNESS_THRESHOLD_RANGE.map(|threshold| ThresholdOption {
         threshold,
         flagged_count: entries.iter().filter(|items| items.is_low(threshold)).count(),

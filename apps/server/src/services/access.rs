@@ -168,3 +168,14 @@ pub async fn list_accessible_teams(
         .map(|team_membership| TeamAccess::new(team_membership, caller.now))
         .collect()
 }
+
+/// Authorizes under the team's lock, so that a concurrent change of role is either seen or waits.
+pub async fn lock_and_authorize_team(
+    connection: &mut Connection,
+    caller: Caller,
+    team_id: Uuid,
+    permission: Permission,
+) -> AppResult<TeamAccess> {
+    db::teams::lock_team(connection, team_id).await?;
+    authorize_team(connection, caller, team_id, permission).await
+}

@@ -28,7 +28,7 @@ pub async fn rename_user(
     connection
         .transaction(async |connection| {
             publish_membership_changes(connection, caller).await?;
-            Ok(db::account::set_display_name(connection, caller.user_id, display_name.as_str())
+            Ok(db::users::set_display_name(connection, caller.user_id, display_name.as_str())
                 .await?)
         })
         .await
@@ -54,7 +54,7 @@ pub async fn export_personal_data(state: &AppState, caller: Caller) -> AppResult
 pub async fn delete_account(state: &AppState, caller: Caller) -> AppResult<()> {
     (state.pool.get().await?)
         .transaction(async |connection| {
-            let user = db::account::lock_user(connection, caller.user_id).await?;
+            let user = db::users::lock_user(connection, caller.user_id).await?;
             if db::account::owns_any_team(connection, user.id).await? {
                 return Err(Conflict::UserOwnsTeam.into());
             }
@@ -67,7 +67,7 @@ pub async fn delete_account(state: &AppState, caller: Caller) -> AppResult<()> {
             db::account::erase_invited_email(connection, &user.email).await?;
             db::sign_in_codes::delete_code(connection, &user.email).await?;
             publish_membership_changes(connection, caller).await?;
-            db::account::delete_user(connection, user.id).await?;
+            db::users::delete_user(connection, user.id).await?;
             AppResult::Ok(())
         })
         .await?;
@@ -88,7 +88,7 @@ async fn erase_player_identity(
     db::wellness_entries::erase_pain_regions(connection, player_id).await?;
     db::availability::erase_notes(connection, player_id).await?;
     db::media::clear_image(connection, ImageOwner::Player(player_id)).await?;
-    db::memberships::delete_player_invite(connection, player_id).await?;
+    db::invites::delete_player_invite(connection, player_id).await?;
     assign_tags(connection, player.team_id, player_id, &[]).await?;
     publish_event(connection, player.team_id, Topic::Players, Audience::Staff).await
 }

@@ -10,9 +10,9 @@ use crate::db;
 use crate::db::alert_notes::AlertNote;
 use crate::db::connection::Connection;
 use crate::db::events::{Audience, Topic, publish_event};
-use crate::domain::alert::AlertNoteText;
+use crate::domain::alert::{AlertNoteText, MAX_NOTE_COUNT};
 use crate::domain::membership::Role;
-use crate::error::{AppResult, Conflict};
+use crate::error::{AppError, AppResult, Conflict};
 
 pub struct NewAlertNote {
     pub id: Uuid,
@@ -32,6 +32,12 @@ pub async fn add_note(
     // Account deletion removes the player and erases these notes; a queued note must not follow it.
     if db::players::lock_player(connection, alert.player_id).await?.removed_at.is_some() {
         return Err(Conflict::PlayerArchived.into());
+    }
+    let notes =
+        db::alert_notes::list_notes_of_date(connection, alert.player_id, alert.date).await?;
+    if notes.len() >= MAX_NOTE_COUNT {
+        let reason = format!("an alert has at most {MAX_NOTE_COUNT} notes");
+        return Err(AppError::invalid_input("text", reason));
     }
     let note = AlertNote {
         id: note.id,

@@ -96,7 +96,7 @@ async fn lock_target(
     let (access, _) =
         authorize_player(connection, caller, player_id, Permission::Write(Role::Player)).await?;
     let player = lock_roster_player(connection, player_id).await?;
-    if player.archived_at.is_some_and(|archived_at| archived_at <= captured_at) {
+    if player.was_archived_by(captured_at) {
         return Err(Conflict::PlayerArchived.into());
     }
     let stored_entry = db::rpe_entries::find_entry(connection, entry_id).await?;

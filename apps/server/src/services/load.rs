@@ -3,47 +3,43 @@
 use std::collections::BTreeSet;
 
 use jiff::Timestamp;
-use jiff::civil::{Date, Time};
+use jiff::civil::Date;
 use uuid::Uuid;
 
 use crate::db;
 use crate::db::alerts::{Alert, AlertRange, NewAlert};
 use crate::db::connection::Connection;
-use crate::db::events::{Audience, Topic, publish_event};
+use crate::db::events::{Audience, Topic, publish_event, publish_to_players};
 use crate::db::players::Player;
 use crate::db::teams::Team;
 use crate::domain::alert::{AlertKind, AlertResolution, AlertTrigger, LoadTrigger};
 use crate::domain::calendar::{add_days, list_dates};
 use crate::domain::load::{LoadHistory, LoadStatus, get_chronic_start};
-use crate::domain::session::resolve_local_time;
 use crate::error::AppResult;
 
-const MAX_AUDIENCE_SIZE: usize = 150;
-
 /// Brings the player's highLoad alert up to date, and schedules the next evaluation. Call it after
-/// each change of load, in a transaction that has locked `player`. Returns the alert that it opened.
+/// each change of load, in a transaction that has locked `player`.
 pub async fn evaluate_high_load(
     connection: &mut Connection,
     team: &Team,
     player: &Player,
     now: Timestamp,
-) -> AppResult<Option<Alert>> {
+) -> AppResult<()> {
     let today = team.time_zone.get_local_date(now);
     let first_date = get_chronic_start(today);
     let history = db::load::get_load_history(connection, player.id, first_date, Date::MAX).await?;
 
-    let mut opened_alert = None;
     if player.is_active() {
-        opened_alert = update_alert(connection, player, &history, today, now).await?;
+        update_alert(connection, player, &history, today, now).await?;
     }
     // A deleted last entry leaves today's alert unresolved, so an empty history is evaluated again.
     if history.has_entry_since(first_date) || has_unresolved_alert(connection, player).await? {
-        let midnight = resolve_local_time(&team.time_zone, add_days(today, 1), Time::midnight())?;
+        let midnight = team.time_zone.get_day_start(add_days(today, 1))?;
         db::load::schedule_evaluation(connection, player.id, midnight).await?;
     } else {
         db::load::cancel_evaluation(connection, player.id).await?;
     }
-    Ok(opened_alert)
+    Ok(())
 }
 
 /// Locks each player, evaluates their alert, and publishes the change of their load.
@@ -61,19 +57,6 @@ pub async fn propagate_load_changes(
     publish_to_players(connection, team.id, Topic::Load, player_ids).await
 }
 
-/// Publishes to staff and to any number of players. Publishes nothing without players.
-pub async fn publish_to_players(
-    connection: &mut Connection,
-    team_id: Uuid,
-    topic: Topic,
-    player_ids: BTreeSet<Uuid>,
-) -> AppResult<()> {
-    for chunk in Vec::from_iter(player_ids).chunks(MAX_AUDIENCE_SIZE) {
-        publish_event(connection, team_id, topic, Audience::StaffAndPlayers(chunk.into())).await?;
-    }
-    Ok(())
-}
-
 async fn has_unresolved_alert(connection: &mut Connection, player: &Player) -> AppResult<bool> {
     let alert = db::load::find_latest_high_load_alert(connection, player.id).await?;
     Ok(alert.is_some_and(|alert| alert.resolved_at.is_none()))
@@ -85,12 +68,12 @@ async fn update_alert(
     history: &LoadHistory,
     today: Date,
     now: Timestamp,
-) -> AppResult<Option<Alert>> {
+) -> AppResult<()> {
     let new_alert = build_alert(player, history, today);
     if let Some(alert) = db::load::find_latest_high_load_alert(connection, player.id).await? {
         if is_period_ongoing(&alert, history, today) {
             refresh_alert(connection, &alert, new_alert, now).await?;
-            return Ok(None);
+            return Ok(());
         }
         if alert.resolved_at.is_none() {
             let range = AlertRange {
@@ -104,10 +87,9 @@ async fn update_alert(
         }
     }
 
-    let Some(new_alert) = new_alert else { return Ok(None) };
-    let alert = db::alerts::open_alert(connection, &new_alert, now).await?;
-    publish_event(connection, player.team_id, Topic::Alerts, Audience::Staff).await?;
-    Ok(Some(alert))
+    let Some(new_alert) = new_alert else { return Ok(()) };
+    db::alerts::open_alert(connection, &new_alert, now).await?;
+    publish_event(connection, player.team_id, Topic::Alerts, Audience::Staff).await
 }
 
 /// Returns `None` unless the ratio of `date` is high.

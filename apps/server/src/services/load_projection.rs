@@ -3,7 +3,7 @@
 use diesel_async::{AnsiTransactionManager, TransactionManager};
 use itertools::Itertools;
 use jiff::Timestamp;
-use jiff::civil::{Date, Time};
+use jiff::civil::Date;
 use uuid::Uuid;
 
 use super::access::{Caller, Permission, TeamAccess, authorize_team};
@@ -17,7 +17,7 @@ use crate::domain::load::plan::{PROJECTION_DAY_COUNT, find_peak_metrics};
 use crate::domain::load::{LoadHistory, LoadMetrics, get_chronic_start};
 use crate::domain::membership::Role;
 use crate::domain::report::period::Period;
-use crate::domain::session::{SeriesScope, WeeklyRepeat, resolve_local_time};
+use crate::domain::session::{SeriesScope, WeeklyRepeat};
 use crate::error::{AppError, AppResult};
 
 pub enum DraftAction {
@@ -105,7 +105,7 @@ async fn project_schedule(
 ) -> AppResult<Projection> {
     let TeamAccess { team, today, .. } = access;
     let history_period = Period { from: get_chronic_start(*today), to: period.to };
-    let period_end = resolve_local_time(&team.time_zone, add_days(period.to, 1), Time::midnight())?;
+    let period_end = team.time_zone.get_day_start(add_days(period.to, 1))?;
 
     let covered_ids = db::sessions::list_covered_player_ids(connection, session_id).await?;
     let rows = db::reports::list_report_players(connection, team.id, None, history_period).await?;

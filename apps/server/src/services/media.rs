@@ -1,9 +1,9 @@
 //! Player photos and team logos. Staff change both; a player changes their own photo.
 
-use actix_web::web;
 use anyhow::Context;
 use diesel_async::AsyncConnection;
 use jiff::SignedDuration;
+use tokio::task::spawn_blocking;
 use uuid::Uuid;
 
 use super::access::{Caller, Permission, authorize_player, authorize_team};
@@ -34,10 +34,10 @@ pub async fn upload_image(
     state: &AppState,
     caller: Caller,
     owner: ImageOwner,
-    upload: web::Bytes,
+    upload: Vec<u8>,
 ) -> AppResult<String> {
-    admit_upload(&mut *state.pool.get().await?, caller, owner).await?;
-    let image = web::block(move || sanitize_image(&upload))
+    authorize_and_count_upload(&mut *state.pool.get().await?, caller, owner).await?;
+    let image = spawn_blocking(move || sanitize_image(&upload))
         .await
         .context("image processing panicked")?
         .map_err(|error| AppError::invalid_input("file", error))?;
@@ -130,7 +130,7 @@ pub async fn try_delete_detached_files(state: &AppState) -> AppResult<()> {
 }
 
 /// Refuses an unauthorized or excessive upload before any decoding.
-async fn admit_upload(
+async fn authorize_and_count_upload(
     connection: &mut Connection,
     caller: Caller,
     owner: ImageOwner,

@@ -91,7 +91,7 @@ pub async fn finish_registration(
     };
     connection
         .transaction(async |connection| {
-            db::account::lock_user(connection, caller.user_id).await?;
+            db::users::lock_user(connection, caller.user_id).await?;
             list_passkeys_below_limit(connection, caller.user_id).await?;
             db::passkeys::insert_passkey(connection, &stored_passkey).await?;
             AppResult::Ok(())

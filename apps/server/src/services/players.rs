@@ -3,8 +3,9 @@ use jiff::Timestamp;
 use jiff::civil::Date;
 use uuid::Uuid;
 
-use super::access::{Caller, Permission, authorize_player, authorize_team};
+use super::access::{Caller, Permission, authorize_player, lock_and_authorize_team};
 use super::invites::{change_invited_email, insert_invite};
+use super::load::propagate_load_changes;
 use super::plans::require_player_capacity;
 use super::tags::assign_tags;
 use crate::db;
@@ -37,10 +38,9 @@ pub async fn add_player(
 ) -> AppResult<Player> {
     connection
         .transaction(async |connection| {
-            let access =
-                authorize_team(connection, caller, team_id, Permission::Write(Role::Staff)).await?;
+            let permission = Permission::Write(Role::Staff);
+            let access = lock_and_authorize_team(connection, caller, team_id, permission).await?;
             check_birth_date(details.birth_date, access.today)?;
-            db::teams::lock_team(connection, team_id).await?;
             match db::players::find_player(connection, player_id).await? {
                 Some(player) if player.team_id == team_id => return Ok(player),
                 Some(_) => return Err(Conflict::AlreadyExists.into()),
@@ -164,6 +164,9 @@ pub async fn restore_player(
             }
             require_player_capacity(connection, player.team_id, 1).await?;
             db::players::restore_player(connection, player_id, caller.now).await?;
+            // An archived player gets no alert, so their ratio can be high already.
+            propagate_load_changes(connection, &access.team, [player_id].into(), caller.now)
+                .await?;
             publish_player_change(connection, &player).await
         })
         .await

@@ -65,8 +65,7 @@ pub async fn save_rpe_entries(
             return Err(AppError::NotFound);
         }
         let player = db::players::lock_player(connection, player_id).await?;
-        let is_archived = player.archived_at.is_some_and(|archived_at| archived_at <= captured_at);
-        if is_archived && !access.is_staff() {
+        if player.was_archived_by(captured_at) && !access.is_staff() {
             return Err(Conflict::PlayerArchived.into());
         }
         form.check_window(answer, stored_entry.is_some())?;

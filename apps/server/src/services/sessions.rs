@@ -6,15 +6,16 @@ use jiff::Timestamp;
 use uuid::Uuid;
 
 use super::access::{Caller, Permission, TeamAccess, authorize_session, authorize_team};
-use super::load::{propagate_load_changes, publish_to_players};
+use super::load::propagate_load_changes;
 use super::notifications::sessions::{
     notify_sessions_cancelled, notify_sessions_moved, schedule_reminders,
 };
 use crate::db;
 use crate::db::connection::Connection;
-use crate::db::events::{Audience, Topic, publish_event};
+use crate::db::events::{Audience, Topic, publish_event, publish_to_players};
 use crate::db::sessions::Session;
 use crate::db::teams::Team;
+use crate::domain::calendar::BoundedTimestamp;
 use crate::domain::membership::Role;
 use crate::domain::session::{
     SeriesScope, SessionType, WeeklyRepeat, apply_move, calculate_end, calculate_rpe_close,
@@ -230,7 +231,11 @@ fn apply_edit(
     session.starts_at = if target.id == original.id {
         details.starts_at
     } else {
-        apply_move(&team.time_zone, (original.starts_at, details.starts_at), target.starts_at)?
+        let starts_at =
+            apply_move(&team.time_zone, (original.starts_at, details.starts_at), target.starts_at)?;
+        BoundedTimestamp::try_from(starts_at)
+            .map_err(|error| AppError::invalid_input("startsAt", error))?
+            .get()
     };
     Ok(derive_end_times(session))
 }

@@ -3,10 +3,12 @@
 use diesel_async::AsyncConnection;
 use uuid::Uuid;
 
-use super::access::{Caller, Permission, authorize_player, authorize_staff_resource};
+use super::access::{
+    Caller, Permission, authorize_player, authorize_staff_resource, lock_and_authorize_team,
+};
 use super::plans::require_team_capacity;
 use super::players::{deactivate_player, lock_roster_player};
-use super::team_settings::lock_and_authorize_team;
+
 use crate::db;
 use crate::db::connection::Connection;
 use crate::db::events::{Audience, Topic, publish_event};

@@ -1,7 +1,7 @@
 use diesel_async::AsyncConnection;
 use uuid::Uuid;
 
-use super::access::{Caller, Permission, authorize_staff_resource, authorize_team};
+use super::access::{Caller, Permission, authorize_staff_resource, lock_and_authorize_team};
 use crate::db;
 use crate::db::connection::Connection;
 use crate::db::events::{Audience, Topic, publish_event};
@@ -25,8 +25,8 @@ pub async fn create_tag(
 ) -> AppResult<Tag> {
     connection
         .transaction(async |connection| {
-            authorize_team(connection, caller, team_id, Permission::Write(Role::Staff)).await?;
-            db::teams::lock_team(connection, team_id).await?;
+            let permission = Permission::Write(Role::Staff);
+            lock_and_authorize_team(connection, caller, team_id, permission).await?;
             let team_tags = db::tags::list_team_tags(connection, team_id).await?;
             if let Some(tag) = team_tags.iter().find(|tag| tag.id == new_tag.id) {
                 return Ok(tag.clone());

@@ -3,7 +3,8 @@
 use diesel_async::AsyncConnection;
 use uuid::Uuid;
 
-use super::access::{Caller, Permission, TeamAccess, authorize_team};
+use super::access::{Caller, Permission, authorize_team, lock_and_authorize_team};
+use super::load::propagate_load_changes;
 use super::plans::require_team_capacity;
 use crate::db;
 use crate::db::connection::Connection;
@@ -12,17 +13,6 @@ use crate::db::teams::TeamDetails;
 use crate::domain::membership::Role;
 use crate::domain::team::LowWellnessThreshold;
 use crate::error::{AppError, AppResult};
-
-/// Authorizes under the team's lock, so that a concurrent ownership transfer is either seen or waits.
-pub async fn lock_and_authorize_team(
-    connection: &mut Connection,
-    caller: Caller,
-    team_id: Uuid,
-    permission: Permission,
-) -> AppResult<TeamAccess> {
-    db::teams::lock_team(connection, team_id).await?;
-    authorize_team(connection, caller, team_id, permission).await
-}
 
 /// A new time zone applies from now on: stored dates stay as they are.
 pub async fn update_team_details(
@@ -38,7 +28,13 @@ pub async fn update_team_details(
             if details.season_start.is_some_and(|season_start| season_start > access.today) {
                 return Err(AppError::invalid_input("seasonStart", "must not be in the future"));
             }
-            db::teams::update_team_details(connection, team_id, &details).await?;
+            let team = db::teams::update_team_details(connection, team_id, &details).await?;
+            // A new zone can change today's date, and with it each ratio.
+            if team.time_zone.name() != access.team.time_zone.name() {
+                let players = db::players::list_team_players(connection, team_id).await?;
+                let player_ids = players.iter().map(|player| player.id).collect();
+                propagate_load_changes(connection, &team, player_ids, caller.now).await?;
+            }
             publish_team_change(connection, team_id).await
         })
         .await

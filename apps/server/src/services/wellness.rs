@@ -73,7 +73,9 @@ pub async fn submit_wellness(
         return Err(Conflict::EntryWindowClosed.into());
     }
     let player = db::players::lock_player(connection, player_id).await?;
-    if player.archived_at.is_some_and(|archived_at| archived_at <= captured_at) {
+    // Account deletion removes the player and erases their comments, which a queued entry would
+    // bring back.
+    if player.was_archived_by(captured_at) || player.removed_at.is_some() {
         return Err(Conflict::PlayerArchived.into());
     }
 

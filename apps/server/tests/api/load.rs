@@ -236,3 +236,52 @@ async fn player_cannot_read_load_of_teammate() {
 
     response.assert_error(404, "notFound");
 }
+
+/// Leaves the clock on day 27 at a ratio of 1.33, which becomes 2.0 on day 28.
+async fn log_loads_that_peak_on_day_28(team: &TestTeam, player: &TestPlayer) {
+    log_loads(team, player, &[0, 17, 26], 1500).await;
+    run_jobs_at(team, 27, "20:00").await;
+}
+
+#[actix_web::test]
+async fn restoring_player_with_high_ratio_opens_alert() {
+    let (team, player) = create_team_with_player().await;
+    log_loads_that_peak_on_day_28(&team, &player).await;
+    team.archive_player(&player).await;
+    run_jobs_at(&team, 28, "07:00").await;
+
+    team.owner.post(&player.format_path("restore"), json!({})).await.expect_success();
+
+    assert_eq!(list_alert_values(&team, "value").await, json!([2.0]));
+}
+
+#[actix_web::test]
+async fn time_zone_change_to_next_date_opens_alert() {
+    let (team, player) = create_team_with_player().await;
+    log_loads_that_peak_on_day_28(&team, &player).await;
+
+    let details = json!({ "name": "U18", "timeZone": "Pacific/Auckland" });
+    team.owner.put(&format!("/teams/{}", team.id), details).await.expect_success();
+
+    assert_eq!(list_alert_values(&team, "value").await, json!([2.0]));
+}
+
+#[actix_web::test]
+async fn failing_evaluation_does_not_block_other_players() {
+    let (failing_team, ..) = create_high_load_player().await;
+    let team = failing_team.app.create_team().await;
+    let player = team.add_joined_player("Maya").await;
+    team.app
+        .database
+        .execute_sql("UPDATE player_active_periods SET starts_at = '2027-01-01'")
+        .await;
+    log_loads_that_peak_on_day_28(&team, &player).await;
+    let sql = "UPDATE alerts SET trigger = '{}';
+               UPDATE load_evaluations SET due_at = '2027-01-01'
+               WHERE player_id IN (SELECT player_id FROM alerts)";
+    team.app.database.execute_sql(sql).await;
+
+    run_jobs_at(&team, 28, "00:00").await;
+
+    assert_eq!(list_alert_values(&team, "value").await, json!([2.0]));
+}

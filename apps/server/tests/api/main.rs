@@ -5,6 +5,7 @@
 mod account;
 mod alerts;
 mod authorization;
+mod concurrency;
 mod dashboard;
 mod imports;
 mod input_validation;

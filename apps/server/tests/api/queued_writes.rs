@@ -173,3 +173,16 @@ async fn idempotency_record_expires_after_35_days() {
 
     player.put_wellness(&client, "2027-01-15", [4; 5]).await.assert_error(409, "entryWindowClosed");
 }
+
+#[actix_web::test]
+async fn staff_entry_captured_before_account_deletion_is_refused() {
+    let team = spawn_app().await.create_team().await;
+    let player = team.add_joined_player("Maya").await;
+    team.app.advance_minutes(60);
+    player.client.delete("/me").await.expect_success();
+
+    let staff = team.owner.with_header("X-Queue-Age-Ms", 60_000);
+    let response = player.put_wellness(&staff, "2027-01-15", [4; 5]).await;
+
+    response.assert_error(409, "playerArchived");
+}

@@ -227,3 +227,16 @@ async fn archived_team_allows_removal_and_transfer() {
     let members = team.list_staff().await["members"].take();
     assert_eq!(pluck_field(&members, "email"), json!([new_owner.email, team.owner.email]));
 }
+
+#[actix_web::test]
+async fn team_has_at_most_50_staff_and_staff_invites() {
+    let team = spawn_app().await.create_team().await;
+    for index in 0..49 {
+        team.invite_staff_member(&format!("staff{index}@example.test")).await;
+    }
+
+    let body = json!({ "email": "physio@example.test" });
+    let response = team.owner.post(&team.format_path("staff-invites"), body).await;
+
+    response.assert_invalid_field("email");
+}

@@ -63,3 +63,14 @@ async fn player_gets_no_team_card() {
 
     assert_eq!(list_team_cards(&player.client).await, json!([]));
 }
+
+#[actix_web::test]
+async fn time_zone_name_that_only_the_host_knows_is_refused() {
+    let app = spawn_app().await;
+    let user = app.create_user().await;
+
+    for time_zone in ["localtime", "posixrules"] {
+        let body = json!({ "id": Uuid::new_v4(), "name": "U18", "timeZone": time_zone });
+        user.post("/teams", body).await.assert_invalid_field("timeZone");
+    }
+}

@@ -3,34 +3,11 @@
 use serde_json::Value;
 
 use super::prelude::*;
-use super::schema::{auth_tokens, memberships, players, teams, users, wellness_entries};
-use super::users::User;
+use super::schema::{memberships, players, teams, wellness_entries};
+
 use crate::domain::membership::{MembershipStatus, Role};
 use crate::domain::user::FORMER_PLAYER_NAME;
 use crate::domain::wellness::EntrySource;
-
-/// Until the transaction ends, this also blocks the insertion of any row that refers to the user.
-pub async fn lock_user(connection: &mut Connection, user_id: Uuid) -> QueryResult<User> {
-    User::query().find(user_id).for_update().get_result(connection).await
-}
-
-pub async fn set_display_name(
-    connection: &mut Connection,
-    user_id: Uuid,
-    display_name: &str,
-) -> QueryResult<User> {
-    diesel::update(users::table.find(user_id))
-        .set(users::display_name.eq(display_name))
-        .returning(User::as_returning())
-        .get_result(connection)
-        .await
-}
-
-pub async fn delete_user_tokens(connection: &mut Connection, user_id: Uuid) -> QueryResult<usize> {
-    diesel::delete(auth_tokens::table.filter(auth_tokens::user_id.eq(user_id)))
-        .execute(connection)
-        .await
-}
 
 #[derive(QueryableByName)]
 struct ExportRow {
@@ -134,9 +111,4 @@ pub async fn erase_invited_email(connection: &mut Connection, email: &str) -> Qu
         .execute(connection)
         .await?;
     Ok(())
-}
-
-/// Cascades to the user's credentials, tokens, memberships, subscription and notifications.
-pub async fn delete_user(connection: &mut Connection, user_id: Uuid) -> QueryResult<usize> {
-    diesel::delete(users::table.find(user_id)).execute(connection).await
 }

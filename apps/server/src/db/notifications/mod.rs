@@ -126,8 +126,10 @@ pub async fn list_inbox(
          FROM notifications
          JOIN memberships ON memberships.team_id = notifications.team_id
              AND memberships.user_id = $1 AND memberships.status = 'active'
-             -- Former staff who rejoin as a player lose the warnings about their teammates.
-             AND (memberships.role <> 'player' OR notifications.player_id IS NULL)
+             -- Former staff who rejoin as a player lose the notifications about their teammates.
+             AND (memberships.role <> 'player' OR notifications.kind NOT IN (
+                 'lowWellness', 'rpeCompletion', 'weeklySummary', 'wellnessCompletion'
+             ))
          WHERE notifications.user_id = $1 AND (notifications.created_at, notifications.id) < ($2, $3)
          ORDER BY notifications.created_at DESC, notifications.id DESC LIMIT $4",
     )

@@ -119,7 +119,7 @@ impl RecordReader<'_> {
             _ => format!("{first_part} {last_part}"),
         };
         let text = strip_list_marker(text.trim());
-        parse_name(text).map_err(|code| self.report(row, first_field, code, text, true)).ok()
+        parse_name(text).map_err(|code| self.add_problem(row, first_field, code, text, true)).ok()
     }
 
     fn read_roster_values(&mut self, row: &Row) -> RecordValues {
@@ -183,7 +183,9 @@ impl RecordReader<'_> {
     ) -> Option<T> {
         let text = self.get_text(row, field);
         let result = text.ok_or(ProblemCode::MissingValue).and_then(parse_value);
-        result.map_err(|code| self.report(row, field, code, text.unwrap_or_default(), true)).ok()
+        result
+            .map_err(|code| self.add_problem(row, field, code, text.unwrap_or_default(), true))
+            .ok()
     }
 
     fn read_optional<T>(
@@ -193,7 +195,7 @@ impl RecordReader<'_> {
         parse_value: impl FnOnce(&str) -> Result<T, ProblemCode>,
     ) -> Option<T> {
         let text = self.get_text(row, field)?;
-        parse_value(text).map_err(|code| self.report(row, field, code, text, false)).ok()
+        parse_value(text).map_err(|code| self.add_problem(row, field, code, text, false)).ok()
     }
 
     fn get_text<'r>(&self, row: &'r Row, field: Field) -> Option<&'r str> {
@@ -204,7 +206,14 @@ impl RecordReader<'_> {
         (is_name || !is_empty).then_some(text)
     }
 
-    fn report(&mut self, row: &Row, field: Field, code: ProblemCode, text: &str, skips_row: bool) {
+    fn add_problem(
+        &mut self,
+        row: &Row,
+        field: Field,
+        code: ProblemCode,
+        text: &str,
+        skips_row: bool,
+    ) {
         self.problems.push(Problem {
             row_number: row.number,
             column_index: self.layout.columns.get_index(field),

@@ -87,7 +87,9 @@ fn classify_error(error: &AppError) -> (StatusCode, ErrorCode) {
         AppError::Internal(_) => (StatusCode::INTERNAL_SERVER_ERROR, Code::Internal),
         AppError::EmailUnavailable(_) => (StatusCode::SERVICE_UNAVAILABLE, Code::EmailUnavailable),
         AppError::MediaUnavailable(_) => (StatusCode::SERVICE_UNAVAILABLE, Code::MediaUnavailable),
-        AppError::DatabaseUnavailable(_) => (StatusCode::SERVICE_UNAVAILABLE, Code::Unavailable),
+        AppError::DatabaseUnavailable(_) | AppError::TransactionConflict(_) => {
+            (StatusCode::SERVICE_UNAVAILABLE, Code::Unavailable)
+        }
     };
     (status, ErrorCode::General(code))
 }

@@ -1,9 +1,7 @@
-use jiff::civil::Time;
 use utoipa::IntoParams;
 
 use super::{SessionResponse, get_caller_schedule};
 use crate::domain::calendar::{BoundedTimestamp, add_days};
-use crate::domain::session::resolve_local_time;
 use crate::routes::availability::AvailabilityResponse;
 use crate::routes::http::pagination::{Page, PageQuery};
 use crate::routes::load::DateRangeQuery;
@@ -81,9 +79,8 @@ async fn list_calendar_sessions(
     let connection = &mut *state.pool.get().await?;
     let access = authorize_team(connection, caller, *id, Permission::Read(Role::Player)).await?;
     let schedule = get_caller_schedule(&access, caller.now);
-    let resolve_midnight =
-        |date| resolve_local_time(&access.team.time_zone, date, Time::midnight());
-    let range = resolve_midnight(from)?..resolve_midnight(add_days(to, 1))?;
+    let time_zone = &access.team.time_zone;
+    let range = time_zone.get_day_start(from)?..time_zone.get_day_start(add_days(to, 1))?;
     let rows = schedule.list_starting_in(connection, range).await?;
     Ok(Json(Page::complete(SessionResponse::load_all(connection, schedule, rows).await?)))
 }

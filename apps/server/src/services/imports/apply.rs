@@ -89,7 +89,7 @@ async fn add_player_details(
         db::imports::set_player_position(connection, *player_id, position.as_str()).await?;
     }
     if let Some(email) = &values.email {
-        db::memberships::set_invited_email(connection, *player_id, Some(email.as_str())).await?;
+        db::invites::set_invited_email(connection, *player_id, Some(email.as_str())).await?;
     }
     if !values.tags.is_empty() {
         let keys: Vec<_> = values.tags.iter().map(|label| get_exact_key(label.as_str())).collect();

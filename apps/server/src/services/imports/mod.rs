@@ -7,6 +7,7 @@ use anyhow::Context;
 use diesel_async::AsyncConnection;
 use itertools::Itertools;
 use jiff::civil::Date;
+use tokio::sync::Semaphore;
 use tokio::task::spawn_blocking;
 use uuid::Uuid;
 
@@ -24,6 +25,9 @@ use crate::domain::import::records::Record;
 use crate::domain::import::{ImportKind, MAX_NAME_COUNT};
 use crate::domain::membership::Role;
 use crate::error::{AppError, AppResult};
+
+/// Bounds the memory and the cores that parsing takes from one process. Further uploads wait.
+static PARSE_PERMITS: Semaphore = Semaphore::const_new(2);
 
 pub struct Upload {
     pub kind: ImportKind,
@@ -75,7 +79,9 @@ pub async fn authorize_import(
 
 pub async fn parse_upload(access: &TeamAccess, upload: Upload) -> AppResult<ParsedUpload> {
     let (time_zone, today) = (access.team.time_zone.clone(), access.today);
+    let permit = PARSE_PERMITS.acquire().await.context("PARSE_PERMITS is closed")?;
     let task = spawn_blocking(move || {
+        let _permit = permit;
         let Upload { kind, bytes, options } = upload;
         let file = parse_file(&bytes, kind, &options, time_zone.zone(), today)?;
         Ok(ParsedUpload { kind, options, file })
@@ -88,7 +94,7 @@ pub async fn preview_import(
     access: &TeamAccess,
     upload: ParsedUpload,
 ) -> AppResult<ImportPlan> {
-    let players = db::imports::list_team_players(connection, access.team.id).await?;
+    let players = db::players::list_team_players(connection, access.team.id).await?;
     plan_import(connection, access.team.id, players, upload).await
 }
 
@@ -103,7 +109,7 @@ pub async fn run_import(
         .transaction(async |connection| {
             let access = authorize_import(connection, caller, team_id).await?;
             db::teams::lock_team(connection, team_id).await?;
-            let players = db::imports::lock_team_players(connection, team_id).await?;
+            let players = db::players::lock_team_players(connection, team_id).await?;
             let plan = plan_import(connection, team_id, players, upload).await?;
             if plan.has_open_question() {
                 let reason = "must answer every question of the preview";

@@ -80,7 +80,7 @@ pub async fn send_invite_email(
         Err(error) => return Err(error),
     };
     let connection = &mut *state.pool.get().await?;
-    db::memberships::set_invite_email_status(connection, invite.id, address, status).await?;
+    db::invites::set_invite_email_status(connection, invite.id, address, status).await?;
     Ok(Membership { invite_email_status: Some(status), ..invite })
 }
 

@@ -4,7 +4,9 @@ use diesel_async::AsyncConnection;
 use jiff::{SignedDuration, Timestamp};
 use uuid::Uuid;
 
-use super::access::{Caller, Permission, TeamAccess, authorize_player, authorize_team};
+use super::access::{
+    Caller, Permission, TeamAccess, authorize_player, authorize_team, lock_and_authorize_team,
+};
 use super::players::lock_roster_player;
 use super::rate_limit::RateLimit;
 use crate::db;
@@ -14,7 +16,7 @@ use crate::db::memberships::Membership;
 use crate::db::players::Player;
 use crate::domain::email_address::EmailAddress;
 use crate::domain::invite_code::{INVITE_LIFETIME, generate_invite_code, normalize_invite_code};
-use crate::domain::membership::{MembershipStatus, Role};
+use crate::domain::membership::{MAX_STAFF_COUNT, MembershipStatus, Role};
 use crate::error::{AppError, AppResult, Conflict};
 
 const INVITE_FAILURE_LIMIT: RateLimit =
@@ -77,8 +79,9 @@ pub async fn renew_player_invites(
 ) -> AppResult<()> {
     connection
         .transaction(async |connection| {
-            authorize_team(connection, caller, team_id, Permission::Write(Role::Staff)).await?;
-            db::teams::lock_team(connection, team_id).await?;
+            let permission = Permission::Write(Role::Staff);
+            lock_and_authorize_team(connection, caller, team_id, permission).await?;
+            db::players::lock_team_players(connection, team_id).await?;
             for (player, membership) in
                 db::memberships::list_player_memberships(connection, team_id).await?
             {
@@ -105,7 +108,7 @@ pub async fn change_invited_email(
         Some(current) if current.status == MembershipStatus::Active => {}
         Some(invite) if invite.invited_email.as_deref() == email => {}
         Some(invite) if invite.invite_email_status.is_none() => {
-            db::memberships::set_invited_email(connection, player.id, email).await?;
+            db::invites::set_invited_email(connection, player.id, email).await?;
         }
         None if email.is_none() => {}
         _ => {
@@ -121,7 +124,7 @@ async fn replace_player_invite(
     email: Option<&str>,
     now: Timestamp,
 ) -> AppResult<Membership> {
-    db::memberships::delete_player_invite(connection, player.id).await?;
+    db::invites::delete_player_invite(connection, player.id).await?;
     insert_invite(connection, player.team_id, Some(player.id), email, now).await
 }
 
@@ -134,12 +137,18 @@ pub async fn invite_staff_member(
 ) -> AppResult<Membership> {
     connection
         .transaction(async |connection| {
-            authorize_team(connection, caller, team_id, Permission::Write(Role::Owner)).await?;
-            db::teams::lock_team(connection, team_id).await?;
+            let permission = Permission::Write(Role::Owner);
+            lock_and_authorize_team(connection, caller, team_id, permission).await?;
             if let Some(user) = db::users::find_user_by_email(connection, email).await? {
                 refuse_active_member(connection, user.id, team_id).await?;
             }
-            db::memberships::delete_staff_invite(connection, team_id, email.as_str()).await?;
+            db::invites::delete_staff_invite(connection, team_id, email.as_str()).await?;
+            let staff = db::memberships::list_staff_memberships(connection, team_id).await?;
+            if staff.len() >= MAX_STAFF_COUNT {
+                let reason =
+                    format!("a team has at most {MAX_STAFF_COUNT} staff and staff invites");
+                return Err(AppError::invalid_input("email", reason));
+            }
             publish_event(connection, team_id, Topic::Memberships, Audience::Staff).await?;
             insert_invite(connection, team_id, None, Some(email.as_str()), caller.now).await
         })
@@ -168,7 +177,7 @@ pub async fn redeem_invite(
             let Some(invite) = find_redeemable_invite(connection, caller, code).await? else {
                 return Ok(None);
             };
-            db::memberships::activate_membership(connection, invite.id, caller.user_id).await?;
+            db::invites::activate_membership(connection, invite.id, caller.user_id).await?;
             let audience = Audience::StaffAndPlayers(invite.player_id.into_iter().collect());
             publish_event(connection, invite.team_id, Topic::Memberships, audience).await?;
             let permission = Permission::Read(Role::Player);
@@ -187,13 +196,12 @@ async fn find_redeemable_invite(
     let subject = caller.user_id.to_string();
     INVITE_FAILURE_LIMIT.check_limit(connection, &subject, caller.now).await?;
     let user = db::users::get_user(connection, caller.user_id).await?;
-    let invite = db::memberships::find_invite_for_update(
-        connection,
-        &normalize_invite_code(code),
-        caller.now,
-    )
-    .await?
-    .filter(|invite| invite.role == Role::Player || invite.invited_email == Some(user.email));
+    let invite =
+        db::invites::find_invite_for_update(connection, &normalize_invite_code(code), caller.now)
+            .await?
+            .filter(|invite| {
+                invite.role == Role::Player || invite.invited_email == Some(user.email)
+            });
     match &invite {
         Some(invite) => refuse_active_member(connection, caller.user_id, invite.team_id).await?,
         None => {

@@ -82,9 +82,11 @@ pub(super) async fn notify_rpe_completion(
     notify_staff(connection, contents.collect(), now).await
 }
 
-/// Returns `None` when `condition` is not met.
+/// Counts active players only. Returns `None` without any, or when `condition` is not met.
 fn count_entries(players: &[ExpectedPlayer], condition: Condition) -> Option<Completion> {
-    let entry_count = players.iter().filter(|player| player.has_entry).count();
-    (condition == Condition::Always || entry_count == players.len())
-        .then(|| Completion::new(entry_count, players.len()))
+    let active_players = || players.iter().filter(|player| player.is_active);
+    let expected_count = active_players().count();
+    let entry_count = active_players().filter(|player| player.has_entry).count();
+    let is_due = condition == Condition::Always || entry_count == expected_count;
+    (is_due && expected_count > 0).then(|| Completion::new(entry_count, expected_count))
 }

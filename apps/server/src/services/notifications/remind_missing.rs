@@ -21,7 +21,7 @@ use crate::services::access::{Caller, Permission, TeamAccess, authorize_team};
 use crate::services::rate_limit::RateLimit;
 
 const REMINDER_LIMIT: RateLimit =
-    RateLimit { name: "remind_missing", max_event_count: 1, window: SignedDuration::from_hours(1) };
+    RateLimit { name: "remindMissing", max_event_count: 1, window: SignedDuration::from_hours(1) };
 
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -74,7 +74,7 @@ async fn list_open_forms(
     TeamAccess { team, today, .. }: &TeamAccess,
     now: Timestamp,
 ) -> AppResult<Vec<(NotificationContent, Vec<ExpectedPlayer>)>> {
-    let midnight = team.time_zone.zone().to_timestamp(add_days(*today, 1).into())?;
+    let midnight = team.time_zone.get_day_start(add_days(*today, 1))?;
     let players_by_team = load_wellness_players(connection, vec![(team.id, *today)]).await?;
     let wellness_players = get_group(&players_by_team, team.id).to_vec();
     let mut forms = vec![(build_wellness_reminder(team, *today, midnight), wellness_players)];

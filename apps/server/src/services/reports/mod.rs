@@ -6,7 +6,7 @@ use std::collections::HashMap;
 
 use itertools::Itertools;
 use jiff::Timestamp;
-use jiff::civil::{Date, Time};
+use jiff::civil::Date;
 use uuid::Uuid;
 
 use super::access::TeamAccess;
@@ -22,7 +22,6 @@ use crate::domain::report::ReportData;
 use crate::domain::report::period::{Period, ReportRange};
 use crate::domain::report::records::{PlayerRecords, RpeFormCounts};
 use crate::domain::report::scope::ReportScope;
-use crate::domain::session::resolve_local_time;
 use crate::error::{AppError, AppResult};
 
 pub struct ReportSelection {
@@ -128,11 +127,11 @@ async fn count_rpe_forms(
     period: Period,
     now: Timestamp,
 ) -> AppResult<HashMap<Uuid, RpeFormCounts>> {
-    let get_day_start = |date| resolve_local_time(&team.time_zone, date, Time::midnight());
+    let time_zone = &team.time_zone;
     let window = RpeFormWindow {
-        period_start: get_day_start(period.from)?,
-        chronic_start: get_day_start(get_chronic_start(period.to))?,
-        period_end: get_day_start(add_days(period.to, 1))?,
+        period_start: time_zone.get_day_start(period.from)?,
+        chronic_start: time_zone.get_day_start(get_chronic_start(period.to))?,
+        period_end: time_zone.get_day_start(add_days(period.to, 1))?,
     };
     let rows = db::reports::count_rpe_forms(connection, team.id, window, now).await?;
     let convert_count = |count: i64| usize::try_from(count).unwrap_or(0);

@@ -177,3 +177,14 @@ async fn export_of_former_staff_holds_no_note_text() {
 
     assert_eq!(export_note_texts(&physio).await, json!([null]));
 }
+
+#[actix_web::test]
+async fn alert_has_at_most_50_notes() {
+    let fixture = NoteFixture::create().await;
+    // The fixture has the first note.
+    for _ in 1..50 {
+        fixture.post_note(&fixture.physio, NOTE).await.expect_success();
+    }
+
+    fixture.post_note(&fixture.physio, NOTE).await.assert_invalid_field("text");
+}

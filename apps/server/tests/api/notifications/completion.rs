@@ -74,3 +74,17 @@ async fn missing_rpe_count_reaches_staff_only_at_the_next_11_00() {
     assert_eq!(pluck_field(&json!(items), "createdAt"), json!(["2027-01-16T11:00:00Z"]));
     assert_eq!(items[0]["message"]["title"], "U18: 2 RPE forms are missing");
 }
+
+#[actix_web::test]
+async fn rpe_completion_leaves_out_a_player_archived_after_the_start() {
+    let (team, maya, bea) = arrange_two_players().await;
+    let session_path = team.schedule_pressing(json!({})).await;
+    team.app.set_time("2027-01-15T18:40:00Z");
+    team.archive_player(&bea).await;
+
+    maya.log_rpe_at_path(&session_path).await;
+    team.app.run_due_jobs().await;
+
+    let bodies = team.owner.list_message_fields("rpeCompletion", "body").await;
+    assert_eq!(bodies, ["1/1 submitted for Pressing."]);
+}

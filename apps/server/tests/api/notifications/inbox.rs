@@ -91,3 +91,16 @@ async fn cursor_continues_after_50_items() {
     let titles = pluck_field(&pluck_field(&page["items"], "message"), "title");
     assert_eq!(titles, json!([WELLNESS_REMINDER_TITLE]));
 }
+
+#[actix_web::test]
+async fn former_staff_member_who_joins_as_a_player_loses_staff_notifications() {
+    let team = spawn_app().await.create_team().await;
+    let member = team.add_staff_member().await;
+    team.add_player("Maya").await.submit_wellness(LOW_ITEMS).await;
+    team.app.run_due_jobs().await;
+    team.remove_staff_member(&member).await;
+
+    member.redeem_invite(&team.add_player("Bea").await.invite_code).await.expect_success();
+
+    assert_eq!(member.get("/notifications").await.expect_success()["items"], json!([]));
+}

@@ -261,3 +261,12 @@ async fn rpe_sheet_labels_external_training() {
     let expected = json!([{ "date": 46402.0 }, "Bea", "School", "Elsewhere", 5.0, 60.0, 300.0]);
     assert_eq!(rows[1], expected);
 }
+
+#[actix_web::test]
+async fn season_before_1900_gives_workbook_without_entries() {
+    let team = spawn_app().await.create_team().await;
+
+    let rows = export_sheet(&team, "range=season&offset=520", "Wellness").await;
+
+    assert_eq!(rows.len(), 1);
+}

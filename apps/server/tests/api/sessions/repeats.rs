@@ -154,3 +154,14 @@ async fn following_scope_of_single_session_touches_no_other() {
 
     assert_eq!(team.list_upcoming_values("title").await, json!(["Later"]));
 }
+
+#[actix_web::test]
+async fn move_that_takes_following_occurrence_past_2200_is_refused() {
+    let team = create_team_with_series().await;
+    let session = team.get_upcoming_session(0).await;
+
+    let fields = json!({ "startsAt": "2200-12-30T17:00:00Z" });
+    let response = session.put_fields(&team.owner, "thisAndFollowing", fields).await;
+
+    response.assert_invalid_field("startsAt");
+}
