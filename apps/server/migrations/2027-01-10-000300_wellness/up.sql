@@ -20,7 +20,9 @@ CREATE TABLE wellness_entries (
     PRIMARY KEY (player_id, date),
     FOREIGN KEY (team_id, player_id) REFERENCES players (team_id, id) ON DELETE CASCADE
 );
-CREATE INDEX wellness_entries_team_date ON wellness_entries (team_id, date);
+-- Teams interleave on disk, so reports read their columns from the index alone.
+CREATE INDEX wellness_entries_team_date ON wellness_entries (team_id, date)
+    INCLUDE (player_id, sleep, pain, fatigue, stress, mood, score);
 CREATE INDEX wellness_entries_entered_by ON wellness_entries (entered_by);
 CREATE INDEX wellness_entries_unread_comments ON wellness_entries (team_id, player_id, date)
     WHERE comment IS NOT NULL AND read_at IS NULL;

@@ -49,14 +49,13 @@ CREATE TABLE rpe_entries (
     captured_at timestamptz NOT NULL,
     created_at timestamptz NOT NULL,
     updated_at timestamptz NOT NULL,
-    UNIQUE (session_id, player_id),
+    UNIQUE (session_id, player_id) INCLUDE (absent),
     FOREIGN KEY (team_id, player_id) REFERENCES players (team_id, id) ON DELETE CASCADE,
     FOREIGN KEY (team_id, session_id) REFERENCES sessions (team_id, id) ON DELETE CASCADE,
     CHECK (num_nulls(rpe, minutes, load) = CASE WHEN absent THEN 3 ELSE 0 END),
     CHECK (session_id IS NOT NULL OR NOT absent)
 );
 CREATE INDEX rpe_entries_player_date ON rpe_entries (player_id, date, id) INCLUDE (load);
-CREATE INDEX rpe_entries_team_date ON rpe_entries (team_id, date);
 CREATE INDEX rpe_entries_entered_by ON rpe_entries (entered_by);
 
 -- When each player's acute:chronic ratio next changes without a write: at local midnight. A player

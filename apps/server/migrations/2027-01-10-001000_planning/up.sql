@@ -5,6 +5,9 @@ ALTER TABLE rpe_entries
     ADD COLUMN external_activity text
         CHECK (external_activity IN ('school', 'otherClub', 'individual', 'other')),
     ADD CHECK (external_activity IS NULL OR session_id IS NULL);
+-- Teams interleave on disk, so reports read their columns from the index alone.
+CREATE INDEX rpe_entries_team_date ON rpe_entries (team_id, date)
+    INCLUDE (player_id, session_id, external_activity, rpe, minutes, load);
 
 -- A player is available at any time that none of their periods covers.
 CREATE TABLE availability_periods (

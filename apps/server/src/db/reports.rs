@@ -100,28 +100,34 @@ pub async fn list_rpe_records(
     team_id: Uuid,
     period: Period,
 ) -> QueryResult<HashMap<Uuid, Vec<RpeRecord>>> {
-    let is_entry_session =
-        sessions::id.nullable().eq(rpe_entries::session_id).and(sessions::team_id.eq(team_id));
+    // Not a join: a cached plan assumes a few rows, and would repeat the lookup for each entry.
+    let session_types: HashMap<Uuid, SessionType> = sessions::table
+        .filter(sessions::team_id.eq(team_id))
+        .select((sessions::id, sessions::session_type))
+        .load(connection)
+        .await?
+        .into_iter()
+        .collect();
     let mut rows = rpe_entries::table
-        .left_join(sessions::table.on(is_entry_session))
         .filter(rpe_entries::team_id.eq(team_id).and(rpe_entries::load.is_not_null()))
         .filter(rpe_entries::date.between(period.from, period.to))
         .select((
             rpe_entries::player_id,
             rpe_entries::date,
             rpe_entries::session_id,
-            sessions::session_type.nullable(),
             rpe_entries::external_activity,
             rpe_entries::rpe.assume_not_null(),
             rpe_entries::minutes.assume_not_null(),
             rpe_entries::load.assume_not_null(),
         ))
-        .load_stream::<(Uuid, Date, Option<Uuid>, Option<SessionType>, Option<ExternalActivity>, i16, i16, i32)>(connection)
+        .load_stream::<(Uuid, Date, Option<Uuid>, Option<ExternalActivity>, i16, i16, i32)>(
+            connection,
+        )
         .await?;
     let mut records: HashMap<_, Vec<_>> = HashMap::new();
     while let Some(row) = rows.try_next().await? {
-        let (player_id, date, session_id, session_type, external_activity, rpe, minutes, load) =
-            row;
+        let (player_id, date, session_id, external_activity, rpe, minutes, load) = row;
+        let session_type = session_id.and_then(|id| session_types.get(&id).copied());
         let record =
             RpeRecord { date, session_id, session_type, external_activity, rpe, minutes, load };
         records.entry(player_id).or_default().push(record);
@@ -157,22 +163,15 @@ pub async fn count_rpe_forms(
     window: RpeFormWindow,
     now: Timestamp,
 ) -> QueryResult<Vec<RpeFormRow>> {
-    // This is `expected_session_players` as one hash join: the view's lookup per row is too slow
-    // for a season. The bounds of `entry.date` allow for any two time zones.
     prepare_sql(
-        "SELECT covered.player_id,
-             count(entry.absent) FILTER (WHERE starts_at >= $2) AS completed_count,
+        "SELECT player_id,
+             count(*) FILTER (WHERE starts_at >= $2 AND has_entry) AS completed_count,
              count(*) FILTER (WHERE starts_at >= $2) AS expected_count,
-             count(*) FILTER (WHERE starts_at >= $3 AND ends_at <= $5 AND entry.absent IS NULL)
+             count(*) FILTER (WHERE starts_at >= $3 AND ends_at <= $5 AND NOT has_entry)
                  AS chronic_missing_count
-         FROM session_players AS covered
-         LEFT JOIN rpe_entries AS entry
-             ON entry.session_id = covered.session_id AND entry.player_id = covered.player_id
-             AND entry.team_id = $1
-             AND entry.date BETWEEN least($2, $3)::date - 2 AND $4::date + 2
-         WHERE covered.team_id = $1 AND entry.absent IS NOT TRUE
-             AND starts_at >= least($2, $3) AND starts_at < $4 AND starts_at <= $5
-         GROUP BY covered.player_id",
+         FROM expected_session_players
+         WHERE team_id = $1 AND starts_at >= least($2, $3) AND starts_at < $4 AND starts_at <= $5
+         GROUP BY player_id",
     )
     .bind::<sql_types::Uuid, _>(team_id)
     .bind::<sql_types::Timestamptz, _>(window.period_start)

@@ -170,3 +170,18 @@ async fn dashboard_leaves_out_an_archived_player() {
 
     assert_eq!(team.get_dashboard().await["restrictedPlayers"], json!([]));
 }
+
+#[actix_web::test]
+async fn report_expects_no_rpe_from_a_player_who_is_out() {
+    let (team, bea) = create_team_with_player().await;
+    mark_out(&team, &bea).await;
+    team.schedule_session(json!({ "startsAt": "2027-01-15T10:00:00Z" })).await;
+    team.app.advance_days(1);
+
+    let report = team.owner.get(&team.format_path("report?range=week")).await.expect_success();
+
+    assert_eq!(
+        report["team"]["rpeCompletion"],
+        json!({ "completed": 0, "expected": 0, "percent": null })
+    );
+}
