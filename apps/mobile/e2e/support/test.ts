@@ -1,4 +1,10 @@
-import { type BrowserContext, expect, type Page, test as baseTest } from '@playwright/test';
+import {
+  type Browser,
+  type BrowserContext,
+  expect,
+  type Page,
+  test as baseTest,
+} from '@playwright/test';
 
 import { setServerClock } from './devServer';
 import { API_URL } from './environment';
@@ -6,6 +12,7 @@ import { API_URL } from './environment';
 interface Fixtures {
   /** A second device, with its own storage. */
   secondPage: Page;
+  thirdPage: Page;
   /** The uncaught errors of all pages. Any of them fails the test. */
   pageErrors: Error[];
   clockReset: undefined;
@@ -21,12 +28,8 @@ export const test = baseTest.extend<Fixtures>({
     await prepareContext(context, pageErrors);
     await provide(context);
   },
-  secondPage: async ({ browser, pageErrors }, provide) => {
-    const context = await browser.newContext();
-    await prepareContext(context, pageErrors);
-    await provide(await context.newPage());
-    await context.close();
-  },
+  secondPage: ({ browser, pageErrors }, provide) => provideDevice(browser, pageErrors, provide),
+  thirdPage: ({ browser, pageErrors }, provide) => provideDevice(browser, pageErrors, provide),
   clockReset: [
     async ({}, provide) => {
       await provide(undefined);
@@ -37,6 +40,17 @@ export const test = baseTest.extend<Fixtures>({
 });
 
 export { expect };
+
+async function provideDevice(
+  browser: Browser,
+  pageErrors: Error[],
+  provide: (page: Page) => Promise<void>,
+): Promise<void> {
+  const context = await browser.newContext();
+  await prepareContext(context, pageErrors);
+  await provide(await context.newPage());
+  await context.close();
+}
 
 async function prepareContext(context: BrowserContext, pageErrors: Error[]): Promise<void> {
   context.on('weberror', (webError) => pageErrors.push(webError.error()));

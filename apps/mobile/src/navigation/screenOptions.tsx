@@ -8,6 +8,8 @@ import { HeaderIconButton } from '../ui';
 /** Shared by the stack and the tabs. */
 export const headerOptions = {
   headerTitleAlign: 'center',
+  // The header has a fixed height, and the native stack's title does not scale either.
+  headerTitleAllowFontScaling: false,
   headerShadowVisible: false,
   headerBackButtonDisplayMode: 'minimal',
   headerTitleStyle: { fontFamily: fontFamilies.semiBold, fontSize: 17 },

@@ -8,6 +8,7 @@ import { GettingStartedCard } from '../features/dashboard/GettingStartedCard';
 import { MissingPlayerSection } from '../features/dashboard/MissingPlayerSection';
 import { TodayCard } from '../features/dashboard/TodayCard';
 import { UnreadCommentSection } from '../features/dashboard/UnreadCommentSection';
+import { NotJoinedBanner } from '../features/invites/NotJoinedBanner';
 import { PermissionBanner } from '../features/notifications/PermissionBanner';
 import { RemindMissingButton } from '../features/notifications/RemindMissingButton';
 import { SyncStatusBanner } from '../features/outbox/SyncStatusBanner';
@@ -60,6 +61,7 @@ export function TeamDashboardScreen(): ReactNode {
                 maxCount={1}
               />
               <MissingPlayerSection dashboard={dashboard} updatedAt={updatedAt} />
+              <NotJoinedBanner pendingCount={dashboard.playerCount - dashboard.joinedPlayerCount} />
             </>
           )}
           <PasskeyOffer />

@@ -3,11 +3,17 @@ import type { ReactNode } from 'react';
 
 import type { Schemas } from '../../api/types';
 import { formatCount } from '../../lib/format';
-import { Button, Card, type IconName, IconTile, Stack, Text } from '../../ui';
+import { type IconName, NavigationCard, Stack, Text } from '../../ui';
 import { ImportLinkButton } from '../import/ImportLinks';
 import { useIsTeamWritable } from '../teams/useIsTeamWritable';
 
-type StepProps = { icon: IconName; title: string; description: string; isDone?: boolean };
+interface Step {
+  icon: IconName;
+  title: string;
+  subtitle: string;
+  isDone: boolean;
+  onPress: () => void;
+}
 
 /** Leads a new team to its first entry. It disappears once a player has joined or has an entry. */
 export function GettingStartedCard({ dashboard }: { dashboard: Schemas['Dashboard'] }): ReactNode {
@@ -17,64 +23,54 @@ export function GettingStartedCard({ dashboard }: { dashboard: Schemas['Dashboar
   if (joinedPlayerCount > 0 || wellnessCompletion.completed > 0 || attention.length > 0)
     return null;
 
-  return (
-    <Card>
-      <Stack gap="xl">
-        <Stack gap="xs">
-          <Text variant="label">Getting started</Text>
-          <Text variant="title" role="heading">
-            {formatCount(playerCount, 'player')}
-          </Text>
-          <Text color="textMuted">Three steps to knowing how everyone feels before training.</Text>
-        </Stack>
-        <Stack gap="lg">
-          <Step
-            icon="people-outline"
-            title="Build your roster"
-            description="A name is enough to start."
-            isDone={playerCount > 0}
-          />
-          <Step
-            icon="ticket-outline"
-            title="Send each player their code"
-            description="They enter it in Squadwell to join."
-          />
-          <Step
-            icon="pulse-outline"
-            title="See the first answers"
-            description="Anyone who needs you shows up here. You can also enter a form for a player."
-          />
-        </Stack>
-        <Stack gap="sm">
-          {playerCount > 0 && (
-            <Button
-              label="Share invite codes"
-              icon="ticket-outline"
-              onPress={() => navigation.navigate('InvitePlayers')}
-            />
-          )}
-          <Button
-            label="Add players"
-            icon="person-add-outline"
-            variant={playerCount > 0 ? 'secondary' : 'primary'}
-            disabled={!isWritable}
-            onPress={() => navigation.navigate('AddPlayer')}
-          />
-          <ImportLinkButton />
-        </Stack>
-      </Stack>
-    </Card>
-  );
-}
+  const steps: Step[] = [
+    {
+      icon: 'person-add-outline',
+      title: 'Add players',
+      subtitle: 'A name is enough to start',
+      isDone: playerCount > 0,
+      onPress: () => navigation.navigate('AddPlayer'),
+    },
+    {
+      icon: 'ticket-outline',
+      title: 'Share invite codes',
+      subtitle: 'Each player joins with their own',
+      isDone: false,
+      onPress: () => navigation.navigate('InvitePlayers'),
+    },
+    {
+      icon: 'calendar-outline',
+      title: 'Schedule a session',
+      subtitle: 'Players rate how hard it was',
+      isDone: dashboard.upcomingSessions.length > 0,
+      onPress: () => navigation.navigate('NewSession', {}),
+    },
+  ];
+  const nextStep = steps.find(({ isDone }) => !isDone);
 
-function Step({ icon, title, description, isDone = false }: StepProps): ReactNode {
   return (
-    <Stack direction="row">
-      <IconTile icon={isDone ? 'checkmark' : icon} tone={isDone ? 'scoreNormal' : 'accent'} />
-      <Stack gap="none" flex>
-        <Text variant="subheading">{title}</Text>
-        <Text color="textMuted">{isDone ? 'Done' : description}</Text>
+    <Stack>
+      <Stack gap="xs">
+        <Text variant="label">Getting started</Text>
+        <Text variant="title" role="heading">
+          {formatCount(playerCount, 'player')}
+        </Text>
+        <Text color="textMuted">Three steps to knowing how everyone feels before training.</Text>
       </Stack>
+      {steps.map((step) => (
+        <NavigationCard
+          key={step.title}
+          icon={step.isDone ? 'checkmark' : step.icon}
+          tone={step.isDone ? 'scoreNormal' : 'accent'}
+          title={step.title}
+          subtitle={step.isDone ? 'Done. Tap to add more' : step.subtitle}
+          accessibilityLabel={step.isDone ? `${step.title}, done` : step.title}
+          highlighted={step === nextStep}
+          disabled={!isWritable}
+          onPress={step.onPress}
+        />
+      ))}
+      <ImportLinkButton />
     </Stack>
   );
 }

@@ -17,7 +17,7 @@ export function ImportHeaderButton(): ReactNode {
 }
 
 export function ImportLinkButton(): ReactNode {
-  return <Button variant="secondary" icon={ICON} label={LABEL} {...useImportAction()} />;
+  return <Button variant="text" compact icon={ICON} label={LABEL} {...useImportAction()} />;
 }
 
 export function ImportSettingsRow(): ReactNode {

@@ -11,7 +11,7 @@ import { formatCount } from '../../lib/format';
 import { Button, useSnackbar } from '../../ui';
 import { useIsTeamWritable } from '../teams/useIsTeamWritable';
 
-/** Shows while a wellness or RPE form is missing. */
+/** Shows while a wellness or RPE form is missing, and a player has an account to remind. */
 export function RemindMissingButton({
   dashboard,
 }: {
@@ -28,7 +28,8 @@ export function RemindMissingButton({
   });
 
   const completions = [dashboard.wellnessCompletion, dashboard.rpeCompletion];
-  if (!isWritable || completions.every(({ completed, expected }) => completed >= expected)) {
+  const isComplete = completions.every(({ completed, expected }) => completed >= expected);
+  if (!isWritable || isComplete || dashboard.joinedPlayerCount === 0) {
     return null;
   }
   return (

@@ -18,6 +18,9 @@ export function RosterList({ roster, onRefresh }: Props): ReactNode {
   const filter = filters.find(({ value }) => value === filterValue) ?? ALL_PLAYERS_FILTER;
   const filteredPlayers = roster.players.filter(filter.includes);
   const isNarrowed = searchText !== '' || filter !== ALL_PLAYERS_FILTER;
+  const pendingCount = roster.players.filter(
+    ({ active, hasAccount }) => active && !hasAccount,
+  ).length;
 
   function showAllPlayers(): void {
     setSearchText('');
@@ -41,7 +44,7 @@ export function RosterList({ roster, onRefresh }: Props): ReactNode {
         getKey={(player) => player.id}
         renderRow={(player) => <RosterRow player={player} teamTags={roster.tags} />}
         onRefresh={onRefresh}
-        ListHeaderComponent={isNarrowed ? null : <NotJoinedBanner roster={roster} />}
+        ListHeaderComponent={isNarrowed ? null : <NotJoinedBanner pendingCount={pendingCount} />}
         ListEmptyComponent={
           <EmptyState
             icon="search"
