@@ -1,4 +1,4 @@
-import { answerWellnessItems, getButton, getText, openApp } from '../support/app';
+import { answerWellnessItems, getButton, getText, openApp, openDemoApp } from '../support/app';
 import { addJoinedPlayer, createTeam, getBody, signInUser } from '../support/arrange';
 import { captureScreen, test } from '../support/screenshots';
 
@@ -21,10 +21,8 @@ test('the body map', async ({ page }) => {
 });
 
 test('an alert with a note', async ({ page }) => {
-  const coach = await signInUser('coach@squadwell.test');
-  const { memberships } = await getBody(coach.api.GET('/me'));
-  await openApp(page, coach, { teamId: memberships[0]?.teamId });
-  const attentionRow = getButton(page, /Maya Okafor.*left knee/);
+  await openDemoApp(page, 'coach@squadwell.test');
+  const attentionRow = getButton(page, /Maya Okafor.*Score.*left knee/);
   await attentionRow.scrollIntoViewIfNeeded();
   await captureScreen(page, 'dashboard-note');
 

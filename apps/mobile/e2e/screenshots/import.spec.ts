@@ -38,8 +38,7 @@ async function openImport(page: Page): Promise<void> {
 }
 
 async function captureSection(page: Page, title: RegExp, name: string): Promise<void> {
-  await getText(page, title).evaluate((element) => element.scrollIntoView({ block: 'start' }));
-  await captureScreen(page, name);
+  await captureScreen(page, name, getText(page, title));
 }
 
 test('import of a pasted roster', async ({ page }) => {

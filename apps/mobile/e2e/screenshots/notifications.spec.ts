@@ -1,7 +1,14 @@
 import { format, startOfISOWeek, subDays } from 'date-fns';
 
-import { getButton, getText, openApp, openTab, waitForCachedText } from '../support/app';
-import { addJoinedPlayer, createTeam, getBody, putWellness, signInUser } from '../support/arrange';
+import {
+  getButton,
+  getText,
+  openApp,
+  openDemoApp,
+  openTab,
+  waitForCachedText,
+} from '../support/app';
+import { addJoinedPlayer, createTeam, putWellness } from '../support/arrange';
 import { setServerClock } from '../support/devServer';
 import { resetPushPermission } from '../support/notifications';
 import { captureScreen, expect, test } from '../support/screenshots';
@@ -27,9 +34,7 @@ test("a coach's inbox and toggles", async ({ page }) => {
 });
 
 test("the demo team's weekly summary", async ({ page }) => {
-  const coach = await signInUser('coach@squadwell.test');
-  const { memberships } = await getBody(coach.api.GET('/me'));
-  await openApp(page, coach, { teamId: memberships[0]?.teamId });
+  await openDemoApp(page, 'coach@squadwell.test');
   await waitForCachedText(page, '"memberships"');
   const monday = format(startOfISOWeek(subDays(new Date(), 8)), 'yyyy-MM-dd');
 
@@ -37,6 +42,11 @@ test("the demo team's weekly summary", async ({ page }) => {
   await expect(getText(page, /Worth a conversation/)).toBeVisible();
   await captureScreen(page, 'weekly-summary');
 
+<<<<<<< HEAD
+=======
+  await captureScreen(page, 'weekly-summary-players', getText(page, /Worth a conversation/));
+
+>>>>>>> f0addb3 (Shorten the read-only banner and a repeated alert reason)
   await getText(page, /Last synced/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'weekly-summary-charts');
 });

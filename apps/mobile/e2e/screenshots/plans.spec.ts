@@ -1,5 +1,5 @@
-import { getButton, getText, openApp } from '../support/app';
-import { createTeam, getBody, signInUser } from '../support/arrange';
+import { getButton, getText, openApp, openDemoApp } from '../support/app';
+import { createTeam } from '../support/arrange';
 import { setBillingMode } from '../support/billing';
 import { callDevRoute } from '../support/devServer';
 import { captureScreen, expect, test } from '../support/screenshots';
@@ -39,9 +39,7 @@ test('an overdue plan, without a store', async ({ page }) => {
 });
 
 test('the plan, for staff who are not the owner', async ({ page }) => {
-  const physio = await signInUser('physio@squadwell.test');
-  const { memberships } = await getBody(physio.api.GET('/me'));
-  await openApp(page, physio, { teamId: memberships[0]?.teamId, path: '/settings' });
+  await openDemoApp(page, 'physio@squadwell.test', '/settings');
 
   await getButton(page, /Managed by/).click();
 

@@ -1,26 +1,21 @@
 import type { Page } from '@playwright/test';
 
-import { getButton, getText, openApp, openTab } from '../support/app';
-import { addPlayer, createTeam, getBody, signInUser } from '../support/arrange';
+import { getButton, getText, openApp, openDemoApp, openTab } from '../support/app';
+import { addPlayer, createTeam } from '../support/arrange';
 import { setServerClock } from '../support/devServer';
 import { API_URL } from '../support/environment';
 import { captureScreen, expect, test } from '../support/screenshots';
 
 async function captureSection(page: Page, heading: RegExp, name: string): Promise<void> {
-  await page
-    .getByRole('heading', { name: heading })
-    .filter({ visible: true })
-    .evaluate((element) => {
-      element.style.scrollMarginTop = '32px';
-      element.scrollIntoView();
-    });
-  await captureScreen(page, name);
+  await captureScreen(
+    page,
+    name,
+    page.getByRole('heading', { name: heading }).filter({ visible: true }),
+  );
 }
 
 async function openDemoReports(page: Page): Promise<void> {
-  const coach = await signInUser('coach@squadwell.test');
-  const { memberships } = await getBody(coach.api.GET('/me'));
-  await openApp(page, coach, { teamId: memberships[0]?.teamId });
+  await openDemoApp(page, 'coach@squadwell.test');
   await openTab(page, 'Reports');
   await expect(getButton(page, 'Export Excel')).toBeVisible();
 }

@@ -1,23 +1,8 @@
-import type { Locator, Page } from '@playwright/test';
-
-import { getButton, getText, openApp, openTab } from '../support/app';
-import { addJoinedPlayer, createTeam, getBody, signInUser } from '../support/arrange';
+import { getButton, getText, openApp, openDemoApp, openTab } from '../support/app';
+import { addJoinedPlayer, createTeam } from '../support/arrange';
 import { setServerClock } from '../support/devServer';
 import { captureScreen, test } from '../support/screenshots';
 import { scheduleSession } from '../support/sessions';
-
-async function openDemoApp(page: Page, email: string) {
-  const user = await signInUser(email);
-  const { memberships } = await getBody(user.api.GET('/me'));
-  await openApp(page, user, { teamId: memberships[0]?.teamId });
-}
-
-async function scrollToTop(locator: Locator) {
-  await locator.evaluate((element) => {
-    element.style.scrollMarginTop = '24px';
-    element.scrollIntoView();
-  });
-}
 
 test('sessions for staff', async ({ page }) => {
   await openDemoApp(page, 'coach@squadwell.test');
@@ -35,8 +20,7 @@ test('sessions for staff', async ({ page }) => {
   await ratedSession.click();
   await getText(page, 'Mean load').waitFor();
   await captureScreen(page, 'session-detail');
-  await scrollToTop(getText(page, 'Mean load'));
-  await captureScreen(page, 'session-detail-results');
+  await captureScreen(page, 'session-detail-results', getText(page, 'Mean load'));
 
   await getButton(page, 'Enter RPE and absence').click();
   await page.getByLabel('RPE of Amir Bakker').fill('7');
@@ -72,8 +56,7 @@ test('the session editor', async ({ page }) => {
   await captureScreen(page, 'session-editor-players');
 
   await getButton(page, /^Done/).click();
-  await scrollToTop(getText(page, 'Repeat weekly'));
-  await captureScreen(page, 'session-editor-repeat');
+  await captureScreen(page, 'session-editor-repeat', getText(page, 'Repeat weekly'));
 });
 
 test('load on the profile', async ({ page }) => {
@@ -82,8 +65,7 @@ test('load on the profile', async ({ page }) => {
   await page.getByRole('searchbox').fill('Tomás');
   await getButton(page, /Tomás Reyes/).click();
   await getText(page, '2.0 acute:chronic').waitFor();
-  await scrollToTop(getText(page, 'Daily load · AU'));
-  await captureScreen(page, 'profile-load');
+  await captureScreen(page, 'profile-load', getText(page, 'Daily load · AU'));
 
   await getButton(page, 'All RPE').click();
   await page.getByRole('heading', { name: 'RPE entries' }).waitFor();
@@ -105,12 +87,10 @@ test('sessions for a player', async ({ page, context }) => {
 
   await context.setOffline(true);
   await getButton(page, /^Submit ·/).click();
-  await scrollToTop(getText(page, 'Your week'));
-  await captureScreen(page, 'player-home-sessions');
+  await captureScreen(page, 'player-home-sessions', getText(page, 'Your week'));
 
   await openTab(page, 'History');
-  await scrollToTop(getText(page, 'Daily load · AU'));
-  await captureScreen(page, 'history-load-pending');
+  await captureScreen(page, 'history-load-pending', getText(page, 'Daily load · AU'));
 });
 
 test('empty, offline and long-text states', async ({ page, context }) => {

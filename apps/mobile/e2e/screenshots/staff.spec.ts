@@ -1,14 +1,12 @@
 import type { Page } from '@playwright/test';
 
-import { blockApi, getButton, getText, openApp, openTab } from '../support/app';
-import { addJoinedPlayer, createTeam, getBody, putWellness, signInUser } from '../support/arrange';
+import { blockApi, getButton, getText, openApp, openDemoApp, openTab } from '../support/app';
+import { addJoinedPlayer, createTeam, putWellness, signInUser } from '../support/arrange';
 import { setServerClock } from '../support/devServer';
 import { captureScreen, test } from '../support/screenshots';
 
 async function openDemoTeam(page: Page) {
-  const coach = await signInUser('coach@squadwell.test');
-  const { memberships } = await getBody(coach.api.GET('/me'));
-  await openApp(page, coach, { teamId: memberships[0]?.teamId });
+  await openDemoApp(page, 'coach@squadwell.test');
   await getText(page, /Needs attention/).waitFor();
 }
 

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
-import { getButton, getText, openApp, openTab } from '../support/app';
-import { addJoinedPlayer, addPlayer, createTeam, getBody, signInUser } from '../support/arrange';
+import { getButton, getText, openApp, openDemoApp, openTab } from '../support/app';
+import { addJoinedPlayer, addPlayer, createTeam } from '../support/arrange';
 import { setServerClock } from '../support/devServer';
 import { API_URL } from '../support/environment';
 import { captureScreen, expect, test } from '../support/screenshots';
@@ -12,9 +12,7 @@ import { addStaffMember } from '../support/staff';
 const LONG_TEAM_NAME = 'Borussia Mönchengladbach Frauen Nachwuchsleistungszentrum';
 
 async function openDemoSettings(page: Page): Promise<void> {
-  const coach = await signInUser('coach@squadwell.test');
-  const { memberships } = await getBody(coach.api.GET('/me'));
-  await openApp(page, coach, { teamId: memberships[0]?.teamId, path: '/settings' });
+  await openDemoApp(page, 'coach@squadwell.test', '/settings');
 }
 
 test('team settings', async ({ page }) => {

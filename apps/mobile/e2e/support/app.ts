@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import type { TestUser, WellnessValues } from './arrange';
+import { getBody, signInUser, type TestUser, type WellnessValues } from './arrange';
 import { listEmails } from './devServer';
 import { API_URL } from './environment';
 
@@ -31,6 +31,13 @@ export async function openApp(
   );
   await page.evaluate(() => localStorage.setItem('push/permission', 'granted'));
   await page.goto(path);
+}
+
+/** Starts the app as the demo user with `email`, in their first team. */
+export async function openDemoApp(page: Page, email: string, path?: string): Promise<void> {
+  const user = await signInUser(email);
+  const { memberships } = await getBody(user.api.GET('/me'));
+  await openApp(page, user, { teamId: memberships[0]?.teamId, path });
 }
 
 export function getButton(page: Page, name: string | RegExp): Locator {

@@ -1,9 +1,33 @@
 import type { Page } from '@playwright/test';
 
+declare global {
+  var testFontScale: number | undefined;
+}
+
 interface ReactFiber {
   type: unknown;
   return: ReactFiber | null;
   memoizedProps: { allowFontScaling?: boolean; maxFontSizeMultiplier?: number } | null;
+}
+
+/** Lets `scaleText` set the `fontScale` of `useWindowDimensions`, which is always 1 in a browser. */
+export async function exposeFontScale(page: Page): Promise<void> {
+  await page.route('**/DevApp-*.js', async (route) => {
+    const source = await (await route.fetch()).text();
+    await route.fulfill({
+      contentType: 'text/javascript; charset=utf-8',
+      body: source.replaceAll('fontScale: 1,', 'fontScale: globalThis.testFontScale ?? 1,'),
+    });
+  });
+}
+
+async function setFontScale(page: Page, fontScale: number): Promise<void> {
+  await page.evaluate(async (scale) => {
+    globalThis.testFontScale = scale;
+    visualViewport?.dispatchEvent(new Event('resize'));
+    await new Promise(requestAnimationFrame);
+    await new Promise(requestAnimationFrame);
+  }, fontScale);
 }
 
 /**
@@ -11,6 +35,7 @@ interface ReactFiber {
  * size setting does. Resolves to a function that restores them.
  */
 export async function scaleText(page: Page, fontScale: number): Promise<() => Promise<void>> {
+  await setFontScale(page, fontScale);
   const styleElement = await page.evaluateHandle((scale) => {
     // react-native-web drops the two scaling props, so they are read from the React tree.
     function getElementScale(element: Element): number {
@@ -41,5 +66,8 @@ export async function scaleText(page: Page, fontScale: number): Promise<() => Pr
     const style = Object.assign(document.createElement('style'), { textContent: rules.join('\n') });
     return document.head.appendChild(style);
   }, fontScale);
-  return () => styleElement.evaluate((style) => style.remove());
+  return async () => {
+    await styleElement.evaluate((style) => style.remove());
+    await setFontScale(page, 1);
+  };
 }

@@ -4,7 +4,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import type { Locator, Page } from '@playwright/test';
 
 import { PREVIEW_URL, QUICK_SCREENSHOTS } from './environment';
-import { scaleText } from './largeText';
+import { exposeFontScale, scaleText } from './largeText';
 import { expect, test as baseTest } from './test';
 import { findSmallTargets } from './touchTargets';
 
@@ -31,6 +31,10 @@ export const test = baseTest.extend({
     ],
   },
   colorScheme: 'dark',
+  page: async ({ page }, provide) => {
+    await exposeFontScale(page);
+    await provide(page);
+  },
 });
 
 export { expect };

@@ -110,10 +110,10 @@ test('an archived team is read-only until it is restored', async ({ page }) => {
 
   await getButton(page, 'Archive team').click();
   await getButton(page, /^Archive$/).click();
-  await expect(getText(page, 'U18 is read-only')).toBeVisible();
+  await expect(getText(page, 'Read-only team')).toBeVisible();
   await getButton(page, 'Restore team').click();
 
-  await expect(getText(page, 'U18 is read-only')).toBeHidden();
+  await expect(getText(page, 'Read-only team')).toBeHidden();
 });
 
 test('an owner deletes a team after typing its name', async ({ page }) => {

@@ -21,7 +21,7 @@ export function Badge({ label, tone = 'neutral', icon, color }: Props): ReactNod
     <View style={[styles.badge, { backgroundColor: getSoftColor(colors[colorName]) }]}>
       {icon && <Icon name={icon} size={12} color={colorName} />}
       {color ? <View style={[styles.dot, { backgroundColor: color }]} /> : null}
-      <Text variant="captionStrong" color={colorName} numberOfLines={1}>
+      <Text variant="captionStrong" color={colorName} numberOfLines={2}>
         {label}
       </Text>
     </View>
@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingHorizontal: spacing.sm,
     paddingVertical: 2,
-    borderRadius: radius.full,
+    borderRadius: radius.lg,
   },
   dot: { width: 7, height: 7, borderRadius: radius.full },
 });

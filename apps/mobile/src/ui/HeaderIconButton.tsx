@@ -40,6 +40,7 @@ export function HeaderIconButton({
       {badgeCount > 0 && (
         <Badge
           size={18}
+          maxFontSizeMultiplier={1}
           style={[styles.badge, { backgroundColor: colors.accent, color: colors.onAccent }]}
         >
           {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}

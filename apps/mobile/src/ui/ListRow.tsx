@@ -7,6 +7,7 @@ import { IconTile } from './IconTile';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsTextLarge } from './useIsTextLarge';
 
 export type ListRowProps = {
   title: string;
@@ -46,29 +47,44 @@ export function ListRow({
   disabled = false,
   accessibilityLabel,
 }: ListRowProps): ReactNode {
+  // Large text takes the width of the icon and the value, and a wide `trailing` wraps below it.
+  const isTextLarge = useIsTextLarge();
+  const iconTile = icon && !isTextLarge && (
+    <IconTile icon={icon} tone={destructive ? 'error' : tone} />
+  );
   const content = (
     <>
-      {leading ?? (icon && <IconTile icon={icon} tone={destructive ? 'error' : tone} />)}
-      <View style={styles.text}>
-        <View style={styles.titleLine}>
-          <Text variant="subheading" color={destructive ? 'error' : 'text'} numberOfLines={2}>
-            {title}
-          </Text>
-          {badge}
+      {leading ?? iconTile}
+      <View style={[styles.body, isTextLarge && styles.wrappingBody]}>
+        <View style={[styles.text, isTextLarge && styles.largeText]}>
+          <View style={styles.titleLine}>
+            <Text
+              variant="subheading"
+              color={destructive ? 'error' : 'text'}
+              numberOfLines={isTextLarge ? 4 : 2}
+            >
+              {title}
+            </Text>
+            {badge}
+          </View>
+          {subtitle ? <Text color="textMuted">{subtitle}</Text> : null}
+          {children}
         </View>
-        {subtitle ? <Text color="textMuted">{subtitle}</Text> : null}
-        {children}
+        {value ? (
+          <Text
+            color="textMuted"
+            numberOfLines={2}
+            style={isTextLarge ? styles.largeValue : styles.value}
+          >
+            {value}
+          </Text>
+        ) : null}
+        {trailing ? (
+          <Stack direction="row" gap="sm">
+            {trailing}
+          </Stack>
+        ) : null}
       </View>
-      {value ? (
-        <Text color="textMuted" align="right" numberOfLines={2} style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
-      {trailing ? (
-        <Stack direction="row" gap="sm">
-          {trailing}
-        </Stack>
-      ) : null}
       {showChevron && <Icon name="chevron-forward" size={18} />}
     </>
   );
@@ -95,7 +111,10 @@ const styles = StyleSheet.create({
     minHeight: 56,
     paddingVertical: spacing.md,
   },
+  body: { flex: 1, flexDirection: 'row', alignItems: 'center', columnGap: spacing.md },
+  wrappingBody: { flexWrap: 'wrap', rowGap: spacing.xs },
   text: { flex: 1, gap: 2 },
+  largeText: { minWidth: '58%' },
   titleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -103,6 +122,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  value: { maxWidth: '45%' },
+  value: { maxWidth: '55%', textAlign: 'right' },
+  largeValue: { width: '100%' },
   disabled: { opacity: 0.5 },
 });

@@ -12,7 +12,7 @@ type Props = { title: string; action?: Action };
 export function SectionLabel({ title, action }: Props): ReactNode {
   return (
     <Stack direction="row" justify="space-between" style={styles.row}>
-      <Text variant="label" role="heading">
+      <Text variant="label" role="heading" style={styles.title}>
         {title}
       </Text>
       {action && (
@@ -29,5 +29,12 @@ export function SectionLabel({ title, action }: Props): ReactNode {
 const styles = StyleSheet.create({
   // The row is as tall as its touch target and overlaps the gaps around it.
   row: { minHeight: MIN_TOUCH_TARGET, marginTop: -spacing.sm, marginBottom: -spacing.lg },
-  action: { minHeight: MIN_TOUCH_TARGET, justifyContent: 'center', flexShrink: 1 },
+  title: { paddingVertical: spacing.md },
+  action: {
+    minHeight: MIN_TOUCH_TARGET,
+    minWidth: MIN_TOUCH_TARGET,
+    maxWidth: '50%',
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
 });

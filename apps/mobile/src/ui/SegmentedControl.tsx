@@ -49,7 +49,12 @@ export function SegmentedControl<Value>({
               },
             ]}
           >
-            <Text variant="bodyStrong" color={isSelected ? 'accent' : 'textMuted'} align="center">
+            <Text
+              variant="bodyStrong"
+              color={isSelected ? 'accent' : 'textMuted'}
+              align="center"
+              maxFontSizeMultiplier={1.4}
+            >
               {option.label}
             </Text>
           </Touchable>

@@ -3,6 +3,13 @@ import { Text as NativeText, type TextProps, type TextStyle } from 'react-native
 
 import { type ColorName, type TextVariant, typography, useTheme } from '../theme';
 
+/** As on both platforms, text that is already large grows less than body text. */
+const MAX_HEADING_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.3,
+  title: 1.4,
+  heading: 1.6,
+};
+
 type Props = TextProps & {
   variant?: TextVariant;
   color?: ColorName;
@@ -23,7 +30,7 @@ export function Text({
 
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_HEADING_SCALES[variant] ?? 2}
       style={[
         typography[variant],
         { color: colors[color], textAlign: align, flexShrink: 1 },

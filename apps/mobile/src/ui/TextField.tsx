@@ -61,6 +61,7 @@ export function TextField({
             variant="caption"
             color={codePointCount > maxCodePoints ? 'error' : 'textMuted'}
             tabular
+            maxFontSizeMultiplier={1.2}
             style={styles.counter}
           >
             {codePointCount}/{maxCodePoints}

@@ -12,6 +12,7 @@ export { useConfirm } from './ConfirmProvider';
 export * from './Divider';
 export * from './EmptyState';
 export * from './Field';
+export * from './FigureRow';
 export * from './FilterChips';
 export * from './FiveStopSlider';
 export * from './FloatingButton';

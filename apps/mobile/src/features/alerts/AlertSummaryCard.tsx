@@ -4,7 +4,17 @@ import type { ReactNode } from 'react';
 import type { Schemas } from '../../api/types';
 import { formatRelativeDate } from '../../lib/format';
 import { useToday } from '../../sync/useNow';
-import { Badge, BadgeRow, Card, Divider, ListRow, ScoreRing, Stack, Text } from '../../ui';
+import {
+  Badge,
+  BadgeRow,
+  Card,
+  Divider,
+  FigureRow,
+  ListRow,
+  ScoreRing,
+  Stack,
+  Text,
+} from '../../ui';
 import { formatRatio } from '../load/loadText';
 import { PlayerAvatar } from '../players/PlayerAvatar';
 import { AlertBadge } from './AlertBadge';
@@ -28,20 +38,23 @@ export function AlertSummaryCard({ alert }: { alert: Schemas['Alert'] }): ReactN
         />
         <Divider />
       </Stack>
-      <Stack direction="row" gap="lg">
-        {alert.trigger.type === 'load' ? (
-          <Stack gap="none" align="center">
-            <Text variant="display" color="highLoad">
-              {formatRatio(alert.value)}
-            </Text>
-            <Text variant="caption" color="textMuted">
-              acute:chronic
-            </Text>
-          </Stack>
-        ) : (
-          <ScoreRing score={alert.value} caption="wellness" tone={alert.kind} />
-        )}
-        <Stack gap="xs" flex>
+      <FigureRow
+        figure={
+          alert.trigger.type === 'load' ? (
+            <Stack gap="none" align="center">
+              <Text variant="display" color="highLoad">
+                {formatRatio(alert.value)}
+              </Text>
+              <Text variant="caption" color="textMuted">
+                acute:chronic
+              </Text>
+            </Stack>
+          ) : (
+            <ScoreRing score={alert.value} caption="wellness" tone={alert.kind} />
+          )
+        }
+      >
+        <Stack gap="xs">
           <Text variant="label">{formatRelativeDate(alert.date, today)}</Text>
           <Text variant="subheading">{explainAlert(alert)}</Text>
           <BadgeRow>
@@ -49,7 +62,7 @@ export function AlertSummaryCard({ alert }: { alert: Schemas['Alert'] }): ReactN
             {alert.state === 'resolved' && <Badge label="Resolved" icon="checkmark" />}
           </BadgeRow>
         </Stack>
-      </Stack>
+      </FigureRow>
       <MovedItemTiles trigger={alert.trigger} />
     </Card>
   );

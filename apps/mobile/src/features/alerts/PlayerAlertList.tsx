@@ -7,7 +7,7 @@ import { useToday } from '../../sync/useNow';
 import { spacing } from '../../theme';
 import { ListRow, RowGroup } from '../../ui';
 import { ALERT_KINDS } from './AlertBadge';
-import { describeCurrentAlert } from './alertText';
+import { describeCurrentAlert, explainAlert, repeatsLowWellnessAlert } from './alertText';
 import { LatestNoteLine } from './LatestNoteLine';
 
 type Props = Pick<Schemas['PlayerProfile'], 'alerts' | 'latestNote'>;
@@ -23,7 +23,11 @@ export function PlayerAlertList({ alerts, latestNote }: Props): ReactNode {
         <ListRow
           key={alert.id}
           title={ALERT_KINDS[alert.kind].label}
-          subtitle={describeCurrentAlert(alert, today)}
+          subtitle={
+            repeatsLowWellnessAlert(alert, alerts)
+              ? explainAlert(alert)
+              : describeCurrentAlert(alert, today)
+          }
           icon={ALERT_KINDS[alert.kind].icon}
           tone={alert.kind}
           onPress={() => navigation.navigate('AlertDetail', { alertId: alert.id }, { pop: true })}

@@ -44,6 +44,14 @@ export function explainAlert({ kind, value, trigger }: Alert): string {
     : 'At least one answer is the lowest possible.';
 }
 
+/** One entry can open both wellness alerts, and the low wellness alert then describes its answers. */
+export function repeatsLowWellnessAlert(alert: Alert, alerts: readonly Alert[]): boolean {
+  return (
+    alert.kind === 'earlyWarning' &&
+    alerts.some(({ kind, date }) => kind === 'lowWellness' && date === alert.date)
+  );
+}
+
 export function describeAlertState({ state, seenAt }: Alert): string {
   if (state === 'resolved') return seenAt === null ? 'Resolved, never seen' : 'Resolved';
   return state === 'open' ? 'New' : 'Seen';

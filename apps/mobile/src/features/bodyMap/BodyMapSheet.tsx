@@ -30,8 +30,8 @@ export function BodyMapSheet({ regions, onToggle, onClose }: Props): ReactNode {
       >
         {capitalize(describeRegions(regions, MAX_NAMED_REGION_COUNT)) || 'Tap each area that hurts'}
       </Text>
-      <Stack direction="row" align="stretch">
-        <Stack flex>
+      <Stack direction="row" gap="sm" wrap>
+        <Stack style={styles.action}>
           <Button
             label={isListShown ? 'Show body' : 'Show list'}
             icon={isListShown ? 'body-outline' : 'list-outline'}
@@ -39,7 +39,7 @@ export function BodyMapSheet({ regions, onToggle, onClose }: Props): ReactNode {
             onPress={() => setIsListShown(!isListShown)}
           />
         </Stack>
-        <Stack flex>
+        <Stack style={styles.action}>
           <Button label="Done" onPress={onClose} />
         </Stack>
       </Stack>
@@ -50,5 +50,6 @@ export function BodyMapSheet({ regions, onToggle, onClose }: Props): ReactNode {
 const styles = StyleSheet.create({
   // Two figures with full-size touch targets need the sheet's padding on a 360 pt screen.
   content: { marginHorizontal: -spacing.lg },
+  action: { flexGrow: 1, minWidth: '45%' },
   summary: { flexShrink: 0 },
 });

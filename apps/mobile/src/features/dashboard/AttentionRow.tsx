@@ -6,7 +6,7 @@ import { useToday } from '../../sync/useNow';
 import { BadgeRow, ListRow } from '../../ui';
 import { AlertAvatar } from '../alerts/AlertAvatar';
 import { AlertBadge } from '../alerts/AlertBadge';
-import { describeCurrentAlert } from '../alerts/alertText';
+import { describeCurrentAlert, repeatsLowWellnessAlert } from '../alerts/alertText';
 import { LatestNoteLine } from '../alerts/LatestNoteLine';
 
 /** Opens the player's only alert, or the profile, which lists several. */
@@ -15,13 +15,7 @@ export function AttentionRow({ attention }: { attention: Schemas['PlayerAttentio
   const today = useToday();
   const { player, alerts } = attention;
   const [firstAlert, ...otherAlerts] = alerts;
-
-  // One entry can open both wellness alerts, and one line describes it.
-  const distinctAlerts = alerts.filter(
-    (alert) =>
-      alert.kind !== 'earlyWarning' ||
-      !alerts.some(({ kind, date }) => kind === 'lowWellness' && date === alert.date),
-  );
+  const distinctAlerts = alerts.filter((alert) => !repeatsLowWellnessAlert(alert, alerts));
 
   return (
     <ListRow

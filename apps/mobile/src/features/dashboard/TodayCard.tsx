@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { Schemas } from '../../api/types';
 import { formatDate } from '../../lib/format';
 import { useToday } from '../../sync/useNow';
-import { Card, LastSyncedLabel, ScoreRing, Stack, Text } from '../../ui';
+import { Card, FigureRow, LastSyncedLabel, ScoreRing, Stack, Text } from '../../ui';
 
 type Props = {
   dashboard: Schemas['Dashboard'];
@@ -27,16 +27,17 @@ export function TodayCard({ dashboard, updatedAt, children, action }: Props): Re
         </Text>
         <LastSyncedLabel updatedAt={updatedAt} />
       </Stack>
-      <Stack direction="row" gap="lg">
-        <ScoreRing
-          score={averageScore}
-          caption="team avg"
-          tone={isLow ? 'lowWellness' : 'scoreNormal'}
-        />
-        <Stack gap="lg" flex>
-          {children}
-        </Stack>
-      </Stack>
+      <FigureRow
+        figure={
+          <ScoreRing
+            score={averageScore}
+            caption="team avg"
+            tone={isLow ? 'lowWellness' : 'scoreNormal'}
+          />
+        }
+      >
+        <Stack gap="lg">{children}</Stack>
+      </FigureRow>
       {action}
     </Card>
   );

@@ -16,6 +16,10 @@ export function RosterRow({ player, teamTags }: Props): ReactNode {
   const navigation = useNavigation();
   const tags = teamTags.filter(({ id }) => player.tagIds.includes(id));
   const hiddenTagCount = tags.length - MAX_VISIBLE_TAG_COUNT;
+  // Low wellness outranks an early warning, and a second badge would add a line to the row.
+  const alertKinds = player.alertKinds.filter(
+    (kind) => kind !== 'earlyWarning' || !player.alertKinds.includes('lowWellness'),
+  );
 
   return (
     <ListRow
@@ -37,7 +41,7 @@ export function RosterRow({ player, teamTags }: Props): ReactNode {
         {player.active && player.availability && (
           <AvailabilityBadge availability={player.availability} showsReturnDate />
         )}
-        {player.alertKinds.map((kind) => (
+        {alertKinds.map((kind) => (
           <AlertBadge key={kind} kind={kind} />
         ))}
         {player.active && !player.hasAccount && <Badge label="Not joined" icon="ticket-outline" />}

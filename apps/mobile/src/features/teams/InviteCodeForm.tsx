@@ -49,6 +49,7 @@ export function InviteCodeForm({
         autoFocus={initialCode === ''}
         enterKeyHint="go"
         onSubmitEditing={submitCode}
+        maxFontSizeMultiplier={1.4}
         style={codeInputStyle}
       />
     </Screen>

@@ -7,7 +7,7 @@ import { useRestoreTeam } from './useRestoreTeam';
 
 /** Renders nothing while the current team accepts writes. */
 export function ReadOnlyBanner(): ReactElement | null {
-  const { name, readOnlyReason } = useCurrentTeam();
+  const { readOnlyReason } = useCurrentTeam();
   const navigation = useNavigation();
   const isOwner = useIsOwner();
   const restoreTeam = useRestoreTeam();
@@ -17,7 +17,6 @@ export function ReadOnlyBanner(): ReactElement | null {
 
   const isArchived = readOnlyReason === 'archived';
   const cause = isArchived ? 'It has been archived.' : "It's over its plan's team limit.";
-  const ownerAdvice = isArchived ? 'Restore it to add to it again.' : 'Upgrade to add to it again.';
   const plansAction = {
     label: 'See plans',
     onPress: () => navigation.navigate('Paywall', { limit: 'readOnlyTeam' }),
@@ -27,8 +26,8 @@ export function ReadOnlyBanner(): ReactElement | null {
     <Banner
       tone="neutral"
       icon="lock-closed-outline"
-      title={`${name} is read-only`}
-      message={`${cause} Nothing is deleted. ${isOwner ? ownerAdvice : 'Its owner can reopen it.'}`}
+      title="Read-only team"
+      message={`${cause} Nothing is deleted.${isOwner ? '' : ' Its owner can reopen it.'}`}
       action={isOwner ? ownerAction : undefined}
     />
   );

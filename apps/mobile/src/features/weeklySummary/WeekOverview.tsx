@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import type { Schemas } from '../../api/types';
 import { useCurrentTeam } from '../../auth/currentTeam';
 import { formatCount, formatDate, formatNumber } from '../../lib/format';
-import { Card, ScoreRing, Stack, StatTile, Text } from '../../ui';
+import { Card, FigureRow, ScoreRing, Stack, StatTile, Text } from '../../ui';
 import { CompletionBar } from '../dashboard/CompletionBar';
 import { describeLoadChange, describeScoreChange } from './summaryText';
 
@@ -24,19 +24,22 @@ export function WeekOverview({ summary }: { summary: Schemas['WeeklySummary'] })
         </Text>
       </Stack>
       <Card>
-        <Stack direction="row" gap="lg">
-          <ScoreRing
-            score={score ?? null}
-            caption="team avg"
-            tone={
-              score !== undefined && score < lowWellnessThreshold ? 'lowWellness' : 'scoreNormal'
-            }
-          />
-          <Stack gap="lg" flex>
+        <FigureRow
+          figure={
+            <ScoreRing
+              score={score ?? null}
+              caption="team avg"
+              tone={
+                score !== undefined && score < lowWellnessThreshold ? 'lowWellness' : 'scoreNormal'
+              }
+            />
+          }
+        >
+          <Stack gap="lg">
             <CompletionBar label="Wellness" completion={current.wellnessCompletion} />
             <CompletionBar label="RPE" completion={rpeCompletion} />
           </Stack>
-        </Stack>
+        </FigureRow>
         <Text color="textMuted">{describeScoreChange(score, previous?.wellness?.score)}</Text>
       </Card>
       <Stack direction="row" align="stretch">

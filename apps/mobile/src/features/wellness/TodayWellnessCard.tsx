@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { useToday } from '../../sync/useNow';
-import { Button, Card, Icon, IconTile, ScoreRing, Stack, Text } from '../../ui';
+import { Button, Card, FigureRow, Icon, IconTile, ScoreRing, Stack, Text } from '../../ui';
 import { PendingSyncBadge } from '../outbox/PendingSyncBadge';
 import { usePlayerHomeQuery } from '../playerHome/usePlayerHomeQuery';
 import { useIsTeamWritable } from '../teams/useIsTeamWritable';
@@ -33,13 +33,16 @@ export function TodayWellnessCard({ playerId }: { playerId: string }): ReactElem
 
   return (
     <Card>
-      <Stack direction="row" gap="lg">
-        <ScoreRing
-          score={entry.score}
-          caption="wellness"
-          tone={entry.isLow === false ? 'scoreNormal' : 'accent'}
-        />
-        <Stack gap="sm" align="flex-start" flex>
+      <FigureRow
+        figure={
+          <ScoreRing
+            score={entry.score}
+            caption="wellness"
+            tone={entry.isLow === false ? 'scoreNormal' : 'accent'}
+          />
+        }
+      >
+        <Stack gap="sm" align="flex-start">
           <Stack direction="row" gap="sm">
             <Icon name="checkmark-circle" color={entry.isPending ? 'textMuted' : 'scoreNormal'} />
             <Text variant="subheading">{entry.isPending ? 'Saved' : 'Submitted'}</Text>
@@ -61,7 +64,7 @@ export function TodayWellnessCard({ playerId }: { playerId: string }): ReactElem
             />
           )}
         </Stack>
-      </Stack>
+      </FigureRow>
     </Card>
   );
 }

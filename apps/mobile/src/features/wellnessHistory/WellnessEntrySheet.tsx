@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useCurrentTeam } from '../../auth/currentTeam';
 import { formatDate, formatTime } from '../../lib/format';
-import { Badge, BottomSheet, ScoreRing, Stack, Text } from '../../ui';
+import { Badge, BottomSheet, FigureRow, ScoreRing, Stack, Text } from '../../ui';
 import { PainRegionCard } from '../bodyMap/PainRegionCard';
 import { PendingSyncBadge } from '../outbox/PendingSyncBadge';
 import { CommentCard } from './CommentCard';
@@ -24,15 +24,18 @@ export function WellnessEntrySheet({ entry, onClose }: Props): ReactNode {
 
   return (
     <BottomSheet visible onClose={onClose} title={formatDate(entry.date, 'long')}>
-      <Stack direction="row" gap="lg">
-        <ScoreRing score={entry.score} caption="wellness" tone={getEntryTone(entry)} size={96} />
-        <Stack gap="sm" align="flex-start" flex>
+      <FigureRow
+        figure={
+          <ScoreRing score={entry.score} caption="wellness" tone={getEntryTone(entry)} size={96} />
+        }
+      >
+        <Stack gap="sm" align="flex-start">
           <Text variant="subheading">{describeSource(entry, timeZone)}</Text>
           {entry.isLow && <Badge label="Low wellness" tone="lowWellness" icon="alert-circle" />}
           {entry.isPending && <PendingSyncBadge />}
           <ReadByStaffBadge entry={entry} />
         </Stack>
-      </Stack>
+      </FigureRow>
       {entry.comment ? <CommentCard label="Comment" comment={entry.comment} /> : null}
       <PainRegionCard regions={entry.painRegions} />
       <WellnessAnswerRows answers={entry} />

@@ -80,7 +80,7 @@ test('a read-only team says so and offers no form', async () => {
   await renderApp({ membership: buildMembership('player', { readOnlyReason: 'planLimit' }) });
 
   expect(await screen.findByRole('button', { name: 'Submit wellness' })).toBeDisabled();
-  expect(screen.getByText('U18 is read-only')).toBeOnTheScreen();
+  expect(screen.getByText('Read-only team')).toBeOnTheScreen();
 });
 
 test('a restart refetches a query that was cached seconds ago', async () => {

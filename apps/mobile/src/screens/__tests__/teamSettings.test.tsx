@@ -132,7 +132,7 @@ describe('archiving, deletion and leaving', () => {
     await pressButton(/Archive team/);
     await pressButton('Archive');
 
-    expect(await screen.findByText('U18 is read-only')).toBeOnTheScreen();
+    expect(await screen.findByText('Read-only team')).toBeOnTheScreen();
   });
 
   test('the read-only notice lets the owner restore the team', async () => {
