@@ -13,6 +13,8 @@ export function findSmallTargets(page: Page): Promise<string[]> {
   return page.locator(CONTROL_SELECTOR).evaluateAll(
     (elements, minSize) =>
       elements
+        // On a phone the back button is the platform's own.
+        .filter((element) => !element.ariaLabel?.endsWith('back'))
         .filter((element) => element.checkVisibility() && !element.closest('[aria-hidden="true"]'))
         .flatMap((element) => {
           const { offsetWidth: width, offsetHeight: height } = element as HTMLElement;
