@@ -42,11 +42,6 @@ test("the demo team's weekly summary", async ({ page }) => {
   await expect(getText(page, /Worth a conversation/)).toBeVisible();
   await captureScreen(page, 'weekly-summary');
 
-<<<<<<< HEAD
-=======
-  await captureScreen(page, 'weekly-summary-players', getText(page, /Worth a conversation/));
-
->>>>>>> f0addb3 (Shorten the read-only banner and a repeated alert reason)
   await getText(page, /Last synced/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'weekly-summary-charts');
 });

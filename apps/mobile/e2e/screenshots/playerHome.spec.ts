@@ -31,15 +31,18 @@ test("a player's morning", async ({ page, context }) => {
   await captureScreen(page, 'player-home-submitted');
 });
 
-test('a rejected entry', async ({ page }) => {
+test('a rejected entry', async ({ page, context }) => {
   await setServerClock('2027-03-11T08:30:00Z');
   await openApp(page, await addJoinedPlayer(await createTeam(), 'Bea Ibáñez'));
   await getButton(page, 'Submit wellness').click();
   await answerWellnessItems(page, [4, 3, 2, 3, 4]);
   await page.getByLabel('Comment').fill('Left calf is still tight after the match.');
-  await setServerClock('2027-03-12T08:30:00Z');
-
+  await context.setOffline(true);
   await getButton(page, /^Submit$/).click();
+  await expect(getText(page, 'Pending sync')).toBeVisible();
+  await setServerClock('2027-03-25T08:30:00Z');
+
+  await context.setOffline(false);
   await getButton(page, 'Review').click();
   await expect(getText(page, 'This form had already closed.')).toBeVisible();
   await captureScreen(page, 'not-saved');

@@ -7,6 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
 const MAX_BADGE_COUNT = 99;
+const BADGE_SIZE = 18;
 
 type Props = {
   icon: IconName;
@@ -39,7 +40,7 @@ export function HeaderIconButton({
       <Icon name={icon} size={24} color={disabled ? 'borderStrong' : color} />
       {badgeCount > 0 && (
         <Badge
-          size={18}
+          size={BADGE_SIZE}
           maxFontSizeMultiplier={1}
           style={[styles.badge, { backgroundColor: colors.accent, color: colors.onAccent }]}
         >
@@ -57,5 +58,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  badge: { position: 'absolute', top: 2, right: 2 },
+  badge: { position: 'absolute', top: 2, right: 2, lineHeight: BADGE_SIZE },
 });

@@ -6,6 +6,7 @@ import { playSelectionHaptic } from './haptics';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import type { Option } from './types';
+import { useIsTextLarge } from './useIsTextLarge';
 
 const TRACK_PADDING = 2;
 
@@ -23,6 +24,7 @@ export function SegmentedControl<Value>({
   accessibilityLabel,
 }: Props<Value>): ReactNode {
   const { colors } = useTheme();
+  const isTextLarge = useIsTextLarge();
 
   return (
     <View
@@ -43,18 +45,14 @@ export function SegmentedControl<Value>({
             }}
             style={[
               styles.segment,
+              isTextLarge ? styles.textWidth : styles.equalWidth,
               isSelected && {
                 backgroundColor: colors.accentSoft,
                 borderColor: colors.accentBorder,
               },
             ]}
           >
-            <Text
-              variant="bodyStrong"
-              color={isSelected ? 'accent' : 'textMuted'}
-              align="center"
-              maxFontSizeMultiplier={1.4}
-            >
+            <Text variant="bodyStrong" color={isSelected ? 'accent' : 'textMuted'} align="center">
               {option.label}
             </Text>
           </Touchable>
@@ -67,12 +65,14 @@ export function SegmentedControl<Value>({
 const styles = StyleSheet.create({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     padding: TRACK_PADDING,
     borderRadius: radius.md + TRACK_PADDING,
     borderWidth: 1,
   },
+  equalWidth: { flex: 1 },
+  textWidth: { flexGrow: 1, paddingHorizontal: spacing.sm },
   segment: {
-    flex: 1,
     minHeight: MIN_TOUCH_TARGET,
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,

@@ -55,4 +55,5 @@ export type * from './types';
 export * from './UiProvider';
 export * from './useBottomInset';
 export * from './useRefreshControl';
+export * from './useIsTextLarge';
 export * from './useUnsavedChangesGuard';

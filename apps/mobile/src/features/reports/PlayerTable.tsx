@@ -12,6 +12,7 @@ import {
   Stack,
   Text,
   Touchable,
+  useIsTextLarge,
 } from '../../ui';
 import { PLAYER_COLUMNS, type PlayerColumn, type PlayerSort, sortRows } from './playerColumns';
 import { PlayerTableRow } from './PlayerTableRow';
@@ -38,7 +39,7 @@ export function PlayerTable({ rows, onOpenPlayer }: Props): ReactNode {
         action={sort ? { label: 'Sort by name', onPress: () => setSort(null) } : undefined}
       />
       <Card style={styles.card}>
-        <Stack direction="row" gap="none">
+        <Stack direction="row" gap="none" wrap>
           {Object.values(PLAYER_COLUMNS).map((column) => (
             <ColumnHeader
               key={column.label}
@@ -71,13 +72,14 @@ export function PlayerTable({ rows, onOpenPlayer }: Props): ReactNode {
 type HeaderProps = { column: PlayerColumn; sort: PlayerSort | null; onPress: () => void };
 
 function ColumnHeader({ column, sort, onPress }: HeaderProps): ReactNode {
+  const isTextLarge = useIsTextLarge();
   const direction = sort?.isDescending ? 'highest first' : 'lowest first';
 
   return (
     <Touchable
       aria-label={sort ? `Sorted by ${column.label}, ${direction}` : `Sort by ${column.label}`}
       onPress={onPress}
-      style={[styles.header, { flex: column.flex }]}
+      style={[styles.header, isTextLarge ? styles.largeHeader : { flex: column.flex }]}
     >
       <Text
         variant="captionStrong"
@@ -98,5 +100,6 @@ function ColumnHeader({ column, sort, onPress }: HeaderProps): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
+  largeHeader: { width: '33%', paddingVertical: spacing.xs },
   header: { minHeight: MIN_TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
 });

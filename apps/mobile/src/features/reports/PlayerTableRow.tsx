@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Schemas } from '../../api/types';
 import { spacing } from '../../theme';
-import { Icon, Stack, Text, Touchable } from '../../ui';
+import { Icon, Stack, Text, Touchable, useIsTextLarge } from '../../ui';
 import { AlertBadge } from '../alerts/AlertBadge';
 import { PlayerAvatar } from '../players/PlayerAvatar';
 import { describeRatioCaveats, PLAYER_COLUMNS, type PlayerColumn } from './playerColumns';
@@ -11,8 +11,12 @@ import { RosterStatusBadge } from './RosterStatusBadge';
 
 type Props = { row: Schemas['ReportRow']; sortedColumn?: PlayerColumn; onPress: () => void };
 
-/** The name has a line of its own, so that all six figures fit a narrow phone. */
+/**
+ * The name has a line of its own, so that all six figures fit a narrow phone. At large text sizes
+ * the figures wrap, each with its column's name.
+ */
 export function PlayerTableRow({ row, sortedColumn, onPress }: Props): ReactNode {
+  const isTextLarge = useIsTextLarge();
   const isHighLoad = row.loadMetrics.status === 'high';
   const ratioCaveats = describeRatioCaveats(row);
   const cells = Object.values(PLAYER_COLUMNS).map((column: PlayerColumn) => ({
@@ -29,10 +33,10 @@ export function PlayerTableRow({ row, sortedColumn, onPress }: Props): ReactNode
       onPress={onPress}
       style={styles.row}
     >
-      <Stack direction="row" gap="sm" style={styles.nameLine}>
+      <Stack direction="row" gap="sm" wrap={isTextLarge} style={styles.nameLine}>
         <PlayerAvatar player={row} size={32} />
-        <Stack gap="none" flex>
-          <Text variant="bodyStrong" numberOfLines={1}>
+        <Stack gap="none" flex style={isTextLarge && styles.largeName}>
+          <Text variant="bodyStrong" numberOfLines={isTextLarge ? 3 : 1}>
             {row.name}
           </Text>
           {ratioCaveats && (
@@ -45,7 +49,7 @@ export function PlayerTableRow({ row, sortedColumn, onPress }: Props): ReactNode
         {isHighLoad && <AlertBadge kind="highLoad" />}
         <Icon name="chevron-forward" size={16} />
       </Stack>
-      <Stack direction="row" gap="none">
+      <Stack direction="row" gap="none" wrap={isTextLarge}>
         {cells.map(({ column, text }) => (
           <Text
             key={column.label}
@@ -55,9 +59,9 @@ export function PlayerTableRow({ row, sortedColumn, onPress }: Props): ReactNode
             tabular
             numberOfLines={1}
             adjustsFontSizeToFit
-            style={{ flex: column.flex }}
+            style={isTextLarge ? styles.largeCell : { flex: column.flex }}
           >
-            {text}
+            {isTextLarge ? `${column.label} ${text}` : text}
           </Text>
         ))}
       </Stack>
@@ -67,5 +71,7 @@ export function PlayerTableRow({ row, sortedColumn, onPress }: Props): ReactNode
 
 const styles = StyleSheet.create({
   row: { gap: spacing.xs, paddingVertical: spacing.sm },
+  largeName: { minWidth: '60%' },
+  largeCell: { minWidth: '50%', paddingHorizontal: spacing.sm, textAlign: 'left' },
   nameLine: { paddingHorizontal: spacing.sm },
 });
