@@ -81,7 +81,7 @@ test('player invites', async ({ page }) => {
   });
   await openApp(page, coach, { teamId });
   await openTab(page, 'Players');
-  await expect(getText(page, "3 players haven't joined")).toBeVisible();
+  await expect(getText(page, "3 players haven't joined").last()).toBeVisible();
   await captureScreen(page, 'players-not-joined');
 
   await getButton(page, /^Invite$/).click();

@@ -10,6 +10,9 @@ import { findSmallTargets } from './touchTargets';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../../../screenshots');
 
+/** The fake `Push` draws its banner over the screen whenever the scheduler sends something. */
+const HIDDEN_PUSH_STYLE = '[aria-label^="Notification:"] { visibility: hidden }';
+
 const ALL_VARIANTS = [
   { colorScheme: 'dark', width: 360, height: 640 },
   { colorScheme: 'light', width: 360, height: 640 },
@@ -51,7 +54,10 @@ export async function captureScreen(page: Page, name: string, topElement?: Locat
       element.scrollIntoView();
     });
     await waitForStableRendering(page);
-    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, directoryName, `${name}.png`) });
+    await page.screenshot({
+      path: path.join(OUTPUT_DIRECTORY, directoryName, `${name}.png`),
+      style: HIDDEN_PUSH_STYLE,
+    });
   }
 
   const variants = QUICK_SCREENSHOTS ? ALL_VARIANTS.slice(0, 1) : ALL_VARIANTS;

@@ -7,20 +7,22 @@ const CONTROL_SELECTOR = [
   'input:not([role="switch"])',
   'textarea',
 ].join(', ');
+/** The back button, which is native on a phone, and the date picker library's 40 pt month buttons. */
+const EXEMPT_NAME_PATTERN = /back$|^(Previous|Next|\w+ \d{4})$/;
 
 /** Describes each displayed control that is narrower or shorter than 44 points. */
-export function findSmallTargets(page: Page): Promise<string[]> {
-  return page.locator(CONTROL_SELECTOR).evaluateAll(
-    (elements, minSize) =>
-      elements
-        // On a phone the back button is the platform's own.
-        .filter((element) => !element.ariaLabel?.endsWith('back'))
-        .filter((element) => element.checkVisibility() && !element.closest('[aria-hidden="true"]'))
-        .flatMap((element) => {
-          const { offsetWidth: width, offsetHeight: height } = element as HTMLElement;
-          const name = element.ariaLabel ?? element.textContent;
-          return Math.min(width, height) < minSize ? [`${name}: ${width} x ${height}`] : [];
-        }),
-    MIN_TARGET_SIZE,
+export async function findSmallTargets(page: Page): Promise<string[]> {
+  const controls = await page.locator(CONTROL_SELECTOR).evaluateAll((elements: HTMLElement[]) =>
+    elements
+      .filter((element) => element.checkVisibility() && !element.closest('[aria-hidden="true"]'))
+      .map((element) => ({
+        name: element.ariaLabel ?? element.innerText,
+        width: element.offsetWidth,
+        height: element.offsetHeight,
+      })),
   );
+  return controls
+    .filter(({ name }) => !EXEMPT_NAME_PATTERN.test(name))
+    .filter(({ width, height }) => Math.min(width, height) < MIN_TARGET_SIZE)
+    .map(({ name, width, height }) => `${name}: ${width} x ${height}`);
 }
