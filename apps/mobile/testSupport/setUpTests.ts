@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager, onlineManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { serverClockStore } from '../src/api/serverClock';
 import { server } from './fakeServer';
@@ -9,6 +10,8 @@ import { NOW } from './fixtures';
 
 configure({ asyncUtilTimeout: 5_000 });
 notifyManager.setNotifyFunction((notify) => act(notify));
+// React Native's preset reports a font scale of 2, which selects the large-text layouts.
+Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
 
 beforeEach(async () => {
   jest.useFakeTimers({

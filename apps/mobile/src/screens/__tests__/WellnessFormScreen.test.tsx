@@ -16,17 +16,15 @@ import {
   setOnline,
 } from '../../../testSupport/interactions';
 import { navigateTo, renderApp } from '../../../testSupport/renderApp';
-import * as sliderModule from '../../ui/FiveStopSlider';
+import * as textModule from '../../ui/Text';
 
 const HOME_ROUTE = 'GET /players/{id}/home';
 const WRITE_ROUTE = 'PUT /players/{id}/wellness/{date}';
 const ANSWERS = { Sleep: 4, Pain: 3, Fatigue: 2, Stress: 3, Mood: 4 };
 
-// Counts the renders of each slider, and renders the real component.
-jest.mock('../../ui/FiveStopSlider', () => ({
-  FiveStopSlider: jest.fn(
-    jest.requireActual<typeof sliderModule>('../../ui/FiveStopSlider').FiveStopSlider,
-  ),
+// Records each text that renders, and renders the real component.
+jest.mock('../../ui/Text', () => ({
+  Text: jest.fn(jest.requireActual<typeof textModule>('../../ui/Text').Text),
 }));
 
 beforeEach(() => {
@@ -71,15 +69,18 @@ test("submitting sends the answers for today's date", async () => {
   });
 });
 
-test('a slider change renders no other slider', async () => {
+test('a slider change renders only that slider and the submit bar', async () => {
   await openNewForm();
-  await screen.findByTestId('Pain 3');
-  const slider = jest.mocked(sliderModule.FiveStopSlider).mockClear();
+  await screen.findByTestId('Sleep 4');
+  await advanceTime(100);
+  const textMock = jest.mocked(textModule.Text).mockClear();
 
-  await answerWellnessItems({ Pain: 3 });
+  await answerWellnessItems({ Sleep: 4 });
   await advanceTime(100);
 
-  expect(new Set(slider.mock.calls.map(([{ label }]) => label))).toEqual(new Set(['Pain']));
+  expect(new Set(textMock.mock.calls.map(([{ children }]) => children))).toEqual(
+    new Set(['Sleep', 'Slept well', 4, 'Barely slept', 'Slept great', '4 answers to go']),
+  );
 });
 
 test('edit mode shows the stored values', async () => {
