@@ -55,7 +55,11 @@ export function Chip({
 }
 
 const styles = StyleSheet.create({
-  touchTarget: { minHeight: MIN_TOUCH_TARGET, justifyContent: 'center' },
+  touchTarget: {
+    minHeight: MIN_TOUCH_TARGET,
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+  },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -10,7 +10,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 
 import { useRequiredContext } from '../lib/useRequiredContext';
-import { radius, useTheme } from '../theme';
+import { MIN_TOUCH_TARGET, radius, useTheme } from '../theme';
 import type { Action } from './types';
 
 const DURATION_MS = 4000;
@@ -43,7 +43,7 @@ export function SnackbarProvider({ children }: PropsWithChildren): ReactNode {
         <Snackbar
           key={snackbar.id}
           visible
-          action={snackbar.action}
+          action={snackbar.action && { ...snackbar.action, contentStyle: styles.action }}
           duration={snackbar.action ? DURATION_WITH_ACTION_MS : DURATION_MS}
           onDismiss={() => setSnackbar((current) => (current === snackbar ? null : current))}
           wrapperStyle={{ bottom: keyboardHeight + BOTTOM_OFFSET }}
@@ -63,4 +63,5 @@ export function useSnackbar(): ShowSnackbar {
 
 const styles = StyleSheet.create({
   snackbar: { borderRadius: radius.md, borderWidth: StyleSheet.hairlineWidth },
+  action: { minHeight: MIN_TOUCH_TARGET },
 });
