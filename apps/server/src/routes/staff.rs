@@ -9,7 +9,8 @@ pub fn configure_routes(config: &mut ServiceConfig) {
         .service(remove_staff_member)
         .service(transfer_ownership)
         .service(leave_team)
-        .service(remove_player);
+        .service(remove_player)
+        .service(disconnect_player_account);
 }
 
 #[derive(Default, Serialize, ToSchema)]
@@ -112,5 +113,17 @@ async fn remove_player(
     id: Path<Uuid>,
 ) -> AppResult<HttpResponse> {
     services::staff::remove_player(&mut *state.pool.get().await?, caller, *id).await?;
+    Ok(HttpResponse::NoContent().finish())
+}
+
+/// For a code that the wrong person redeemed. The player keeps their entries, and has no invite.
+#[utoipa::path(responses((status = 204, description = "The player has no account")))]
+#[delete("/players/{id}/account")]
+async fn disconnect_player_account(
+    state: Data<AppState>,
+    caller: Caller,
+    id: Path<Uuid>,
+) -> AppResult<HttpResponse> {
+    services::staff::disconnect_player_account(&mut *state.pool.get().await?, caller, *id).await?;
     Ok(HttpResponse::NoContent().finish())
 }

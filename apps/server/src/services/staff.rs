@@ -83,6 +83,24 @@ pub async fn remove_player(
         .await
 }
 
+/// Undoes the redemption of the player's invite. The membership is deleted instead of marked as
+/// removed, so that deleting that account later does not erase the player.
+pub async fn disconnect_player_account(
+    connection: &mut Connection,
+    caller: Caller,
+    player_id: Uuid,
+) -> AppResult<()> {
+    connection
+        .transaction(async |connection| {
+            authorize_player(connection, caller, player_id, Permission::Administer(Role::Staff))
+                .await?;
+            let player = lock_roster_player(connection, player_id).await?;
+            db::memberships::delete_active_player_membership(connection, player_id).await?;
+            publish_event(connection, player.team_id, Topic::Players, Audience::Staff).await
+        })
+        .await
+}
+
 /// Makes an active staff member the owner. The previous owner stays as staff.
 pub async fn transfer_ownership(
     connection: &mut Connection,

@@ -240,3 +240,34 @@ async fn team_has_at_most_50_staff_and_staff_invites() {
 
     response.assert_invalid_field("email");
 }
+
+#[actix_web::test]
+async fn removed_staff_member_cannot_redeem_player_code_that_they_saw() {
+    let team = spawn_app().await.create_team().await;
+    let (member, player) = (team.add_staff_member().await, team.add_player("Maya").await);
+
+    team.remove_staff_member(&member).await;
+
+    member.redeem_invite(&player.invite_code).await.assert_error(404, "codeNotValid");
+}
+
+#[actix_web::test]
+async fn disconnected_account_loses_access_to_player() {
+    let team = spawn_app().await.create_team().await;
+    let player = team.add_joined_player("Maya").await;
+
+    team.owner.delete(&player.format_path("account")).await.expect_success();
+
+    player.client.get(&player.format_path("home")).await.assert_error(404, "notFound");
+}
+
+#[actix_web::test]
+async fn deletion_of_disconnected_account_keeps_player_on_roster() {
+    let team = spawn_app().await.create_team().await;
+    let player = team.add_joined_player("Maya").await;
+    team.owner.delete(&player.format_path("account")).await.expect_success();
+
+    player.client.delete("/me").await.expect_success();
+
+    assert_eq!(pluck_field(&team.list_roster_players().await, "name"), json!(["Maya"]));
+}

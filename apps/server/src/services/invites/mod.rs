@@ -196,12 +196,16 @@ async fn find_redeemable_invite(
     let subject = caller.user_id.to_string();
     INVITE_FAILURE_LIMIT.check_limit(connection, &subject, caller.now).await?;
     let user = db::users::get_user(connection, caller.user_id).await?;
-    let invite =
-        db::invites::find_invite_for_update(connection, &normalize_invite_code(code), caller.now)
-            .await?
-            .filter(|invite| {
-                invite.role == Role::Player || invite.invited_email == Some(user.email)
-            });
+    let code = normalize_invite_code(code);
+    let mut invite = db::invites::find_invite_for_update(connection, &code, caller.now).await?;
+    if let Some(found) = &invite
+        && found.invited_email != Some(user.email)
+    {
+        // Removed staff have seen the pending codes, each of which opens a player's history.
+        let is_bound_to_address = found.role.is_staff()
+            || db::memberships::is_removed_staff(connection, user.id, found.team_id).await?;
+        invite.take_if(|_| is_bound_to_address);
+    }
     match &invite {
         Some(invite) => refuse_active_member(connection, caller.user_id, invite.team_id).await?,
         None => {

@@ -24,7 +24,7 @@ const STAFF_ON_PLAYER: Statuses = [401, 404, 403, 404, 403, OK, OK];
 /// No player may know that the resource exists.
 const STAFF_RESOURCE: Statuses = [401, 404, 403, 404, 404, OK, OK];
 /// Members get `alreadyMember`.
-const NON_MEMBER: Statuses = [401, OK, OK, 409, 409, 409, 409];
+const NON_MEMBER: Statuses = [401, OK, 404, 409, 409, 409, 409];
 
 #[rustfmt::skip]
 pub fn list_rows(fixture: &Fixture) -> Vec<(Statuses, Request)> {
@@ -96,6 +96,7 @@ pub fn list_rows(fixture: &Fixture) -> Vec<(Statuses, Request)> {
         (STAFF, call("POST /teams/{id}/players").with_json(json!({ "id": new_id, "name": "Finn" }))),
         (STAFF_ON_PLAYER, call("PUT /players/{id}").with_json(json!({ "name": "Bea", "tagIds": [] }))),
         (STAFF_ON_PLAYER, call("DELETE /players/{id}")),
+        (STAFF_ON_PLAYER, call("DELETE /players/{id}/account")),
         (STAFF_ON_PLAYER, call("POST /players/{id}/archive")),
         (STAFF_ON_PLAYER, call("POST /players/{id}/restore")),
         (STAFF_ON_PLAYER, call("GET /players/{id}/profile")),
