@@ -57,3 +57,12 @@ test('a double tap on the save button queues one write', async () => {
 
   expect(await createOutboxStorage(buildUser().id).load()).toHaveLength(1);
 });
+
+test('a dialog hides the screen behind it from screen readers', async () => {
+  await renderApp();
+  navigateTo('Tabs', { screen: 'Settings' });
+
+  await pressButton('Sign out');
+
+  expect(screen.queryByRole('tab', { name: 'Settings' })).toBeNull();
+});

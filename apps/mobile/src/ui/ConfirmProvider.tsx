@@ -5,7 +5,7 @@ import {
   useCallback,
   useState,
 } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 import { useRequiredContext } from '../lib/useRequiredContext';
@@ -27,7 +27,14 @@ export function ConfirmProvider({ children }: PropsWithChildren): ReactNode {
 
   return (
     <ConfirmContext value={confirm}>
-      {children}
+      {/* The dialog itself confines only VoiceOver, not TalkBack. */}
+      <View
+        collapsable={false}
+        importantForAccessibility={request ? 'no-hide-descendants' : 'auto'}
+        style={{ flex: 1 }}
+      >
+        {children}
+      </View>
       {request && (
         <Portal>
           <ConfirmDialog

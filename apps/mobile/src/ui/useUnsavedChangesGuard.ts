@@ -1,7 +1,16 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 
+import type { ConfirmOptions } from './ConfirmDialog';
 import { useConfirm } from './ConfirmProvider';
+
+export const DISCARD_CONFIRMATION: ConfirmOptions = {
+  title: 'Discard your changes?',
+  message: "What you entered here hasn't been saved.",
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  destructive: true,
+};
 
 /**
  * Asks before the screen is removed while `hasUnsavedChanges` is true. After a save, call
@@ -17,13 +26,7 @@ export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): { allowLeave
       navigation.dispatch(data.action);
       return;
     }
-    void confirm({
-      title: 'Discard your changes?',
-      message: "What you entered here hasn't been saved.",
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      destructive: true,
-    }).then((isConfirmed) => {
+    void confirm(DISCARD_CONFIRMATION).then((isConfirmed) => {
       if (isConfirmed) navigation.dispatch(data.action);
     });
   });

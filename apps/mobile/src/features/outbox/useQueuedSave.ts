@@ -7,8 +7,8 @@ import { playSuccessHaptic, useSnackbar, useUnsavedChangesGuard } from '../../ui
 import { ENQUEUE_FAILURE_MESSAGE } from './enqueueFailureMessage';
 
 interface QueuedSave<Payload> {
-  /** Queues `payload`, closes the form and shows `successMessage`. */
-  save: (payload: Payload, successMessage: string) => Promise<void>;
+  /** Queues `payload`, closes the form and shows `successMessage`, if any. */
+  save: (payload: Payload, successMessage?: string) => Promise<void>;
   isSaving: boolean;
   /** Set when the device could not store the write. The form then stays open. */
   errorMessage: string | undefined;
@@ -27,7 +27,7 @@ export function useQueuedSave<Payload>(
   // A second tap can arrive before `status` has rendered.
   const isLockedRef = useRef(false);
 
-  async function save(payload: Payload, successMessage: string): Promise<void> {
+  async function save(payload: Payload, successMessage?: string): Promise<void> {
     if (isLockedRef.current) return;
     isLockedRef.current = true;
     setStatus('saving');
@@ -39,7 +39,7 @@ export function useQueuedSave<Payload>(
       return;
     }
     playSuccessHaptic();
-    showSnackbar({ message: successMessage });
+    if (successMessage !== undefined) showSnackbar({ message: successMessage });
     allowLeave();
     navigation.goBack();
   }

@@ -7,6 +7,7 @@ import { useTheme } from '../../theme';
 import { Divider, Stack, Text } from '../../ui';
 import { type ChartSeries, LineChart } from '../../ui/charts';
 import { WELLNESS_ITEMS, type WellnessItem } from '../wellness/wellnessItems';
+import { ITEM_TICKS, SCORE_TICKS } from '../wellnessHistory/chartTicks';
 import { WellnessItemTrend } from '../wellnessHistory/WellnessItemTrend';
 import { ReportCard, type SeriesProps } from './ReportCard';
 import {
@@ -16,8 +17,6 @@ import {
   summarizeSeries,
 } from './reportText';
 
-const SCORE_TICKS = [0, 20, 40, 60, 80, 100];
-const ITEM_TICKS = [1, 2, 3, 4, 5];
 /** The score axis always reaches down to here, so that small changes stay small. */
 const MAX_AXIS_START = 40;
 

@@ -5,11 +5,10 @@ import { useForm } from 'react-hook-form';
 
 import { applyServerError } from '../../api/formErrors';
 import type { Schemas } from '../../api/types';
-import { BottomSheet, Button } from '../../ui';
 import { suggestTagColor } from './tagColors';
-import { TagFields } from './TagFields';
 import { useCreateTagMutation } from './tagQueries';
 import { tagSchema } from './tagSchema';
+import { TagSheet } from './TagSheet';
 
 type Props = {
   existingTags: readonly Schemas['Tag'][];
@@ -41,13 +40,13 @@ export function NewTagSheet({ existingTags, onDone, onClose }: Props): ReactNode
   });
 
   return (
-    <BottomSheet
-      visible
-      onClose={onClose}
+    <TagSheet
       title="New tag"
-      footer={<Button label="Create tag" loading={createTag.isPending} onPress={submitForm} />}
-    >
-      <TagFields control={form.control} onSubmit={submitForm} />
-    </BottomSheet>
+      submitLabel="Create tag"
+      control={form.control}
+      isSaving={createTag.isPending}
+      onSubmit={submitForm}
+      onClose={onClose}
+    />
   );
 }

@@ -5,10 +5,9 @@ import { useForm } from 'react-hook-form';
 import { ApiError } from '../../api/ApiError';
 import { applyServerError } from '../../api/formErrors';
 import type { Schemas } from '../../api/types';
-import { BottomSheet, Button } from '../../ui';
-import { TagFields } from '../tags/TagFields';
 import { useUpdateTagMutation } from '../tags/tagQueries';
 import { tagSchema } from '../tags/tagSchema';
+import { TagSheet } from '../tags/TagSheet';
 
 type Props = { tag: Schemas['Tag']; onClose: () => void };
 
@@ -32,13 +31,13 @@ export function EditTagSheet({ tag, onClose }: Props): ReactNode {
   );
 
   return (
-    <BottomSheet
-      visible
-      onClose={onClose}
+    <TagSheet
       title="Edit tag"
-      footer={<Button label="Save tag" loading={updateTag.isPending} onPress={submitForm} />}
-    >
-      <TagFields control={form.control} onSubmit={submitForm} />
-    </BottomSheet>
+      submitLabel="Save tag"
+      control={form.control}
+      isSaving={updateTag.isPending}
+      onSubmit={submitForm}
+      onClose={onClose}
+    />
   );
 }

@@ -3,9 +3,8 @@ import { Fragment, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
 import { useToday } from '../../sync/useNow';
-import { useEnqueueWrite } from '../../sync/useWrites';
 import { spacing } from '../../theme';
-import { Card, Divider, FiveStopSlider, FormTextField, Screen, useSnackbar } from '../../ui';
+import { Card, Divider, FiveStopSlider, FormTextField, Screen } from '../../ui';
 import { ReadOnlyBanner } from '../teams/ReadOnlyBanner';
 import { PainRegionRow } from './PainRegionRow';
 import { PrivacyNote } from './PrivacyNote';
@@ -13,7 +12,7 @@ import { useRecentWellnessEntries } from './useRecentWellnessEntries';
 import { MAX_COMMENT_LENGTH, toWellnessFormValues, wellnessFormSchema } from './wellnessFormSchema';
 import { WELLNESS_ITEMS } from './wellnessItems';
 import { WellnessSubmitBar } from './WellnessSubmitBar';
-import { type WellnessPayload, wellnessWrite } from './wellnessWrite';
+import type { WellnessPayload } from './wellnessWrite';
 
 type WellnessFormProps = Pick<WellnessPayload, 'playerId' | 'playerName'>;
 
@@ -24,23 +23,22 @@ type WellnessFormProps = Pick<WellnessPayload, 'playerId' | 'playerName'>;
 export function WellnessForm({ playerId, playerName }: WellnessFormProps): ReactElement {
   const today = useToday();
   const entry = useRecentWellnessEntries(playerId).get(today);
-  const enqueueEntry = useEnqueueWrite(wellnessWrite);
-  const showSnackbar = useSnackbar();
   const form = useForm({
     resolver: zodResolver(wellnessFormSchema),
     values: toWellnessFormValues(entry),
     resetOptions: { keepDirtyValues: true },
   });
 
-  async function saveEntry(body: WellnessPayload['body']): Promise<void> {
-    await enqueueEntry({ playerId, playerName, date: today, body });
-    if (playerName !== undefined) {
-      showSnackbar({ message: `Wellness entered for ${playerName}` });
-    }
-  }
-
   return (
-    <Screen footer={<WellnessSubmitBar form={form} isEditing={!!entry} onSave={saveEntry} />}>
+    <Screen
+      footer={
+        <WellnessSubmitBar
+          form={form}
+          isEditing={!!entry}
+          subject={{ playerId, playerName, date: today }}
+        />
+      }
+    >
       <ReadOnlyBanner />
       <Card style={{ flexGrow: 1, gap: 0, paddingHorizontal: 0, paddingVertical: spacing.xs }}>
         {WELLNESS_ITEMS.map(({ key, label, icon, answers }, index) => (

@@ -1,58 +1,46 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 
 import { formatCount } from '../../lib/format';
-import { Button, playSuccessHaptic, useUnsavedChangesGuard } from '../../ui';
-import { FormError } from '../forms/FormError';
-import { ENQUEUE_FAILURE_MESSAGE } from '../outbox/enqueueFailureMessage';
+import { Banner, Button } from '../../ui';
+import { useQueuedSave } from '../outbox/useQueuedSave';
 import { useIsTeamWritable } from '../teams/useIsTeamWritable';
 import type { WellnessFormState } from './wellnessFormSchema';
 import { WELLNESS_ITEMS } from './wellnessItems';
-import type { WellnessPayload } from './wellnessWrite';
+import { type WellnessPayload, wellnessWrite } from './wellnessWrite';
 
 const ITEM_KEYS = WELLNESS_ITEMS.map(({ key }) => key);
 
 interface WellnessSubmitBarProps {
   form: WellnessFormState;
   isEditing: boolean;
-  onSave: (body: WellnessPayload['body']) => Promise<void>;
+  subject: Omit<WellnessPayload, 'body'>;
 }
 
 export function WellnessSubmitBar({
   form,
   isEditing,
-  onSave,
+  subject,
 }: WellnessSubmitBarProps): ReactElement {
-  const navigation = useNavigation();
   const isTeamWritable = useIsTeamWritable();
   const { control } = form;
-  const { isDirty, isSubmitting, errors } = useFormState({ control });
-  const { allowLeave } = useUnsavedChangesGuard(isDirty);
+  const { isDirty } = useFormState({ control });
+  const { save, isSaving, errorMessage } = useQueuedSave(wellnessWrite, isDirty);
   const unansweredCount = useWatch({ control, name: ITEM_KEYS }).filter((value) => !value).length;
 
-  const submitForm = form.handleSubmit(async (body) => {
-    try {
-      await onSave(body);
-    } catch {
-      form.setError('root.server', { message: ENQUEUE_FAILURE_MESSAGE });
-      return;
-    }
-    playSuccessHaptic();
-    allowLeave();
-    navigation.goBack();
-  });
+  const successMessage = subject.playerName && `Wellness entered for ${subject.playerName}`;
+  const submitForm = form.handleSubmit((body) => save({ ...subject, body }, successMessage));
 
   const submitLabel = isEditing ? 'Save changes' : 'Submit';
   return (
     <>
-      <FormError errors={errors} />
+      {errorMessage && <Banner tone="error" message={errorMessage} />}
       <Button
         label={
           unansweredCount > 0 ? `${formatCount(unansweredCount, 'answer')} to go` : submitLabel
         }
         disabled={unansweredCount > 0 || !isTeamWritable}
-        loading={isSubmitting}
+        loading={isSaving}
         onPress={submitForm}
       />
     </>

@@ -7,12 +7,11 @@ import { useTheme } from '../../theme';
 import { Card, Divider, EmptyState, LastSyncedLabel, Stack, Text } from '../../ui';
 import { LineChart } from '../../ui/charts';
 import { WELLNESS_ITEMS, type WellnessItem } from '../wellness/wellnessItems';
+import { ITEM_TICKS, SCORE_TICKS } from './chartTicks';
 import { useHistoryEntries, type WellnessTrendProps } from './historyEntries';
 import { WellnessItemTrend } from './WellnessItemTrend';
 import { summarizeValues } from './wellnessText';
 
-const SCORE_TICKS = [0, 20, 40, 60, 80, 100];
-const ITEM_TICKS = [1, 2, 3, 4, 5];
 const ITEM_TREND_DAY_COUNT = 7;
 
 /** Starts at the last tick below every one of `scores`, so that the line fills the chart. */

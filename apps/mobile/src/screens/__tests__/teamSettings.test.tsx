@@ -107,6 +107,16 @@ describe('tags', () => {
     ]);
   });
 
+  test('a typed tag name returns after declining to discard it', async () => {
+    await pressButton('Edit Starters');
+    await fillField('Tag name', 'First team');
+
+    await pressButton('Close');
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Tag name')).toHaveDisplayValue('First team');
+  });
+
   test('a duplicate name is shown on the field', async () => {
     server.on('PUT /tags/{id}', createErrorResponse(409, 'alreadyExists'));
 
