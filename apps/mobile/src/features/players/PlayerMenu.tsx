@@ -5,7 +5,11 @@ import type { Schemas } from '../../api/types';
 import { HeaderMenu, type SheetAction, useConfirm, useSnackbar } from '../../ui';
 import { useErrorSnackbar } from '../forms/useErrorSnackbar';
 import { useIsTeamWritable } from '../teams/useIsTeamWritable';
-import { useArchivePlayerMutation, useRemovePlayerMutation } from './playerQueries';
+import {
+  useArchivePlayerMutation,
+  useDisconnectAccountMutation,
+  useRemovePlayerMutation,
+} from './playerQueries';
 
 export function PlayerMenu({ player }: { player: Schemas['Player'] }): ReactNode {
   const navigation = useNavigation();
@@ -14,6 +18,7 @@ export function PlayerMenu({ player }: { player: Schemas['Player'] }): ReactNode
   const showError = useErrorSnackbar();
   const isWritable = useIsTeamWritable();
   const archivePlayer = useArchivePlayerMutation(player.id);
+  const disconnectAccount = useDisconnectAccountMutation(player.id);
   const removePlayer = useRemovePlayerMutation(player.id);
 
   async function confirmAndArchive(): Promise<void> {
@@ -27,6 +32,21 @@ export function PlayerMenu({ player }: { player: Schemas['Player'] }): ReactNode
     if (!isConfirmed) return;
     archivePlayer.mutate(undefined, {
       onSuccess: () => showSnackbar({ message: `${player.name} archived` }),
+      onError: showError,
+    });
+  }
+
+  async function confirmAndDisconnect(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: `Disconnect ${player.name}'s account?`,
+      message:
+        'Whoever joined with their code loses access at once. The history is kept, and you can give the right person a new code.',
+      confirmLabel: 'Disconnect',
+      destructive: true,
+    });
+    if (!isConfirmed) return;
+    disconnectAccount.mutate(undefined, {
+      onSuccess: () => showSnackbar({ message: 'Account disconnected' }),
       onError: showError,
     });
   }
@@ -55,6 +75,14 @@ export function PlayerMenu({ player }: { player: Schemas['Player'] }): ReactNode
       label: 'Edit player',
       icon: 'create-outline',
       onPress: () => navigation.navigate('EditPlayer', { playerId: player.id }),
+    });
+  }
+  if (player.hasAccount && !player.removed) {
+    actions.push({
+      label: 'Disconnect account',
+      description: 'If the wrong person used their code',
+      icon: 'unlink-outline',
+      onPress: () => void confirmAndDisconnect(),
     });
   }
   if (player.active) {

@@ -90,3 +90,12 @@ export function useReissueInviteMutation(
     onSuccess: useInvalidateTeam(),
   });
 }
+
+/** The player keeps their entries, and has no invite until one is reissued. */
+export function useDisconnectAccountMutation(id: string): UseMutationResult<unknown, Error, void> {
+  const api = useApi();
+  return useMutation({
+    mutationFn: () => unwrap(api.DELETE('/players/{id}/account', { params: { path: { id } } })),
+    onSuccess: useInvalidateTeam(),
+  });
+}

@@ -123,3 +123,14 @@ test('an expired invite code is not shown', async () => {
   expect(await screen.findByText('Their last code no longer works.')).toBeOnTheScreen();
   expect(screen.queryByText('K7MP-X4QA')).toBeNull();
 });
+
+test("staff can disconnect a player's account after confirming", async () => {
+  server.on('DELETE /players/{id}/account', null);
+  await openProfile();
+  await pressButton('Player options');
+
+  await pressButton(/Disconnect account/);
+  await pressButton('Disconnect');
+
+  expect(await screen.findByText('Account disconnected')).toBeOnTheScreen();
+});
