@@ -8,9 +8,8 @@ use super::schema::wellness_entries;
 use crate::domain::body_region::{BodyRegion, BodyRegions};
 use crate::domain::wellness::{DatedComment, EntrySource, ItemScores};
 
-#[derive(Debug, Clone, HasQuery, QueryableByName, Insertable, AsChangeset)]
-#[diesel(table_name = wellness_entries, primary_key(player_id, date))]
-#[diesel(treat_none_as_null = true, treat_none_as_default_value = false)]
+#[derive(Debug, Clone, HasQuery, QueryableByName, Insertable)]
+#[diesel(table_name = wellness_entries, treat_none_as_default_value = false)]
 pub struct WellnessEntry {
     pub id: Uuid,
     pub team_id: Uuid,
@@ -58,14 +57,34 @@ pub async fn insert_entry(
     diesel::insert_into(wellness_entries::table).values(entry).execute(connection).await
 }
 
+/// Not Diesel's `update`, which prepares its statement on every call.
 pub async fn update_entry(
     connection: &mut Connection,
     entry: &WellnessEntry,
 ) -> QueryResult<usize> {
-    diesel::update(wellness_entries::table.find((entry.player_id, entry.date)))
-        .set(entry)
-        .execute(connection)
-        .await
+    prepare_sql(
+        "UPDATE wellness_entries SET sleep = $3, pain = $4, fatigue = $5, stress = $6, mood = $7,
+             score = $8, comment = $9, pain_regions = $10, source = $11, entered_by = $12,
+             captured_at = $13, updated_at = $14, read_at = $15
+         WHERE player_id = $1 AND date = $2",
+    )
+    .bind::<sql_types::Uuid, _>(entry.player_id)
+    .bind::<sql_types::Date, _>(entry.date)
+    .bind::<sql_types::SmallInt, _>(entry.sleep)
+    .bind::<sql_types::SmallInt, _>(entry.pain)
+    .bind::<sql_types::SmallInt, _>(entry.fatigue)
+    .bind::<sql_types::SmallInt, _>(entry.stress)
+    .bind::<sql_types::SmallInt, _>(entry.mood)
+    .bind::<sql_types::SmallInt, _>(entry.score)
+    .bind::<Nullable<Text>, _>(&entry.comment)
+    .bind::<Array<Text>, _>(entry.pain_regions.as_slice())
+    .bind::<Text, _>(entry.source)
+    .bind::<Nullable<sql_types::Uuid>, _>(entry.entered_by)
+    .bind::<sql_types::Timestamptz, _>(entry.captured_at)
+    .bind::<sql_types::Timestamptz, _>(entry.updated_at)
+    .bind::<Nullable<sql_types::Timestamptz>, _>(entry.read_at)
+    .execute(connection)
+    .await
 }
 
 /// Lists the entries from `first_date` to `last_date` inclusive, oldest first.

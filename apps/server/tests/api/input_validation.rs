@@ -124,3 +124,12 @@ async fn error_body_has_request_id_of_response_header() {
     response.assert_error(404, "notFound");
     assert_eq!(response.body["requestId"], response.get_header("X-Request-Id"));
 }
+
+#[actix_web::test]
+async fn multipart_part_with_empty_name_gets_422() {
+    let player = create_player().await;
+
+    let response = player.client.post_file("/media", &[("", "value")], b"").await;
+
+    response.assert_error(422, "invalidInput");
+}
