@@ -5,9 +5,13 @@ export const API_URL = `http://127.0.0.1:${API_PORT}`;
 // Passkeys need a host name.
 export const PREVIEW_URL = `http://localhost:${PREVIEW_PORT}`;
 
-/** Each run drops this database, so it never defaults to `DATABASE_URL`. */
-export const DATABASE_URL =
-  process.env.E2E_DATABASE_URL ?? 'postgres://postgres@localhost:5432/squadwell_e2e';
+const defaultDatabaseUrl = new URL(
+  process.env.DATABASE_URL ?? 'postgres://postgres@localhost:5432',
+);
+defaultDatabaseUrl.pathname = '/squadwell_e2e';
+
+/** Each run drops this database, so it shares only its server with `DATABASE_URL`. */
+export const DATABASE_URL = process.env.E2E_DATABASE_URL ?? defaultDatabaseUrl.href;
 
 export const CHROMIUM_PATH = process.env.CHROMIUM_PATH ?? '/usr/bin/chromium';
 
