@@ -5,6 +5,7 @@ declare namespace NodeJS {
     EXPO_PUBLIC_DEV_SERVER_PORT?: string;
     EAS_BUILD_PROFILE?: string;
     CHROMIUM_PATH?: string;
+    DATABASE_URL?: string;
     E2E_DATABASE_URL?: string;
   }
 }
