@@ -29,7 +29,9 @@ export function useLostTeamNotice(): void {
 
     void queryClient.resetQueries({ queryKey: teamListKey });
     showSnackbar({ message: `${lostMembership.team.name} is no longer one of your teams` });
-    if (currentTeamId !== previous.currentTeamId) {
+    // `currentTeamId` can change one render after `memberships` does.
+    const wasCurrentTeam = lostMembership.teamId === previous.currentTeamId;
+    if (wasCurrentTeam || currentTeamId !== previous.currentTeamId) {
       navigation.reset({ routes: [{ name: 'Tabs' }] });
     }
   }, [currentTeamId, memberships, navigation, queryClient, showSnackbar]);
