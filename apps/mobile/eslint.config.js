@@ -16,6 +16,27 @@ const LAYERS = [
   'lib',
 ];
 
+/** The directories of `src/features/`, top tier first. A feature imports only the tiers below it. */
+const FEATURE_TIERS = [
+  ['account', 'appearance', 'dashboard', 'notifications', 'plans', 'reports', 'sessionRpe'],
+  ['import', 'sessions', 'signIn', 'staff', 'teamSettings', 'weeklySummary'],
+  ['passkeys', 'plannedLoad', 'players'],
+  ['alerts', 'availability', 'invites', 'tags'],
+  ['load', 'wellnessHistory'],
+  ['rpe', 'wellness'],
+  ['bodyMap', 'outbox', 'playerHome', 'teams'],
+  ['forms', 'photos'],
+];
+
+const featureZones = FEATURE_TIERS.flatMap((tier, index) =>
+  tier.map((feature) => ({
+    target: `./src/features/${feature}`,
+    from: './src/features',
+    except: [feature, ...FEATURE_TIERS.slice(index + 1).flat()],
+    message: `src/features/${feature} must import only features of a lower tier in FEATURE_TIERS.`,
+  })),
+);
+
 const layerZones = LAYERS.slice(1).map((layer, index) => ({
   target: `./src/${layer}/{*,!(__tests__)/**}`,
   from: ['./src/*.{ts,tsx}', ...LAYERS.slice(0, index + 1).map((upper) => `./src/${upper}/**`)],
@@ -37,12 +58,17 @@ module.exports = defineConfig(
     languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: __dirname } },
     rules: {
       '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
+      // React Navigation's root type is declared by merging an empty interface.
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
       '@typescript-eslint/no-misused-promises': ['error', { checksVoidReturn: false }],
       '@typescript-eslint/no-non-null-assertion': 'error',
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [
         'error',
-        { basePath: __dirname, zones: [...layerZones, productionZone] },
+        { basePath: __dirname, zones: [...layerZones, ...featureZones, productionZone] },
       ],
       // TypeScript checks these, and they parse every imported package.
       'import/namespace': 'off',

@@ -1,5 +1,5 @@
 import { alertNoteWrite } from './features/alerts/alertNoteWrite';
-import { externalTrainingWrite } from './features/externalTraining/externalTrainingWrite';
+import { externalTrainingWrite } from './features/rpe/externalTrainingWrite';
 import { rpeWrite } from './features/rpe/rpeWrite';
 import { sessionWrite } from './features/sessions/sessionWrite';
 import { wellnessWrite } from './features/wellness/wellnessWrite';

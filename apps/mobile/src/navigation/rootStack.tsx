@@ -71,6 +71,5 @@ export const rootStack = createNativeStackNavigator({
 type RootStack = typeof rootStack;
 
 declare module '@react-navigation/core' {
-  // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging
   interface RootNavigator extends RootStack {}
 }

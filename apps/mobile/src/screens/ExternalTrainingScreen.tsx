@@ -2,22 +2,19 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { type ReactNode, useState } from 'react';
 
-import {
-  type ExternalEntry,
-  getFirstEditableDate,
-} from '../features/externalTraining/externalEntry';
+import { PrivacyNote } from '../features/forms/PrivacyNote';
+import { useQueuedSave } from '../features/outbox/useQueuedSave';
+import { type ExternalEntry, getFirstEditableDate } from '../features/rpe/externalEntry';
 import {
   ACTIVITY_LABELS,
   type ExternalTraining,
   externalTrainingWrite,
-} from '../features/externalTraining/externalTrainingWrite';
-import { useQueuedSave } from '../features/outbox/useQueuedSave';
+} from '../features/rpe/externalTrainingWrite';
 import { calculateLoad, formatLoad } from '../features/rpe/rpeAnswer';
 import { RpeScale } from '../features/rpe/RpeScale';
 import { MINUTES_RANGE } from '../features/sessions/sessionTypes';
 import { ReadOnlyBanner } from '../features/teams/ReadOnlyBanner';
 import { useIsTeamWritable } from '../features/teams/useIsTeamWritable';
-import { PrivacyNote } from '../features/wellness/PrivacyNote';
 import { useToday } from '../sync/useNow';
 import { Banner, Button, Chip, Field, Screen, Stack, Stepper, useConfirm } from '../ui';
 import { DateField } from '../ui/pickers';

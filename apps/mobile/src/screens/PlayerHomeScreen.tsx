@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import { useCurrentPlayerId } from '../auth/currentTeam';
 import { OwnAvailabilityBanner } from '../features/availability/OwnAvailabilityBanner';
-import { LogExternalTrainingCard } from '../features/externalTraining/LogExternalTrainingCard';
 import { WeekLoadCard } from '../features/load/WeekLoadCard';
 import { PermissionBanner } from '../features/notifications/PermissionBanner';
 import { SyncStatusBanner } from '../features/outbox/SyncStatusBanner';
@@ -12,7 +11,8 @@ import {
   isAwaitingFirstResponse,
   usePlayerHomeQuery,
 } from '../features/playerHome/usePlayerHomeQuery';
-import { OpenRpeForms } from '../features/rpe/OpenRpeForms';
+import { LogExternalTrainingCard } from '../features/rpe/LogExternalTrainingCard';
+import { OpenRpeForms } from '../features/sessionRpe/OpenRpeForms';
 import { UpcomingSessions } from '../features/sessions/UpcomingSessions';
 import { ReadOnlyBanner } from '../features/teams/ReadOnlyBanner';
 import { TodayWellnessCard } from '../features/wellness/TodayWellnessCard';

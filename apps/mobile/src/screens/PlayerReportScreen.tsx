@@ -1,7 +1,7 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { Fragment, type ReactNode } from 'react';
 
-import { PlayerAvatar } from '../features/players/PlayerAvatar';
+import { PlayerAvatar } from '../features/photos/PlayerAvatar';
 import { CompletionCard } from '../features/reports/CompletionCard';
 import { LoadReportCards } from '../features/reports/LoadReportCards';
 import { PeriodPicker } from '../features/reports/PeriodPicker';

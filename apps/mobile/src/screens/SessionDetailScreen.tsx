@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 
 import { useIsStaff } from '../auth/currentTeam';
 import { SyncStatusBanner } from '../features/outbox/SyncStatusBanner';
-import { OwnRpeCard } from '../features/rpe/OwnRpeCard';
-import { getRpeActionLabel } from '../features/rpe/rpeAction';
-import { SessionResults } from '../features/rpe/SessionResults';
+import { OwnRpeCard } from '../features/sessionRpe/OwnRpeCard';
+import { getRpeActionLabel } from '../features/sessionRpe/rpeAction';
+import { SessionResults } from '../features/sessionRpe/SessionResults';
 import { SessionLoader } from '../features/sessions/SessionLoader';
 import { SessionMenu } from '../features/sessions/SessionMenu';
 import { SessionSummaryCard } from '../features/sessions/SessionSummaryCard';

@@ -2,9 +2,9 @@ import { type ReactNode, useState } from 'react';
 
 import { useRosterQuery } from '../features/players/playerQueries';
 import { NewTagSheet } from '../features/tags/NewTagSheet';
+import { TagRow } from '../features/tags/TagRow';
 import { ReadOnlyBanner } from '../features/teams/ReadOnlyBanner';
 import { useIsTeamWritable } from '../features/teams/useIsTeamWritable';
-import { TagRow } from '../features/teamSettings/TagRow';
 import { Button, EmptyState, QueryScreen, RowGroup, SkeletonList, Text } from '../ui';
 
 export function TagsScreen(): ReactNode {

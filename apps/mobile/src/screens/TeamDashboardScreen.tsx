@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 
 import { RestrictedPlayerSection } from '../features/availability/RestrictedPlayerSection';
 import { AttentionSection } from '../features/dashboard/AttentionSection';
-import { CompletionBar } from '../features/dashboard/CompletionBar';
 import { useDashboardQuery } from '../features/dashboard/dashboardQueries';
 import { GettingStartedCard } from '../features/dashboard/GettingStartedCard';
 import { MissingPlayerSection } from '../features/dashboard/MissingPlayerSection';
 import { TodayCard } from '../features/dashboard/TodayCard';
 import { UnreadCommentSection } from '../features/dashboard/UnreadCommentSection';
+import { CompletionBar } from '../features/forms/CompletionBar';
 import { NotJoinedBanner } from '../features/invites/NotJoinedBanner';
 import { PermissionBanner } from '../features/notifications/PermissionBanner';
 import { RemindMissingButton } from '../features/notifications/RemindMissingButton';

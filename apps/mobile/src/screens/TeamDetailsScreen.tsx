@@ -9,12 +9,12 @@ import { useCurrentTeam } from '../auth/currentTeam';
 import { FormError } from '../features/forms/FormError';
 import { OptionalPastDateField } from '../features/forms/OptionalPastDateField';
 import { createTextSchema } from '../features/forms/textSchema';
-import { TeamLogoPicker } from '../features/photos/TeamLogoPicker';
 import { ReadOnlyBanner } from '../features/teams/ReadOnlyBanner';
 import { teamNameSchema } from '../features/teams/teamNameSchema';
 import { TimeZoneField } from '../features/teams/TimeZoneField';
 import { useIsTeamWritable } from '../features/teams/useIsTeamWritable';
 import { TeamDetailsSummary } from '../features/teamSettings/TeamDetailsSummary';
+import { TeamLogoPicker } from '../features/teamSettings/TeamLogoPicker';
 import { useUpdateTeamMutation } from '../features/teamSettings/teamSettingsQueries';
 import { Button, FormTextField, Screen, Stack, useSnackbar, useUnsavedChangesGuard } from '../ui';
 

@@ -5,8 +5,8 @@ import type { Schemas } from '../../api/types';
 import { useOptionalMembership } from '../../auth/currentTeam';
 import { useMeQuery } from '../../auth/useMeQuery';
 import { Avatar, NavigationCard } from '../../ui';
+import { PlayerAvatar } from '../photos/PlayerAvatar';
 import { usePlayerHomeQuery } from '../playerHome/usePlayerHomeQuery';
-import { PlayerAvatar } from '../players/PlayerAvatar';
 import { getChosenName } from './displayName';
 
 const AVATAR_SIZE = 52;

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '../../api/types';
 import { radius, useTheme } from '../../theme';
-import { PlayerAvatar } from '../players/PlayerAvatar';
+import { PlayerAvatar } from '../photos/PlayerAvatar';
 
 type Props = { player: Schemas['PlayerSummary']; isUnseen: boolean };
 

@@ -7,9 +7,9 @@ import { z } from 'zod';
 import { getFirstName } from '../../lib/text';
 import { spacing } from '../../theme';
 import { Banner, Button, Chip, FormTextField, Screen, Stack } from '../../ui';
+import { PrivacyNote } from '../forms/PrivacyNote';
 import { createTextSchema } from '../forms/textSchema';
 import { useQueuedSave } from '../outbox/useQueuedSave';
-import { PrivacyNote } from '../wellness/PrivacyNote';
 import { type AlertNotePayload, alertNoteWrite } from './alertNoteWrite';
 
 const MAX_NOTE_LENGTH = 500;

@@ -16,7 +16,7 @@ import {
   Text,
 } from '../../ui';
 import { formatRatio } from '../load/loadText';
-import { PlayerAvatar } from '../players/PlayerAvatar';
+import { PlayerAvatar } from '../photos/PlayerAvatar';
 import { AlertBadge } from './AlertBadge';
 import { explainAlert } from './alertText';
 import { MovedItemTiles } from './MovedItemTiles';

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import type { Schemas } from '../../api/types';
 import { useToday } from '../../sync/useNow';
 import { ListRow, RowGroup, SectionLabel, Text } from '../../ui';
-import { PlayerAvatar } from '../players/PlayerAvatar';
+import { PlayerAvatar } from '../photos/PlayerAvatar';
 import { AvailabilityBadge } from './AvailabilityBadge';
 import { describeReturn } from './availabilityText';
 

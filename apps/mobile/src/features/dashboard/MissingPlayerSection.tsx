@@ -7,16 +7,16 @@ import { getFirstName } from '../../lib/text';
 import { spacing } from '../../theme';
 import { BottomSheet, ListRow, SectionLabel, Text, Touchable } from '../../ui';
 import { PendingSyncBadge } from '../outbox/PendingSyncBadge';
-import { PlayerAvatar } from '../players/PlayerAvatar';
+import { PlayerAvatar } from '../photos/PlayerAvatar';
 import { useIsTeamWritable } from '../teams/useIsTeamWritable';
-import { usePendingWellnessEntries } from '../wellness/usePendingWellnessEntries';
+import { useLocalWellnessEntries } from '../wellness/useLocalWellnessEntries';
 
 type Props = { dashboard: Schemas['Dashboard']; updatedAt: number };
 
 export function MissingPlayerSection({ dashboard, updatedAt }: Props): ReactNode {
   const navigation = useNavigation();
   const isWritable = useIsTeamWritable();
-  const localEntries = usePendingWellnessEntries(updatedAt);
+  const localEntries = useLocalWellnessEntries(updatedAt);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { missingPlayers, date } = dashboard;
   if (missingPlayers.length === 0) return null;

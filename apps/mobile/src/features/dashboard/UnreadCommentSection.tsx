@@ -5,7 +5,7 @@ import type { Schemas } from '../../api/types';
 import { formatRelativeDate } from '../../lib/format';
 import { useToday } from '../../sync/useNow';
 import { ListRow, RowGroup, SectionLabel, Text } from '../../ui';
-import { PlayerAvatar } from '../players/PlayerAvatar';
+import { PlayerAvatar } from '../photos/PlayerAvatar';
 
 type Props = { comments: readonly Schemas['UnreadComment'][] };
 

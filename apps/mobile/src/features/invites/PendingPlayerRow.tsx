@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import type { Schemas } from '../../api/types';
 import { useNow } from '../../sync/useNow';
 import { ListRow, Stack, Text } from '../../ui';
-import { PlayerAvatar } from '../players/PlayerAvatar';
+import { PlayerAvatar } from '../photos/PlayerAvatar';
 import { InviteStatusBadge } from './InviteStatusBadge';
 import { formatInviteCode, isInviteValid } from './inviteText';
 

@@ -4,8 +4,8 @@ import type { Schemas } from '../../api/types';
 import { getFirstName } from '../../lib/text';
 import { EmptyState } from '../../ui';
 import { useErrorSnackbar } from '../forms/useErrorSnackbar';
-import { useReissueInviteMutation } from '../players/playerQueries';
 import { InviteDetails } from './InviteDetails';
+import { useReissueInviteMutation } from './inviteQueries';
 
 export function PlayerInvite({ player }: { player: Schemas['Player'] }): ReactNode {
   const showError = useErrorSnackbar();

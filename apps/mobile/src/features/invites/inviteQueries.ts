@@ -23,6 +23,17 @@ export function usePlayerInvitesQuery(): UseQueryResult<Schemas['PlayerInvites']
   });
 }
 
+/** Revokes the player's invite code and creates another. */
+export function useReissueInviteMutation(
+  id: string,
+): UseMutationResult<Schemas['Invite'], Error, void> {
+  const api = useApi();
+  return useMutation({
+    mutationFn: () => unwrap(api.POST('/players/{id}/invite', { params: { path: { id } } })),
+    onSuccess: useInvalidateTeam(),
+  });
+}
+
 /** Issues a new code to each player whose invite is expired or missing. */
 export function useRenewInvitesMutation(): UseMutationResult<unknown, Error, void> {
   const api = useApi();

@@ -5,7 +5,6 @@ import type { Schemas } from '../../api/types';
 import { useIsOnline } from '../../sync/deviceState';
 import { useTheme } from '../../theme';
 import { Banner, Card, SegmentedControl, Skeleton, Stack, Text } from '../../ui';
-import type { SeriesScope } from '../sessions/sessionWrite';
 import { ProjectionResult } from './ProjectionResult';
 import { useLoadProjectionQuery } from './useLoadProjectionQuery';
 
@@ -19,7 +18,7 @@ type Props = { draft: Schemas['LoadProjectionRequest']; isInSeries: boolean };
 export function LoadProjectionCard({ draft, isInSeries }: Props): ReactNode {
   const { colors } = useTheme();
   const isOnline = useIsOnline();
-  const [scope, setScope] = useState<SeriesScope>('this');
+  const [scope, setScope] = useState<Schemas['SeriesScope']>('this');
   const query = useLoadProjectionQuery({ ...draft, scope });
 
   if (!isOnline || query.isError) {

@@ -5,7 +5,7 @@ import { formatCount, formatDate, formatRelativeDate } from '../../lib/format';
 import { useToday } from '../../sync/useNow';
 import { Button, Divider, Icon, ListRow, Stack, Text } from '../../ui';
 import { formatRatio, HIGH_LOAD_RATIO } from '../load/loadText';
-import { PlayerAvatar } from '../players/PlayerAvatar';
+import { PlayerAvatar } from '../photos/PlayerAvatar';
 
 const COLLAPSED_ROW_COUNT = 4;
 const LIMIT_TEXT = formatRatio(HIGH_LOAD_RATIO);

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import type { Schemas } from '../../api/types';
 import { ImagePickerButton } from '../photos/ImagePickerButton';
+import { PlayerAvatar } from '../photos/PlayerAvatar';
 import { useIsTeamWritable } from '../teams/useIsTeamWritable';
-import { PlayerAvatar } from './PlayerAvatar';
 
 type Props = { player: Schemas['PlayerSummary'] & { removed?: boolean }; size: number };
 

@@ -5,7 +5,7 @@ import type { Schemas } from '../../api/types';
 import { Badge, ListRow, Stack, Text } from '../../ui';
 import { AlertBadge } from '../alerts/AlertBadge';
 import { AvailabilityBadge } from '../availability/AvailabilityBadge';
-import { PlayerAvatar } from './PlayerAvatar';
+import { PlayerAvatar } from '../photos/PlayerAvatar';
 import { RosterScore } from './RosterScore';
 
 const MAX_VISIBLE_TAG_COUNT = 2;

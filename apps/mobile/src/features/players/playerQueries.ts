@@ -80,17 +80,6 @@ export function useRemovePlayerMutation(id: string): UseMutationResult<unknown, 
   });
 }
 
-/** Revokes the player's invite code and creates another. */
-export function useReissueInviteMutation(
-  id: string,
-): UseMutationResult<Schemas['Invite'], Error, void> {
-  const api = useApi();
-  return useMutation({
-    mutationFn: () => unwrap(api.POST('/players/{id}/invite', { params: { path: { id } } })),
-    onSuccess: useInvalidateTeam(),
-  });
-}
-
 /** The player keeps their entries, and has no invite until one is reissued. */
 export function useDisconnectAccountMutation(id: string): UseMutationResult<unknown, Error, void> {
   const api = useApi();

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Text } from '../../ui';
-import { CompletionBar } from '../dashboard/CompletionBar';
+import { CompletionBar } from '../forms/CompletionBar';
 import { ReportCard, type SeriesProps } from './ReportCard';
 import { formatPercent } from './reportText';
 

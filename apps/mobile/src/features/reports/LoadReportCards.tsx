@@ -7,12 +7,7 @@ import { Text } from '../../ui';
 import { BarChart, type ChartSeries, LineChart } from '../../ui/charts';
 import { SESSION_TYPES } from '../sessions/sessionTypes';
 import { ReportCard, type SeriesProps } from './ReportCard';
-import {
-  formatOptionalNumber,
-  getBucketUnit,
-  listBucketLabels,
-  summarizeSeries,
-} from './reportText';
+import { formatNumberOrDash, getBucketUnit, listBucketLabels, summarizeSeries } from './reportText';
 
 const RPE_TICKS = [0, 5, 10];
 
@@ -89,8 +84,8 @@ function RpeCard({ period, series, team }: SeriesProps): ReactNode {
   return (
     <ReportCard
       title={`RPE by ${getBucketUnit(period)}`}
-      value={formatOptionalNumber(series.current.meanRpe, 1)}
-      valueCaption={team ? `team ${formatOptionalNumber(team.current.meanRpe, 1)}` : 'mean'}
+      value={formatNumberOrDash(series.current.meanRpe, 1)}
+      valueCaption={team ? `team ${formatNumberOrDash(team.current.meanRpe, 1)}` : 'mean'}
     >
       <Chart
         labels={listBucketLabels(period)}

@@ -5,7 +5,7 @@ import type { Schemas } from '../../api/types';
 import { spacing } from '../../theme';
 import { Icon, Stack, Text, Touchable, useIsTextLarge } from '../../ui';
 import { AlertBadge } from '../alerts/AlertBadge';
-import { PlayerAvatar } from '../players/PlayerAvatar';
+import { PlayerAvatar } from '../photos/PlayerAvatar';
 import { describeRatioCaveats, PLAYER_COLUMNS, type PlayerColumn } from './playerColumns';
 import { RosterStatusBadge } from './RosterStatusBadge';
 

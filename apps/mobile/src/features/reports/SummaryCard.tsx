@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { formatNumber } from '../../lib/format';
 import { Card, Divider, Icon, type IconName, LastSyncedLabel, Stack, Text } from '../../ui';
 import type { SeriesProps } from './ReportCard';
-import { formatOptionalNumber, type Insight, listInsights } from './reportText';
+import { formatNumberOrDash, type Insight, listInsights } from './reportText';
 
 const INSIGHT_ICONS: Record<Insight['direction'], IconName> = {
   up: 'trending-up',
@@ -27,17 +27,13 @@ export function SummaryCard({ period, series, team, updatedAt, children }: Props
       <Stack direction="row" gap="sm" align="flex-start" justify="space-between" wrap>
         <SummaryFigure
           label="Wellness"
-          value={formatOptionalNumber(wellness?.score)}
-          caption={
-            team ? `team ${formatOptionalNumber(team.current.wellness?.score)}` : 'team mean'
-          }
+          value={formatNumberOrDash(wellness?.score)}
+          caption={team ? `team ${formatNumberOrDash(team.current.wellness?.score)}` : 'team mean'}
         />
         <SummaryFigure
           label="AU a week"
-          value={formatOptionalNumber(weeklyLoad)}
-          caption={
-            team ? `team ${formatOptionalNumber(team.current.weeklyLoad)}` : 'load per player'
-          }
+          value={formatNumberOrDash(weeklyLoad)}
+          caption={team ? `team ${formatNumberOrDash(team.current.weeklyLoad)}` : 'load per player'}
         />
         <SummaryFigure
           label="Alerts"

@@ -10,12 +10,7 @@ import { WELLNESS_ITEMS, type WellnessItem } from '../wellness/wellnessItems';
 import { ITEM_TICKS, SCORE_TICKS } from '../wellnessHistory/chartTicks';
 import { WellnessItemTrend } from '../wellnessHistory/WellnessItemTrend';
 import { ReportCard, type SeriesProps } from './ReportCard';
-import {
-  formatOptionalNumber,
-  getBucketUnit,
-  listBucketLabels,
-  summarizeSeries,
-} from './reportText';
+import { formatNumberOrDash, getBucketUnit, listBucketLabels, summarizeSeries } from './reportText';
 
 /** The score axis always reaches down to here, so that small changes stay small. */
 const MAX_AXIS_START = 40;
@@ -66,7 +61,7 @@ export function WellnessReportCard({ period, series, team }: SeriesProps): React
   return (
     <ReportCard
       title={`${name} by ${getBucketUnit(period)}`}
-      value={formatOptionalNumber(wellness[key], fractionDigitCount)}
+      value={formatNumberOrDash(wellness[key], fractionDigitCount)}
       valueCaption="mean"
     >
       <LineChart

@@ -1,7 +1,7 @@
 import type { Schemas } from '../../api/types';
 import { formatCount, formatNumber } from '../../lib/format';
 import { formatRatio } from '../load/loadText';
-import { formatOptionalNumber, formatSignedNumber, MISSING_VALUE } from './reportText';
+import { formatNumberOrDash, formatSignedNumber, MISSING_VALUE } from './reportText';
 
 type ReportRow = Schemas['ReportRow'];
 
@@ -20,7 +20,7 @@ export const PLAYER_COLUMNS = {
     label: 'Score',
     flex: 1,
     getValue: (row) => row.figures.wellness?.score ?? null,
-    formatValue: formatOptionalNumber,
+    formatValue: formatNumberOrDash,
     isDescendingFirst: false,
   },
   change: {
@@ -34,7 +34,7 @@ export const PLAYER_COLUMNS = {
     label: 'Load',
     flex: 1.35,
     getValue: (row) => row.figures.load,
-    formatValue: formatOptionalNumber,
+    formatValue: formatNumberOrDash,
     isDescendingFirst: true,
   },
   ratio: {
@@ -55,7 +55,7 @@ export const PLAYER_COLUMNS = {
     label: 'Alerts',
     flex: 1,
     getValue: (row) => row.alertCount,
-    formatValue: formatOptionalNumber,
+    formatValue: formatNumberOrDash,
     isDescendingFirst: true,
   },
 } satisfies Record<string, PlayerColumn>;

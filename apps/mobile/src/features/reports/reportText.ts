@@ -35,7 +35,7 @@ export function listBucketLabels({ range, buckets }: ReportPeriod): string[] {
   return buckets.map(({ from }) => formatDate(from, range === 'week' ? 'medium' : 'short'));
 }
 
-export function formatOptionalNumber(
+export function formatNumberOrDash(
   value: number | null | undefined,
   fractionDigitCount = 0,
 ): string {

@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import { formatNumber, formatRelativeDate } from '../../lib/format';
 import { useToday } from '../../sync/useNow';
 import { Badge, BadgeRow, ListRow, Stack, Text } from '../../ui';
-import { toEditableEntry } from '../externalTraining/externalEntry';
-import { ACTIVITY_LABELS } from '../externalTraining/externalTrainingWrite';
 import { PendingSyncBadge } from '../outbox/PendingSyncBadge';
+import { toEditableEntry } from './externalEntry';
+import { ACTIVITY_LABELS } from './externalTrainingWrite';
 import { describeAnswer, getAnswer } from './rpeAnswer';
 import type { LocalRpeEntry } from './rpeOverlay';
 

@@ -2,8 +2,8 @@ import { useMemo } from 'react';
 
 import type { Schemas } from '../../api/types';
 import { useOverlayWrites } from '../../sync/useWrites';
-import { applyExternalTrainingWrites } from '../externalTraining/externalTrainingOverlay';
-import { externalTrainingWrite } from '../externalTraining/externalTrainingWrite';
+import { applyExternalTrainingWrites } from './externalTrainingOverlay';
+import { externalTrainingWrite } from './externalTrainingWrite';
 import { calculateLoad } from './rpeAnswer';
 import { type RpeChange, type RpePayload, rpeWrite } from './rpeWrite';
 

@@ -17,7 +17,7 @@ import {
   SkeletonList,
   Stack,
 } from '../../ui';
-import { PlayerAvatar } from '../players/PlayerAvatar';
+import { PlayerAvatar } from '../photos/PlayerAvatar';
 
 type SelectionProps = { selectedIds: string[]; onChange: (playerIds: string[]) => void };
 

@@ -5,9 +5,9 @@ import { useCurrentTeam } from '../../auth/currentTeam';
 import { useNow } from '../../sync/useNow';
 import { Field, FormTextField, OptionPickerField, SegmentedControl, Stack } from '../../ui';
 import { DateField, TimeField } from '../../ui/pickers';
-import { PlannedRpeField } from '../plannedLoad/PlannedRpeField';
 import { AssignmentField } from './AssignmentField';
 import { MinutesCard } from './MinutesCard';
+import { PlannedRpeField } from './PlannedRpeField';
 import { RepeatField } from './RepeatField';
 import {
   MAX_NOTES_LENGTH,

@@ -7,7 +7,7 @@ import type { WeeklyRepeat } from './sessionRepeat';
 import { describeAssignment, describeReminder, formatSessionTime } from './sessionText';
 import { SESSION_TYPES } from './sessionTypes';
 
-export type SeriesScope = 'this' | 'thisAndFollowing';
+export type SeriesScope = Schemas['SeriesScope'];
 
 /** What the editor sets. */
 export type SessionFields = Pick<

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import type { Schemas } from '../../api/types';
 import { formatNumber } from '../../lib/format';
 import { ListRow, RowGroup, SectionLabel } from '../../ui';
-import { PlayerAvatar } from '../players/PlayerAvatar';
+import { PlayerAvatar } from '../photos/PlayerAvatar';
 import { listWatchReasons } from './summaryText';
 
 const MAX_PLAYER_COUNT = 8;

@@ -5,7 +5,7 @@ import type { Schemas } from '../../api/types';
 import { useCurrentTeam } from '../../auth/currentTeam';
 import { formatCount, formatDate, formatNumber } from '../../lib/format';
 import { Card, FigureRow, ScoreRing, Stack, StatTile, Text } from '../../ui';
-import { CompletionBar } from '../dashboard/CompletionBar';
+import { CompletionBar } from '../forms/CompletionBar';
 import { describeLoadChange, describeScoreChange } from './summaryText';
 
 export function WeekOverview({ summary }: { summary: Schemas['WeeklySummary'] }): ReactElement {

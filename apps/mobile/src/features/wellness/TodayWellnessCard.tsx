@@ -6,7 +6,7 @@ import { Button, Card, FigureRow, Icon, IconTile, ScoreRing, Stack, Text } from 
 import { PendingSyncBadge } from '../outbox/PendingSyncBadge';
 import { usePlayerHomeQuery } from '../playerHome/usePlayerHomeQuery';
 import { useIsTeamWritable } from '../teams/useIsTeamWritable';
-import { ReadByStaffBadge } from '../wellnessHistory/ReadByStaffBadge';
+import { ReadByStaffBadge } from './ReadByStaffBadge';
 import { useRecentWellnessEntries } from './useRecentWellnessEntries';
 
 export function TodayWellnessCard({ playerId }: { playerId: string }): ReactElement {

@@ -1,7 +1,7 @@
 import type { Schemas } from '../../api/types';
 import type { CalendarDate } from '../../lib/dates';
 import { usePlayerHomeQuery } from '../playerHome/usePlayerHomeQuery';
-import { type LocalWellnessEntry, usePendingWellnessEntries } from './usePendingWellnessEntries';
+import { type LocalWellnessEntry, useLocalWellnessEntries } from './useLocalWellnessEntries';
 
 /** An entry that this device made lacks the fields that only the server sets, such as `isLow`. */
 type RecentEntry = LocalWellnessEntry & Partial<Schemas['WellnessEntry']>;
@@ -13,7 +13,7 @@ export function useRecentWellnessEntries(playerId: string): Map<CalendarDate, Re
     ...entry,
     isPending: false,
   }));
-  const localEntries = usePendingWellnessEntries(dataUpdatedAt).filter(
+  const localEntries = useLocalWellnessEntries(dataUpdatedAt).filter(
     (entry) => entry.playerId === playerId,
   );
   return new Map([...storedEntries, ...localEntries].map((entry) => [entry.date, entry]));

@@ -5,9 +5,9 @@ import { formatDate, formatTime } from '../../lib/format';
 import { Badge, BottomSheet, FigureRow, ScoreRing, Stack, Text } from '../../ui';
 import { PainRegionCard } from '../bodyMap/PainRegionCard';
 import { PendingSyncBadge } from '../outbox/PendingSyncBadge';
+import { ReadByStaffBadge } from '../wellness/ReadByStaffBadge';
 import { CommentCard } from './CommentCard';
 import { getEntryTone, type HistoryEntry } from './historyEntries';
-import { ReadByStaffBadge } from './ReadByStaffBadge';
 import { WellnessAnswerRows } from './WellnessAnswerRows';
 
 type Props = { entry: HistoryEntry; onClose: () => void };

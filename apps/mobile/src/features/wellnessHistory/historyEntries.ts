@@ -4,8 +4,8 @@ import type { Schemas } from '../../api/types';
 import type { Tone } from '../../theme';
 import {
   type LocalWellnessEntry,
-  usePendingWellnessEntries,
-} from '../wellness/usePendingWellnessEntries';
+  useLocalWellnessEntries,
+} from '../wellness/useLocalWellnessEntries';
 
 /** A local entry lacks the fields that only the server computes. */
 export type HistoryEntry = Partial<Schemas['WellnessEntry']> &
@@ -24,7 +24,7 @@ export function useHistoryEntries(
   storedEntries: readonly HistoryEntry[],
   updatedAt: number,
 ): HistoryEntry[] {
-  const localEntries = usePendingWellnessEntries(updatedAt);
+  const localEntries = useLocalWellnessEntries(updatedAt);
 
   return useMemo(() => {
     const entries = [

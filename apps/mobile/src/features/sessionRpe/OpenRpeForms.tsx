@@ -6,11 +6,11 @@ import { useCurrentTeam } from '../../auth/currentTeam';
 import { useNow, useToday } from '../../sync/useNow';
 import { BadgeRow, NavigationCard, SectionLabel } from '../../ui';
 import { PendingSyncBadge } from '../outbox/PendingSyncBadge';
+import { describeAnswer, getAnswer } from '../rpe/rpeAnswer';
 import { hasEnded, isRpeFormOpen } from '../sessions/sessionPhase';
 import { describeTimeLeft, formatSessionDateTime } from '../sessions/sessionText';
 import { SESSION_TYPES } from '../sessions/sessionTypes';
 import { useLocalSessions } from '../sessions/useLocalSessions';
-import { describeAnswer, getAnswer } from './rpeAnswer';
 
 type Props = { sessions: readonly Schemas['Session'][]; updatedAt: number };
 

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import { useCurrentTeam } from '../../auth/currentTeam';
 import { Stack } from '../../ui';
+import { ImagePickerButton } from '../photos/ImagePickerButton';
+import { TeamLogo } from '../photos/TeamLogo';
 import { useIsTeamWritable } from '../teams/useIsTeamWritable';
-import { ImagePickerButton } from './ImagePickerButton';
-import { TeamLogo } from './TeamLogo';
 
 /** The current team's logo, for staff. A change is saved at once, apart from any form around it. */
 export function TeamLogoPicker(): ReactElement {

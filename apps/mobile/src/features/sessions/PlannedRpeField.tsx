@@ -3,10 +3,10 @@ import { useController, useWatch } from 'react-hook-form';
 
 import { useCurrentTeam } from '../../auth/currentTeam';
 import { OptionPickerField, Stack } from '../../ui';
+import { LoadProjectionCard } from '../plannedLoad/LoadProjectionCard';
 import { calculateLoad, formatLoad, RPE_LABELS, RPE_VALUES } from '../rpe/rpeAnswer';
-import { findRepeatError, type SessionFormControl, toSessionFields } from '../sessions/sessionForm';
-import type { EditedSession } from '../sessions/sessionWrite';
-import { LoadProjectionCard } from './LoadProjectionCard';
+import { findRepeatError, type SessionFormControl, toSessionFields } from './sessionForm';
+import type { EditedSession } from './sessionWrite';
 
 const OPTIONS = [
   { value: null, label: 'Not planned' },

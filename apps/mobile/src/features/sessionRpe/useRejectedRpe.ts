@@ -1,5 +1,5 @@
 import { isOfKind, useRejectedWrites } from '../../sync/useWrites';
-import { type RpeChange, rpeWrite } from './rpeWrite';
+import { type RpeChange, rpeWrite } from '../rpe/rpeWrite';
 
 type RejectedRpe = { reason: string; changes: RpeChange[] };
 

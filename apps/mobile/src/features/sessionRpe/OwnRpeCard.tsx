@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 
 import { useNow } from '../../sync/useNow';
 import { NavigationCard, SectionLabel } from '../../ui';
+import { describeAnswer, formatLoad, getAnswer } from '../rpe/rpeAnswer';
 import type { LocalSession } from '../sessions/sessionOverlay';
 import { hasStarted, isRpeFormOpen } from '../sessions/sessionPhase';
 import { describeTimeLeft } from '../sessions/sessionText';
-import { describeAnswer, formatLoad, getAnswer } from './rpeAnswer';
 
 /** The player's answer for a session, or the state of its form. */
 export function OwnRpeCard({ session }: { session: LocalSession }): ReactNode {

@@ -5,10 +5,10 @@ import { useNow } from '../../sync/useNow';
 import { BadgeRow, Banner, ListRow, RowGroup, SectionLabel, SkeletonList, Text } from '../../ui';
 import { AvailabilityBadge } from '../availability/AvailabilityBadge';
 import { PendingSyncBadge } from '../outbox/PendingSyncBadge';
-import { PlayerAvatar } from '../players/PlayerAvatar';
+import { PlayerAvatar } from '../photos/PlayerAvatar';
+import { describeAnswer, formatLoad, getAnswer } from '../rpe/rpeAnswer';
 import { hasStarted } from '../sessions/sessionPhase';
 import type { LocalSessionDetail } from '../sessions/useSessionDetail';
-import { describeAnswer, formatLoad, getAnswer } from './rpeAnswer';
 import { RpeSpreadCard } from './RpeSpreadCard';
 import { type Participant, useParticipants } from './useParticipants';
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { Schemas } from '../../api/types';
 import { Avatar } from '../../ui';
-import { useImageSource } from '../photos/useImageSource';
+import { useImageSource } from './useImageSource';
 
 type Props = { player: Schemas['PlayerSummary']; size?: number };
 

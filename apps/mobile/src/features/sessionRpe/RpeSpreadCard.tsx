@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { formatCount, formatNumber } from '../../lib/format';
 import { radius, spacing, useTheme } from '../../theme';
 import { Card, Divider, Stack, Text } from '../../ui';
-import { CompletionBar } from '../dashboard/CompletionBar';
-import { calculateLoad, type Effort, formatLoad, RPE_VALUES } from './rpeAnswer';
+import { CompletionBar } from '../forms/CompletionBar';
+import { calculateLoad, type Effort, formatLoad, RPE_VALUES } from '../rpe/rpeAnswer';
 
 const MAX_BAR_HEIGHT = 64;
 const EMPTY_BAR_HEIGHT = 2;

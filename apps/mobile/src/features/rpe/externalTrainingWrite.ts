@@ -2,7 +2,7 @@ import { unwrap } from '../../api/client';
 import type { Schemas } from '../../api/types';
 import { formatDate } from '../../lib/format';
 import type { WriteKind } from '../../sync/writeKind';
-import { describeAnswer } from '../rpe/rpeAnswer';
+import { describeAnswer } from './rpeAnswer';
 
 export type ExternalTraining = Schemas['ExternalTrainingRequest'];
 

@@ -5,9 +5,9 @@ import { useForm } from 'react-hook-form';
 import { ApiError } from '../../api/ApiError';
 import { applyServerError } from '../../api/formErrors';
 import type { Schemas } from '../../api/types';
-import { useUpdateTagMutation } from '../tags/tagQueries';
-import { tagSchema } from '../tags/tagSchema';
-import { TagSheet } from '../tags/TagSheet';
+import { useUpdateTagMutation } from './tagQueries';
+import { tagSchema } from './tagSchema';
+import { TagSheet } from './TagSheet';
 
 type Props = { tag: Schemas['Tag']; onClose: () => void };
 

@@ -6,9 +6,9 @@ import { formatCount } from '../../lib/format';
 import { getSoftColor, radius } from '../../theme';
 import { HeaderIconButton, ListRow, useConfirm, useSnackbar } from '../../ui';
 import { useErrorSnackbar } from '../forms/useErrorSnackbar';
-import { useDeleteTagMutation } from '../tags/tagQueries';
 import { useIsTeamWritable } from '../teams/useIsTeamWritable';
 import { EditTagSheet } from './EditTagSheet';
+import { useDeleteTagMutation } from './tagQueries';
 
 type Props = { tag: Schemas['Tag']; playerCount: number };
 

@@ -17,7 +17,7 @@ export type LocalWellnessEntry = WellnessPayload['body'] & {
  * Returns the entries from this device that a query fetched at `dataUpdatedAt` does not contain:
  * the latest for each player and date.
  */
-export function usePendingWellnessEntries(dataUpdatedAt: number): LocalWellnessEntry[] {
+export function useLocalWellnessEntries(dataUpdatedAt: number): LocalWellnessEntry[] {
   const writes = useOverlayWrites(wellnessWrite, dataUpdatedAt);
   return useMemo(() => {
     const entries = new Map<string, LocalWellnessEntry>();

@@ -1,6 +1,6 @@
 import { addDays, type CalendarDate } from '../../lib/dates';
-import type { LocalRpeEntry } from '../rpe/rpeOverlay';
 import type { ExternalTraining } from './externalTrainingWrite';
+import type { LocalRpeEntry } from './rpeOverlay';
 
 const EDITABLE_DAY_COUNT = 28;
 

@@ -1,6 +1,6 @@
+import { getAnswer, MAX_RPE, type RpeAnswer } from '../rpe/rpeAnswer';
+import type { LocalRpeEntry } from '../rpe/rpeOverlay';
 import { MINUTES_RANGE } from '../sessions/sessionTypes';
-import { getAnswer, MAX_RPE, type RpeAnswer } from './rpeAnswer';
-import type { LocalRpeEntry } from './rpeOverlay';
 
 /** One row of the team form, as typed. Empty `minutes` means the form's default. */
 export interface RpeDraft {

@@ -1,7 +1,7 @@
 import type { Write } from '../../sync/writeKind';
-import { calculateLoad } from '../rpe/rpeAnswer';
-import type { LocalRpeEntry } from '../rpe/rpeOverlay';
 import type { ExternalTrainingPayload } from './externalTrainingWrite';
+import { calculateLoad } from './rpeAnswer';
+import type { LocalRpeEntry } from './rpeOverlay';
 
 /** Returns `entries` with `writes` applied. */
 export function applyExternalTrainingWrites(

@@ -1,7 +1,7 @@
 import type { Schemas } from '../../api/types';
 import { useRosterQuery } from '../players/playerQueries';
+import { applyRpeChanges, type LocalRpeEntry, useLocalRpeChanges } from '../rpe/rpeOverlay';
 import type { LocalSessionDetail } from '../sessions/useSessionDetail';
-import { applyRpeChanges, type LocalRpeEntry, useLocalRpeChanges } from './rpeOverlay';
 
 export interface Participant {
   player: Schemas['PlayerSummary'];

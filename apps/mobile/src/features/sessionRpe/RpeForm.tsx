@@ -3,17 +3,23 @@ import { type ReactNode, useState } from 'react';
 import { useCurrentPlayerId, useCurrentTeam } from '../../auth/currentTeam';
 import { useNow, useToday } from '../../sync/useNow';
 import { Banner, Button, Screen, Stepper, Text } from '../../ui';
+import { PrivacyNote } from '../forms/PrivacyNote';
 import { useQueuedSave } from '../outbox/useQueuedSave';
+import {
+  calculateLoad,
+  type Effort,
+  formatLoad,
+  getAnswer,
+  type RpeAnswer,
+} from '../rpe/rpeAnswer';
+import { RpeScale } from '../rpe/RpeScale';
+import { createRpePayload, rpeWrite } from '../rpe/rpeWrite';
 import type { LocalSession } from '../sessions/sessionOverlay';
 import { hasStarted, isRpeFormOpen } from '../sessions/sessionPhase';
 import { formatSessionDateTime } from '../sessions/sessionText';
 import { MINUTES_RANGE } from '../sessions/sessionTypes';
 import { ReadOnlyBanner } from '../teams/ReadOnlyBanner';
 import { useIsTeamWritable } from '../teams/useIsTeamWritable';
-import { PrivacyNote } from '../wellness/PrivacyNote';
-import { calculateLoad, type Effort, formatLoad, getAnswer, type RpeAnswer } from './rpeAnswer';
-import { RpeScale } from './RpeScale';
-import { createRpePayload, rpeWrite } from './rpeWrite';
 import { useRejectedRpe } from './useRejectedRpe';
 
 /** The signed-in player's form. It starts from their entry, or from an answer that was rejected. */
