@@ -6,14 +6,13 @@ import { z } from 'zod';
 
 import { ApiError } from '../api/ApiError';
 import { applyServerError } from '../api/formErrors';
+import { emailSchema } from '../features/forms/emailSchema';
 import { FormError } from '../features/forms/FormError';
 import { FormIntro } from '../features/forms/FormIntro';
 import { useInviteStaffMutation } from '../features/staff/staffQueries';
 import { Button, FormTextField, playSuccessHaptic, Screen, useUnsavedChangesGuard } from '../ui';
 
-const staffInviteSchema = z.object({
-  email: z.string().trim().toLowerCase().pipe(z.email('Enter an address like name@example.com.')),
-});
+const staffInviteSchema = z.object({ email: emailSchema });
 
 export function InviteStaffScreen(): ReactNode {
   const navigation = useNavigation();

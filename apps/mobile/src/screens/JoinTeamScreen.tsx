@@ -19,6 +19,12 @@ export function JoinTeamScreen({
 function SignedOutJoinFlow({ initialCode }: { initialCode: string }): ReactElement {
   const navigation = useNavigation();
 
+  // An abandoned code must not open for the next user who signs in. Sign-in emits no such event.
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => setPendingInviteCode(null)),
+    [navigation],
+  );
+
   function continueToSignIn(code: string): void {
     setPendingInviteCode(code);
     navigation.navigate('SignIn', { purpose: 'join' });

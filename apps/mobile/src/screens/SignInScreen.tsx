@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { applyServerError } from '../api/formErrors';
+import { emailSchema } from '../features/forms/emailSchema';
 import { FormError } from '../features/forms/FormError';
 import { FormIntro } from '../features/forms/FormIntro';
 import { PasskeySignInButton } from '../features/passkeys/PasskeySignInButton';
@@ -13,12 +14,7 @@ import { Button, FormTextField, Screen } from '../ui';
 
 const TITLES = { coach: "Let's get you set up", join: 'One step to join', return: 'Welcome back' };
 
-const emailFormSchema = z.object({
-  email: z
-    .string()
-    .trim()
-    .pipe(z.email({ pattern: z.regexes.unicodeEmail, error: 'Enter a valid email address.' })),
-});
+const emailFormSchema = z.object({ email: emailSchema });
 
 /** `purpose` only changes the wording. */
 type Props = StaticScreenProps<{ purpose: keyof typeof TITLES }>;

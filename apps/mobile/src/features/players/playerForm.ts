@@ -3,6 +3,7 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
 import type { Schemas } from '../../api/types';
+import { optionalEmailSchema } from '../forms/emailSchema';
 import { createTextSchema } from '../forms/textSchema';
 
 const MAX_NAME_LENGTH = 60;
@@ -11,11 +12,7 @@ const MAX_POSITION_LENGTH = 40;
 const playerSchema = z.object({
   name: createTextSchema(MAX_NAME_LENGTH).min(1, "Enter the player's name."),
   position: createTextSchema(MAX_POSITION_LENGTH).transform((position) => position || null),
-  email: z
-    .string()
-    .trim()
-    .transform((email) => email || null)
-    .pipe(z.email('Enter an address like name@example.com, or leave it empty.').nullable()),
+  email: optionalEmailSchema,
   birthDate: z.string().nullable(),
   tagIds: z.array(z.string()),
 });

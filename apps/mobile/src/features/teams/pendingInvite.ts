@@ -4,8 +4,8 @@ import { useEffect } from 'react';
 /** It outlives the React tree, which remounts at sign-in. */
 let pendingInviteCode: string | null = null;
 
-/** Remembers the invite code that was entered before signing in. */
-export function setPendingInviteCode(code: string): void {
+/** Remembers the invite code that was entered before signing in. Null forgets it. */
+export function setPendingInviteCode(code: string | null): void {
   pendingInviteCode = code;
 }
 

@@ -1,9 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { StackActions } from '@react-navigation/native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createErrorResponse, server } from '../../../testSupport/fakeServer';
 import { buildMembership, buildPlayerHome, buildUser } from '../../../testSupport/fixtures';
 import { fillField, pressButton } from '../../../testSupport/interactions';
 import { navigateTo, renderApp, renderSignedOutApp } from '../../../testSupport/renderApp';
+import { navigationRef } from '../../navigation/AppNavigation';
 
 beforeEach(() => {
   server.on('POST /auth/code/request', null);
@@ -38,7 +40,7 @@ test('an invalid email address is refused beside its field', async () => {
 
   await requestCode('alex.example.com');
 
-  expect(await screen.findByText('Enter a valid email address.')).toBeOnTheScreen();
+  expect(await screen.findByText('Enter an address like name@example.com.')).toBeOnTheScreen();
 });
 
 test('an unreachable server blocks sign-in and keeps the address', async () => {
@@ -78,6 +80,21 @@ test('an invite entered before sign-in opens after it, and names the staff', asy
 
   expect(await screen.findByText(/^Alex Kim, Sam Osei/)).toBeOnTheScreen();
   expect(server.getRequestBodies('POST /invites/preview')).toEqual([{ code: 'K7PM2XQD' }]);
+});
+
+test('an abandoned invite is not offered to the next user who signs in', async () => {
+  await renderSignedOutApp();
+  await pressButton(/I have an invite code/);
+  await fillField('Invite code', 'K7PM2XQD');
+  await pressButton('Continue');
+  act(() => navigationRef.dispatch(StackActions.popToTop()));
+  await pressButton(/I coach/);
+  await requestCode();
+
+  await fillField('6-digit code', '123456');
+
+  expect(await screen.findByText('Create your first team')).toBeOnTheScreen();
+  expect(server.getRequests('POST /invites/preview')).toEqual([]);
 });
 
 test('a rejected token returns to Welcome with an explanation', async () => {
