@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { AuthProvider } from './auth/AuthProvider';
 import { AppNavigation } from './navigation/AppNavigation';
+import { useLinkListener } from './navigation/pendingLink';
 import { type Services, ServicesContext } from './platform/services';
 import { CrashScreen } from './screens/CrashScreen';
 import { useDeviceStateListeners } from './sync/deviceState';
@@ -18,6 +19,7 @@ void SplashScreen.preventAutoHideAsync();
 
 export function App({ services }: { services: Services }): ReactElement {
   useDeviceStateListeners();
+  useLinkListener();
 
   return (
     <ServicesContext value={services}>

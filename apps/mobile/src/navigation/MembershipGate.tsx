@@ -8,7 +8,7 @@ import { Screen, SkeletonList } from '../ui';
 
 /**
  * Renders `children` once the memberships are known, or the first request for them has failed or
- * paused. The role decides which routes exist, and the navigator resolves a link only at its mount.
+ * paused. The role decides which routes exist, and with them the first screen.
  */
 export function MembershipGate({ children }: { children: ReactNode }): ReactNode {
   const { isLoading, failureCount } = useMeQuery();

@@ -59,6 +59,19 @@ test('the tap that starts the app opens its screen', async () => {
   });
 });
 
+test('a reminder for another session leaves the open RPE form beneath its own', async () => {
+  const push = new FakePush();
+  await renderApp({ membership: buildMembership('player'), services: { push } });
+  navigateTo('RpeForm', { sessionId: 'session-2' });
+
+  await tapMessage(push, { ...SESSION_MESSAGE, kind: 'rpeReminder' });
+
+  expect(navigationRef.getRootState()?.routes.slice(1)).toMatchObject([
+    { params: { sessionId: 'session-2' } },
+    { params: { sessionId: 'session-1' } },
+  ]);
+});
+
 test('a tap marks the notification as read', async () => {
   const push = new FakePush();
   await renderApp({ services: { push } });

@@ -19,6 +19,8 @@ export const sessionRoutes = {
     screen: RpeFormScreen,
     options: { ...formOptions, title: 'How hard was it?' },
     linking: 'sessions/:sessionId/rpe',
+    // A reminder for another session must not take over this form and its answer.
+    getId: ({ params }: { params?: { sessionId?: string } }) => params?.sessionId,
   },
   RpeEntries: { screen: RpeEntriesScreen, options: { title: 'RPE entries' } },
 };
