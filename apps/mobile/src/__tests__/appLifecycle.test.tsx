@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import NetInfo from '@react-native-community/netinfo';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppState, Linking } from 'react-native';
 
 import { createErrorResponse, server } from '../../testSupport/fakeServer';
 import { buildUser } from '../../testSupport/fixtures';
@@ -33,6 +34,17 @@ test('losing a team deletes the exported files', async () => {
   setOnline(true);
 
   await waitFor(() => expect(fileSharing.deleteSharedFiles).toHaveBeenCalled());
+});
+
+test('returning to the foreground reads the connectivity again', async () => {
+  await renderApp();
+  const listeners = jest
+    .mocked(AppState.addEventListener)
+    .mock.calls.filter(([event]) => event === 'change');
+
+  act(() => listeners.forEach(([, listener]) => listener('active')));
+
+  expect(NetInfo.refresh).toHaveBeenCalled();
 });
 
 test('a sheet is hidden while another screen is on top of its own', async () => {

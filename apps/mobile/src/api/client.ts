@@ -5,7 +5,7 @@ import type { paths } from './generated/schema';
 import { recordServerTime } from './serverClock';
 import type { Schemas } from './types';
 
-const REQUEST_TIMEOUT_MS = 15_000;
+export const REQUEST_TIMEOUT_MS = 15_000;
 /** For imports, exports and photos, which a weak signal cannot transfer in `REQUEST_TIMEOUT_MS`. */
 const FILE_TRANSFER_TIMEOUT_MS = 120_000;
 const FILE_TRANSFER_URL_PATTERN = /\/(imports|imports\/preview|media|me\/export)$|\/export\.xlsx\?/;
@@ -26,8 +26,9 @@ export function createApiClient({ baseUrl, token, onErrorResponse }: ApiClientOp
     baseUrl,
     headers: token === undefined ? {} : { Authorization: `Bearer ${token}` },
     fetch: async (request) => {
+      const requestedAt = Date.now();
       const response = await fetchWithTimeout(request);
-      recordServerTime(response.headers.get('X-Server-Time'));
+      recordServerTime(response.headers.get('X-Server-Time'), requestedAt);
       if (!response.ok) {
         const error = await parseErrorResponse(response);
         onErrorResponse?.(error, request);

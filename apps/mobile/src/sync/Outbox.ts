@@ -6,6 +6,7 @@ import { calculateRetryDelay } from '../lib/backoff';
 import { DAY_MS } from '../lib/dates';
 import { createMutex } from '../lib/mutex';
 import type { OutboxStorage } from './outboxStorage';
+import { redateSupersededWrite } from './redateSupersededWrite';
 import { sendWrite } from './sendWrite';
 import {
   getWriteKind,
@@ -136,12 +137,15 @@ export class Outbox {
       return;
     }
     const settledWrite = { ...write, ...state };
+    const redatedWrite = redateSupersededWrite(settledWrite, this.store.getState().writes);
     await this.updateWrites((writes) =>
       writes
         .filter((other) => !isExpired(other))
-        .map((other) => (other.id === write.id ? settledWrite : other)),
+        .map((other) => (other.id === write.id ? (redatedWrite ?? settledWrite) : other)),
     );
-    this.options.onSettled(settledWrite);
+    if (redatedWrite === undefined) {
+      this.options.onSettled(settledWrite);
+    }
   }
 
   private scheduleRetry(): void {

@@ -17,6 +17,8 @@ export function useDeviceStateListeners(): void {
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (status) => {
       focusManager.setFocused(status === 'active');
+      // iOS reports no connectivity change that happens while the app is in the background.
+      if (status === 'active') void NetInfo.refresh();
     });
     return () => subscription.remove();
   }, []);

@@ -18,7 +18,7 @@ export async function sendWrite(
   } catch (error) {
     // 401 signs the user out, which stops the outbox until their next sign-in.
     if (isRejection(error) && error.status !== 401) {
-      return { status: 'rejected', reason: getErrorMessage(error) };
+      return { status: 'rejected', reason: getErrorMessage(error), code: error.code };
     }
     throw error;
   }

@@ -1,3 +1,4 @@
+import type { ApiErrorCode } from '../api/ApiError';
 import type { ApiClient } from '../api/client';
 
 /** The headers that make a write idempotent and date it. */
@@ -33,7 +34,7 @@ interface WriteFields<Payload> {
 export type WriteState =
   | { status: 'pending' }
   | { status: 'synced'; syncedAt: number }
-  | { status: 'rejected'; reason: string };
+  | { status: 'rejected'; reason: string; code?: ApiErrorCode };
 
 export type Write<Payload = unknown> = WriteFields<Payload> & WriteState;
 

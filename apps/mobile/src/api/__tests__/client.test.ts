@@ -56,6 +56,18 @@ test('X-Server-Time corrects the device clock', async () => {
   expect(getServerNow().toISOString()).toBe('2027-03-12T10:01:00.123Z');
 });
 
+test('a response that waited while the app was suspended does not shift the clock', async () => {
+  server.on('GET /me', () => {
+    const headers = { 'X-Server-Time': new Date().toISOString() };
+    jest.setSystemTime(new Date('2027-03-12T07:00:00Z'));
+    return Response.json({}, { headers });
+  });
+
+  await requestMe();
+
+  expect(getServerNow().toISOString()).toBe('2027-03-12T07:00:00.000Z');
+});
+
 test('a photo upload times out after 120 s', async () => {
   server.on('POST /media', () => new Promise<never>(jest.fn()));
   const api = createApiClient({ baseUrl: 'https://api.squadwell.test' });

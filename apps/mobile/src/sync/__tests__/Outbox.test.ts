@@ -217,3 +217,50 @@ test.each([
 
   expect(listStatuses(outbox)).toEqual(expected);
 });
+
+describe('a write that the server refuses as superseded', () => {
+  /** Keeps the entry with the latest capture time, which it dates as the server does. */
+  function serveLatestEntry(networkDelaysMs: number[]) {
+    const storedEntry = { capturedAt: 0, comment: '' };
+    server.on(ROUTE, async ({ headers, body }) => {
+      await new Promise((resolve) => setTimeout(resolve, networkDelaysMs.shift() ?? 0));
+      const capturedAt = Date.now() - Number(headers.get('X-Queue-Age-Ms'));
+      if (capturedAt < storedEntry.capturedAt) return createErrorResponse(409, 'entrySuperseded');
+      Object.assign(storedEntry, { capturedAt, comment: getComment(body) });
+      return buildWellnessEntry();
+    });
+    return storedEntry;
+  }
+
+  test("is stored when only the network delay of the user's previous write caused that", async () => {
+    const storedEntry = serveLatestEntry([10_000, 100]);
+    const outbox = await startOutbox();
+    await enqueueEntry(outbox, 'first');
+    await jest.advanceTimersByTimeAsync(3_000);
+
+    await enqueueEntry(outbox, 'second');
+    await jest.runAllTimersAsync();
+
+    expect(storedEntry.comment).toBe('second');
+    expect(listStatuses(outbox)).toEqual(['synced', 'synced']);
+  });
+
+  test('stays refused when a staff entry was captured an hour after it', async () => {
+    const staffEntry = { capturedAt: Date.now() + 3_600_000, comment: 'staff' };
+    server.isReachable = false;
+    const outbox = await startOutbox();
+    await enqueueEntry(outbox, 'first');
+    await enqueueEntry(outbox, 'second');
+    await jest.advanceTimersByTimeAsync(4 * 3_600_000);
+    const storedEntry = serveLatestEntry([0, 1_000]);
+    server.isReachable = true;
+
+    outbox.flush();
+    await jest.advanceTimersByTimeAsync(500);
+    Object.assign(storedEntry, staffEntry);
+    await jest.runAllTimersAsync();
+
+    expect(storedEntry.comment).toBe('staff');
+    expect(listStatuses(outbox)).toEqual(['synced', 'rejected']);
+  });
+});
