@@ -1,0 +1,28 @@
+import { openApp } from '../support/app';
+import { addJoinedPlayer, createTeam } from '../support/arrange';
+import { setServerClock } from '../support/devServer';
+import { scheduleSession } from '../support/sessions';
+import { expect, test } from '../support/test';
+
+for (const viewport of [
+  { width: 360, height: 640 },
+  { width: 390, height: 844 },
+]) {
+  test(`at ${viewport.width}x${viewport.height} every RPE rating shows without a scroll`, async ({
+    page,
+  }) => {
+    await page.setViewportSize(viewport);
+    const team = await createTeam();
+    const player = await addJoinedPlayer(team, 'Bea Ibáñez');
+    const startsAt = new Date(Date.now() + 60_000).toISOString();
+    const sessionId = await scheduleSession(team, startsAt);
+    await setServerClock(new Date(Date.now() + 2 * 60 * 60_000).toISOString());
+
+    await openApp(page, player, { teamId: team.teamId, path: `/sessions/${sessionId}/rpe` });
+
+    await expect(page.getByRole('radio')).toHaveCount(11);
+    for (const rating of await page.getByRole('radio').all()) {
+      await expect(rating).toBeInViewport({ ratio: 1 });
+    }
+  });
+}
