@@ -37,6 +37,8 @@ export function ExampleCard({ kind }: { kind: Schemas['ImportKind'] }): ReactNod
                   variant={rowIndex === 0 ? 'captionStrong' : 'caption'}
                   color={rowIndex === 0 ? 'accent' : 'text'}
                   numberOfLines={1}
+                  // The sheet is a picture, so it keeps its size as an image would.
+                  allowFontScaling={false}
                 >
                   {cell}
                 </Text>
