@@ -7,8 +7,8 @@ const CONTROL_SELECTOR = [
   'input:not([role="switch"])',
   'textarea',
 ].join(', ');
-/** The back button, which is native on a phone, and the date picker library's 40 pt month buttons. */
-const EXEMPT_NAME_PATTERN = /back$|^(Previous|Next|\w+ \d{4})$/;
+/** The back button, which is native on a phone. */
+const EXEMPT_NAME_PATTERN = /back$/;
 
 /** Describes each displayed control that is narrower or shorter than 44 points. */
 export async function findSmallTargets(page: Page): Promise<string[]> {

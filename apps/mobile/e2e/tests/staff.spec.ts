@@ -106,7 +106,7 @@ test.describe('on a device far behind UTC', () => {
     await getButton(page, 'Edit player').click();
 
     await getButton(page, /^Birth date/).click();
-    await page.getByTestId('react-native-paper-dates-day-2009-4-15').click();
+    await page.getByRole('radio', { name: '15 May' }).click();
     await getButton(page, 'Save changes').click();
 
     await expect(getText(page, 'Changes saved')).toBeVisible();

@@ -84,3 +84,18 @@ export function getIsoWeekday(date: CalendarDate): number {
 export function getWeekStart(date: CalendarDate): CalendarDate {
   return addDays(date, 1 - getIsoWeekday(date));
 }
+
+export function getYear(date: CalendarDate): number {
+  return toUtcDate(date).getUTCFullYear();
+}
+
+export function getMonthStart(date: CalendarDate): CalendarDate {
+  return `${date.slice(0, 8)}01`;
+}
+
+/** Returns the first day of the month that is `monthCount` months after the month of `date`. */
+export function shiftMonth(date: CalendarDate, monthCount: number): CalendarDate {
+  const utcDate = toUtcDate(date);
+  utcDate.setUTCMonth(utcDate.getUTCMonth() + monthCount, 1);
+  return utcDate.toISOString().slice(0, 10);
+}

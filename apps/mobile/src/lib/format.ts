@@ -29,6 +29,8 @@ const DATE_STYLES = {
   full: { day: 'numeric', month: 'short', year: 'numeric' },
   /** March 2027 */
   month: { month: 'long', year: 'numeric' },
+  /** 2027 */
+  year: { year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 export type DateStyle = keyof typeof DATE_STYLES;
@@ -44,7 +46,7 @@ function getDeviceLocale(): string {
   return getLocales()[0].languageTag;
 }
 
-export function uses24HourClock(): boolean {
+function uses24HourClock(): boolean {
   return getCalendars()[0].uses24hourClock ?? true;
 }
 
@@ -52,13 +54,23 @@ function formatUtcDate(utcDate: Date, options: Intl.DateTimeFormatOptions): stri
   const key = JSON.stringify(options);
   const formatter =
     dateTimeFormatters.get(key) ??
-    new SystemDateTimeFormat(getDeviceLocale(), { ...options, timeZone: 'UTC' });
+    // Some locales default to another calendar, whose months would not match the app's grids.
+    new SystemDateTimeFormat(getDeviceLocale(), {
+      ...options,
+      calendar: 'gregory',
+      timeZone: 'UTC',
+    });
   dateTimeFormatters.set(key, formatter);
   return formatter.format(utcDate);
 }
 
 export function formatDate(date: CalendarDate, style: DateStyle = 'medium'): string {
   return formatUtcDate(toUtcDate(date), DATE_STYLES[style]);
+}
+
+/** Returns the bare number, to which a date format would add a suffix in some locales. */
+export function formatDayOfMonth(date: CalendarDate): string {
+  return formatNumber(toUtcDate(date).getUTCDate());
 }
 
 /** Returns "11 Mar 2027" in the device's time zone, for an instant that belongs to no team. */
@@ -78,6 +90,12 @@ export function formatLocalTime(time: LocalTime): string {
   if (uses24HourClock()) return time;
   const options = { hour: 'numeric', minute: '2-digit', hour12: true } as const;
   return formatUtcDate(toUtcDate('2000-01-01', time), options);
+}
+
+/** Returns "17" or "5 PM" for the two-digit `hour`, by the device's clock setting. */
+export function formatHour(hour: string): string {
+  if (uses24HourClock()) return hour;
+  return formatUtcDate(toUtcDate('2000-01-01', `${hour}:00`), { hour: 'numeric', hour12: true });
 }
 
 export function formatTime(instant: Instant, timeZone: string): string {

@@ -9,14 +9,3 @@ import '@formatjs/intl-numberformat/locale-data/en.js';
 import '@formatjs/intl-datetimeformat/polyfill.js';
 import '@formatjs/intl-datetimeformat/locale-data/en.js';
 import '@formatjs/intl-datetimeformat/add-all-tz.js';
-
-import { getDeviceTimeZone } from './dates';
-
-type PolyfilledDateTimeFormat = { __setDefaultTimeZone?: (timeZone: string) => void };
-
-// The polyfill defaults to UTC, which would shift the days that the date picker formats.
-try {
-  (Intl.DateTimeFormat as PolyfilledDateTimeFormat).__setDefaultTimeZone?.(getDeviceTimeZone());
-} catch {
-  // Android can report a zone such as `GMT+05:30`, which the polyfill rejects. UTC then stays.
-}

@@ -8,7 +8,7 @@ import {
   getWeekStart,
   listDates,
 } from '../../lib/dates';
-import { formatCount, formatDate } from '../../lib/format';
+import { formatCount, formatDate, formatDayOfMonth } from '../../lib/format';
 import { radius, spacing, useTheme } from '../../theme';
 import { Card, playSelectionHaptic, Text, Touchable } from '../../ui';
 
@@ -138,7 +138,7 @@ const DayCell = memo(function DayCell({
         maxFontSizeMultiplier={1.6}
         tabular
       >
-        {Number(date.slice(8))}
+        {formatDayOfMonth(date)}
       </Text>
       <View
         testID={sessionCount > 0 ? `session-dot-${date}` : undefined}

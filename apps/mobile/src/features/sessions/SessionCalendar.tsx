@@ -2,7 +2,13 @@ import { type ReactNode, useMemo } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useCurrentTeam } from '../../auth/currentTeam';
-import { addDays, type CalendarDate, getCalendarDate, getWeekStart } from '../../lib/dates';
+import {
+  addDays,
+  type CalendarDate,
+  getCalendarDate,
+  getMonthStart,
+  getWeekStart,
+} from '../../lib/dates';
 import { formatCount, formatDate } from '../../lib/format';
 import { useToday } from '../../sync/useNow';
 import { spacing } from '../../theme';
@@ -20,7 +26,7 @@ import { DateStrip } from './DateStrip';
 import { NoSessions } from './NoSessions';
 import { SessionCard } from './SessionCard';
 import type { LocalSession } from './sessionOverlay';
-import { getMonthStart, useMonthQueries } from './sessionQueries';
+import { useMonthQueries } from './sessionQueries';
 import { useLocalSessions } from './useLocalSessions';
 
 type Props = { selectedDate: CalendarDate; onSelect: (date: CalendarDate) => void };

@@ -16,7 +16,7 @@ import { PAGING_OPTIONS, selectPageItems } from '../../api/paging';
 import { teamKey } from '../../api/queryKeys';
 import type { Schemas } from '../../api/types';
 import { useCurrentTeamId } from '../../auth/currentTeam';
-import { addDays, type CalendarDate } from '../../lib/dates';
+import { addDays, type CalendarDate, shiftMonth } from '../../lib/dates';
 
 type Session = Schemas['Session'];
 export type SessionPage = { items: Session[] };
@@ -55,17 +55,13 @@ function keepFirstPage(queryClient: QueryClient, teamId: string, period: Session
   }
 }
 
-export function getMonthStart(date: CalendarDate): CalendarDate {
-  return `${date.slice(0, 7)}-01`;
-}
-
 /** Returns one query for each first day of a month in `monthStarts`. */
 export function useMonthQueries(monthStarts: CalendarDate[]): UseQueryResult<SessionPage>[] {
   const api = useApi();
   const id = useCurrentTeamId();
   return useQueries({
     queries: monthStarts.map((from) => {
-      const query = { from, to: addDays(getMonthStart(addDays(from, 31)), -1) };
+      const query = { from, to: addDays(shiftMonth(from, 1), -1) };
       return {
         queryKey: teamKey(id, 'sessions', 'month', from),
         queryFn: ({ signal }: { signal: AbortSignal }) =>

@@ -1,22 +1,27 @@
 import { type ReactNode, useState } from 'react';
-import { TimePickerModal } from 'react-native-paper-dates';
 
 import type { LocalTime } from '../../lib/dates';
-import { formatLocalTime, uses24HourClock } from '../../lib/format';
+import { formatHour, formatLocalTime } from '../../lib/format';
+import { BottomSheet } from '../BottomSheet';
+import { Button } from '../Button';
 import type { FieldProps } from '../Field';
 import { PickerField } from '../PickerField';
-import { PICKER_LOCALE } from './locale';
+import { Stack } from '../Stack';
+import { Text } from '../Text';
+import { PickerGrid } from './PickerGrid';
+
+const COLUMN_COUNT = 6;
+const MINUTE_STEP = 5;
+const HOURS = listTwoDigitValues(24, 1);
+const MINUTES = listTwoDigitValues(60, MINUTE_STEP);
 
 type Props = FieldProps & { value: LocalTime; onChange: (time: LocalTime) => void };
 
-function toLocalTime(hours: number, minutes: number): LocalTime {
-  // The picker can report midnight as hour 24.
-  return [hours % 24, minutes].map((part) => String(part).padStart(2, '0')).join(':');
-}
-
+/** A time of day, in steps of five minutes. */
 export function TimeField({ value, onChange, ...fieldProps }: Props): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
-  const [hours, minutes] = value.split(':').map(Number);
+  const [hour = '00', minute = '00'] = value.split(':');
+  const closeSheet = () => setIsOpen(false);
 
   return (
     <>
@@ -26,22 +31,38 @@ export function TimeField({ value, onChange, ...fieldProps }: Props): ReactNode 
         valueText={formatLocalTime(value)}
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && (
-        <TimePickerModal
-          visible
-          locale={PICKER_LOCALE}
-          label={fieldProps.label}
-          confirmLabel="OK"
-          use24HourClock={uses24HourClock()}
-          hours={hours}
-          minutes={minutes}
-          onDismiss={() => setIsOpen(false)}
-          onConfirm={(time) => {
-            setIsOpen(false);
-            onChange(toLocalTime(time.hours, time.minutes));
-          }}
-        />
-      )}
+      <BottomSheet
+        visible={isOpen}
+        onClose={closeSheet}
+        title={fieldProps.label}
+        footer={<Button label={`Done · ${formatLocalTime(value)}`} onPress={closeSheet} />}
+      >
+        <Stack gap="xs">
+          <Text variant="label">Hour</Text>
+          <PickerGrid
+            accessibilityLabel="Hour"
+            columnCount={COLUMN_COUNT}
+            options={HOURS.map((option) => ({ value: option, label: formatHour(option) }))}
+            value={hour}
+            onChange={(nextHour) => onChange(`${nextHour}:${minute}`)}
+          />
+        </Stack>
+        <Stack gap="xs">
+          <Text variant="label">Minute</Text>
+          <PickerGrid
+            accessibilityLabel="Minute"
+            columnCount={COLUMN_COUNT}
+            options={MINUTES.map((option) => ({ value: option, label: `:${option}` }))}
+            value={minute}
+            onChange={(nextMinute) => onChange(`${hour}:${nextMinute}`)}
+          />
+        </Stack>
+      </BottomSheet>
     </>
   );
+}
+
+/** Returns "00" and each multiple of `step` below `limit`. */
+function listTwoDigitValues(limit: number, step: number): string[] {
+  return Array.from({ length: limit / step }, (_, index) => String(index * step).padStart(2, '0'));
 }
