@@ -44,8 +44,8 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
 }));
 
 const productionZone = {
-  target: ['./index.ts', './src/**'],
-  from: ['./dev/**', './e2e/**'],
+  target: ['./index.ts', './src/*.{ts,tsx}', './src/**/!(__tests__)/*'],
+  from: ['./dev/**', './e2e/**', './testSupport/**'],
   message: 'Production code must not import development code.',
 };
 

@@ -4,8 +4,8 @@ import { useMeQuery } from '../auth/useMeQuery';
 import { useDeleteAccountMutation } from '../features/account/accountMutations';
 import { type Fact, FactList } from '../features/account/FactList';
 import { OwnedTeamsNotice } from '../features/account/OwnedTeamsNotice';
-import { useErrorSnackbar } from '../features/forms/useErrorSnackbar';
-import { Button, QueryScreen, SkeletonList, Text, useConfirm } from '../ui';
+import { useConfirmedAction } from '../features/forms/useConfirmedAction';
+import { Button, QueryScreen, SkeletonList, Text } from '../ui';
 
 const ERASED_DATA: Fact[] = [
   {
@@ -35,26 +35,23 @@ const KEPT_DATA: Fact[] = [
 ];
 
 export function DeleteAccountScreen(): ReactElement {
-  const confirm = useConfirm();
-  const showError = useErrorSnackbar();
+  const runAfterConfirmation = useConfirmedAction();
   const meQuery = useMeQuery();
   const deleteAccount = useDeleteAccountMutation();
   const ownedTeams = (meQuery.data?.memberships ?? [])
     .filter(({ role }) => role === 'owner')
     .map(({ team }) => team);
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await confirm({
+  function confirmDeletion(): void {
+    runAfterConfirmation({
       title: 'Delete your account?',
       message:
         "This can't be undone. Your name, photo, birth date and comments are erased. Your numbers stay under “Former player”.",
       confirmLabel: 'Delete for good',
       typedConfirmation: 'delete',
       destructive: true,
+      action: () => deleteAccount.mutateAsync(),
     });
-    if (isConfirmed) {
-      deleteAccount.mutate(undefined, { onError: showError });
-    }
   }
 
   return (

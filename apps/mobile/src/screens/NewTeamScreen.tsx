@@ -1,8 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
-import { Controller, useForm } from 'react-hook-form';
-import { z } from 'zod';
+import { useForm } from 'react-hook-form';
 
 import { applyServerError } from '../api/formErrors';
 import { useMeQuery } from '../auth/useMeQuery';
@@ -10,18 +9,14 @@ import { useRenameUserMutation } from '../features/account/accountMutations';
 import { displayNameSchema, getChosenName } from '../features/account/displayName';
 import { FormError } from '../features/forms/FormError';
 import { FormIntro } from '../features/forms/FormIntro';
-import { teamNameSchema } from '../features/teams/teamNameSchema';
 import { useCreateTeamMutation } from '../features/teams/teamQueries';
+import { newTeamSchema } from '../features/teams/teamSchemas';
 import { TimeZoneField } from '../features/teams/TimeZoneField';
 import { useOpenTeam } from '../features/teams/useOpenTeam';
 import { getDeviceTimeZone } from '../lib/dates';
 import { Button, FormTextField, Screen, useUnsavedChangesGuard } from '../ui';
 
-const newTeamSchema = z.object({
-  name: teamNameSchema,
-  displayName: displayNameSchema,
-  timeZone: z.string(),
-});
+const formSchema = newTeamSchema.extend({ displayName: displayNameSchema });
 
 export function NewTeamScreen(): ReactElement {
   const openTeam = useOpenTeam();
@@ -32,7 +27,7 @@ export function NewTeamScreen(): ReactElement {
   // One id for all attempts, so that a retry after a lost response creates no second team.
   const [teamId] = useState(() => randomUUID());
   const form = useForm({
-    resolver: zodResolver(newTeamSchema),
+    resolver: zodResolver(formSchema),
     defaultValues: { name: '', displayName: '', timeZone: getDeviceTimeZone() },
   });
   const { allowLeave } = useUnsavedChangesGuard(form.formState.isDirty);
@@ -84,17 +79,10 @@ export function NewTeamScreen(): ReactElement {
           onSubmitEditing={submitForm}
         />
       )}
-      <Controller
+      <TimeZoneField
         control={form.control}
         name="timeZone"
-        render={({ field, fieldState }) => (
-          <TimeZoneField
-            hint="Days, reminders and session times follow it."
-            value={field.value}
-            onChange={field.onChange}
-            error={fieldState.error?.message}
-          />
-        )}
+        hint="Days, reminders and session times follow it."
       />
       <FormError errors={form.formState.errors} />
     </Screen>

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
@@ -11,12 +10,12 @@ import { useRenameUserMutation } from '../features/account/accountMutations';
 import { displayNameSchema, getChosenName } from '../features/account/displayName';
 import { OwnPhotoPicker } from '../features/account/OwnPhotoPicker';
 import { FormError } from '../features/forms/FormError';
-import { Button, FormTextField, ListRow, RowGroup, Screen, useUnsavedChangesGuard } from '../ui';
+import { useCloseAfterSave } from '../features/forms/useCloseAfterSave';
+import { Button, FormTextField, ListRow, RowGroup, Screen } from '../ui';
 
 const profileSchema = z.object({ displayName: displayNameSchema.min(1, 'Enter your name.') });
 
 export function ProfileScreen(): ReactElement {
-  const navigation = useNavigation();
   const isPlayer = useIsPlayer();
   const user = useMeQuery().data?.user;
   const renameUser = useRenameUserMutation();
@@ -25,14 +24,11 @@ export function ProfileScreen(): ReactElement {
     defaultValues: { displayName: (user && getChosenName(user)) ?? '' },
   });
   const { isDirty, errors } = form.formState;
-  const { allowLeave } = useUnsavedChangesGuard(isDirty);
+  const closeForm = useCloseAfterSave(isDirty);
 
   const submitForm = form.handleSubmit(({ displayName }) =>
     renameUser.mutate(displayName, {
-      onSuccess: () => {
-        allowLeave();
-        navigation.goBack();
-      },
+      onSuccess: () => closeForm(),
       onError: (error) => applyServerError(form, error),
     }),
   );

@@ -1,35 +1,22 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Controller, useForm } from 'react-hook-form';
-import { z } from 'zod';
+import { useForm } from 'react-hook-form';
 
 import { applyServerError } from '../api/formErrors';
 import { useCurrentTeam } from '../auth/currentTeam';
 import { FormError } from '../features/forms/FormError';
 import { OptionalPastDateField } from '../features/forms/OptionalPastDateField';
-import { createTextSchema } from '../features/forms/textSchema';
+import { useCloseAfterSave } from '../features/forms/useCloseAfterSave';
 import { ReadOnlyBanner } from '../features/teams/ReadOnlyBanner';
-import { teamNameSchema } from '../features/teams/teamNameSchema';
+import { teamDetailsSchema } from '../features/teams/teamSchemas';
 import { TimeZoneField } from '../features/teams/TimeZoneField';
 import { useIsTeamWritable } from '../features/teams/useIsTeamWritable';
 import { TeamDetailsSummary } from '../features/teamSettings/TeamDetailsSummary';
 import { TeamLogoPicker } from '../features/teamSettings/TeamLogoPicker';
 import { useUpdateTeamMutation } from '../features/teamSettings/teamSettingsQueries';
-import { Button, FormTextField, Screen, Stack, useSnackbar, useUnsavedChangesGuard } from '../ui';
-
-const MAX_SPORT_LENGTH = 40;
-
-const teamDetailsSchema = z.object({
-  name: teamNameSchema,
-  sport: createTextSchema(MAX_SPORT_LENGTH),
-  timeZone: z.string(),
-  seasonStart: z.string().nullable(),
-});
+import { Button, FormTextField, Screen, Stack } from '../ui';
 
 export function TeamDetailsScreen(): ReactNode {
-  const navigation = useNavigation();
-  const showSnackbar = useSnackbar();
   const { name, sport, timeZone, seasonStart } = useCurrentTeam();
   const isWritable = useIsTeamWritable();
   const updateTeam = useUpdateTeamMutation();
@@ -38,15 +25,11 @@ export function TeamDetailsScreen(): ReactNode {
     values: { name, sport: sport ?? '', timeZone, seasonStart },
     resetOptions: { keepDirtyValues: true },
   });
-  const { allowLeave } = useUnsavedChangesGuard(form.formState.isDirty);
+  const closeForm = useCloseAfterSave(form.formState.isDirty);
 
   const submitForm = form.handleSubmit((values) =>
     updateTeam.mutate(values, {
-      onSuccess: () => {
-        allowLeave();
-        navigation.goBack();
-        showSnackbar({ message: 'Team details saved' });
-      },
+      onSuccess: () => closeForm('Team details saved'),
       onError: (error) => applyServerError(form, error),
     }),
   );
@@ -82,30 +65,16 @@ export function TeamDetailsScreen(): ReactNode {
           placeholder="For example, Football"
           enterKeyHint="done"
         />
-        <Controller
+        <TimeZoneField
           control={form.control}
           name="timeZone"
-          render={({ field, fieldState }) => (
-            <TimeZoneField
-              hint="Days and reminders follow it from now on. Past forms keep their dates."
-              value={field.value}
-              onChange={field.onChange}
-              error={fieldState.error?.message}
-            />
-          )}
+          hint="Days and reminders follow it from now on. Past forms keep their dates."
         />
-        <Controller
+        <OptionalPastDateField
           control={form.control}
           name="seasonStart"
-          render={({ field, fieldState }) => (
-            <OptionalPastDateField
-              label="Season start"
-              hint="Season reports run from this day. Without it, they cover the last 365 days."
-              value={field.value}
-              onChange={field.onChange}
-              error={fieldState.error?.message}
-            />
-          )}
+          label="Season start"
+          hint="Season reports run from this day. Without it, they cover the last 365 days."
         />
       </Stack>
     </Screen>

@@ -1,33 +1,19 @@
-import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
 import { useCurrentTeam } from '../auth/currentTeam';
+import { useCloseAfterSave } from '../features/forms/useCloseAfterSave';
 import { useErrorSnackbar } from '../features/forms/useErrorSnackbar';
 import { ReadOnlyBanner } from '../features/teams/ReadOnlyBanner';
+import { THRESHOLD_RANGE } from '../features/teams/teamSchemas';
 import { useIsTeamWritable } from '../features/teams/useIsTeamWritable';
 import {
   useSetThresholdMutation,
   useThresholdPreviewQuery,
 } from '../features/teamSettings/teamSettingsQueries';
-import { THRESHOLD_STEP, ThresholdPreview } from '../features/teamSettings/ThresholdPreview';
-import {
-  Button,
-  Card,
-  QueryContent,
-  Screen,
-  Skeleton,
-  Stepper,
-  Text,
-  useSnackbar,
-  useUnsavedChangesGuard,
-} from '../ui';
-
-const MIN_THRESHOLD = 30;
-const MAX_THRESHOLD = 80;
+import { ThresholdPreview } from '../features/teamSettings/ThresholdPreview';
+import { Button, Card, QueryContent, Screen, Skeleton, Stepper, Text } from '../ui';
 
 export function ThresholdScreen(): ReactNode {
-  const navigation = useNavigation();
-  const showSnackbar = useSnackbar();
   const showError = useErrorSnackbar();
   const isWritable = useIsTeamWritable();
   const savedThreshold = useCurrentTeam().lowWellnessThreshold;
@@ -35,15 +21,11 @@ export function ThresholdScreen(): ReactNode {
   const saveThreshold = useSetThresholdMutation();
   const [threshold, setThreshold] = useState(savedThreshold);
   const canSave = isWritable && threshold !== savedThreshold;
-  const { allowLeave } = useUnsavedChangesGuard(canSave);
+  const closeForm = useCloseAfterSave(canSave);
 
   function submitThreshold(): void {
     saveThreshold.mutate(threshold, {
-      onSuccess: () => {
-        allowLeave();
-        navigation.goBack();
-        showSnackbar({ message: `New forms are flagged below ${threshold}` });
-      },
+      onSuccess: () => closeForm(`New forms are flagged below ${threshold}`),
       onError: showError,
     });
   }
@@ -64,9 +46,7 @@ export function ThresholdScreen(): ReactNode {
         <Stepper
           label="Alert below"
           value={threshold}
-          min={MIN_THRESHOLD}
-          max={MAX_THRESHOLD}
-          step={THRESHOLD_STEP}
+          {...THRESHOLD_RANGE}
           onChange={setThreshold}
         />
         <Text color="textMuted">

@@ -1,27 +1,24 @@
 import type { ReactElement } from 'react';
 
-import { ListRow, useConfirm } from '../../ui';
-import { useErrorSnackbar } from '../forms/useErrorSnackbar';
+import { ListRow } from '../../ui';
+import { useConfirmedAction } from '../forms/useConfirmedAction';
 import { useSignOutAllDevicesMutation } from './accountMutations';
 import { useUnsentWarning } from './useUnsentWarning';
 
 export function SignOutAllDevicesRow(): ReactElement {
-  const confirm = useConfirm();
-  const showError = useErrorSnackbar();
+  const runAfterConfirmation = useConfirmedAction();
   const unsentWarning = useUnsentWarning();
   const signOutAllDevices = useSignOutAllDevicesMutation();
 
-  async function confirmSignOut(): Promise<void> {
-    const isConfirmed = await confirm({
+  function confirmSignOut(): void {
+    runAfterConfirmation({
       title: 'Sign out on all devices?',
       message:
         `Every phone is signed out, this one too. If you lost a phone, also remove its passkey. ${unsentWarning ?? ''}`.trim(),
       confirmLabel: 'Sign out everywhere',
       destructive: true,
+      action: () => signOutAllDevices.mutateAsync(),
     });
-    if (isConfirmed) {
-      signOutAllDevices.mutate(undefined, { onError: showError });
-    }
   }
 
   return (

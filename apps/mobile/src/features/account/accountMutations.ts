@@ -35,6 +35,18 @@ export function useSharePersonalDataMutation(): UseMutationResult<void, Error, v
   });
 }
 
+export function useSignOutMutation(): UseMutationResult<void, Error, void> {
+  const api = useApi();
+  const { signOut } = useAuth();
+  return useMutation({
+    mutationFn: async () => {
+      await signOut('requested');
+      // Signing out also works offline: a token that is not revoked expires on the server.
+      void Promise.allSettled([api.POST('/auth/signout')]);
+    },
+  });
+}
+
 export function useSignOutAllDevicesMutation(): UseMutationResult<void, Error, void> {
   const api = useApi();
   const { signOut } = useAuth();

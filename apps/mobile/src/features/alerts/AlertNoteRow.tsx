@@ -5,28 +5,27 @@ import { useAuth } from '../../auth/AuthProvider';
 import { useCurrentTeam, useIsOwner } from '../../auth/currentTeam';
 import { formatRelativeDateTime } from '../../lib/format';
 import { useToday } from '../../sync/useNow';
-import { HeaderIconButton, ListRow, Text, useConfirm } from '../../ui';
-import { useErrorSnackbar } from '../forms/useErrorSnackbar';
+import { HeaderIconButton, ListRow, Text } from '../../ui';
+import { useConfirmedAction } from '../forms/useConfirmedAction';
 import { useDeleteAlertNoteMutation } from './alertQueries';
 import { getAuthorName } from './alertText';
 
 export function AlertNoteRow({ note }: { note: Schemas['AlertNote'] }): ReactNode {
   const { timeZone } = useCurrentTeam();
   const today = useToday();
-  const confirm = useConfirm();
-  const showError = useErrorSnackbar();
+  const runAfterConfirmation = useConfirmedAction();
   const deleteNote = useDeleteAlertNoteMutation(note.id);
   const isAuthor = useAuth().credentials?.userId === note.authorId;
   const canDelete = useIsOwner() || isAuthor;
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await confirm({
+  function confirmDeletion(): void {
+    runAfterConfirmation({
       title: 'Delete this note?',
       message: "It goes for all staff, and can't be brought back.",
       confirmLabel: 'Delete',
       destructive: true,
+      action: () => deleteNote.mutateAsync(),
     });
-    if (isConfirmed) deleteNote.mutate(undefined, { onError: showError });
   }
 
   return (
@@ -39,7 +38,7 @@ export function AlertNoteRow({ note }: { note: Schemas['AlertNote'] }): ReactNod
             label={`Delete note by ${getAuthorName(note)}`}
             color="textMuted"
             disabled={deleteNote.isPending}
-            onPress={() => void confirmDeletion()}
+            onPress={confirmDeletion}
           />
         )
       }

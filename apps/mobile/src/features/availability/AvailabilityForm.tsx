@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
@@ -15,11 +14,10 @@ import {
   Screen,
   Stack,
   Text,
-  useSnackbar,
-  useUnsavedChangesGuard,
 } from '../../ui';
 import { FormError } from '../forms/FormError';
 import { createTextSchema } from '../forms/textSchema';
+import { useCloseAfterSave } from '../forms/useCloseAfterSave';
 import { AVAILABILITY_STATUSES } from './availabilityText';
 import { ReturnDateField } from './ReturnDateField';
 import { useSetAvailabilityMutation } from './useSetAvailabilityMutation';
@@ -34,8 +32,6 @@ const formSchema = z.object({
 
 export function AvailabilityForm({ profile }: { profile: Schemas['PlayerProfile'] }): ReactNode {
   const { player, availability } = profile;
-  const navigation = useNavigation();
-  const showSnackbar = useSnackbar();
   const setAvailability = useSetAvailabilityMutation(player.id);
   const form = useForm({
     resolver: zodResolver(formSchema),
@@ -47,15 +43,11 @@ export function AvailabilityForm({ profile }: { profile: Schemas['PlayerProfile'
   });
   const { control, formState } = form;
   const selectedStatus = useWatch({ control, name: 'status' });
-  const { allowLeave } = useUnsavedChangesGuard(formState.isDirty);
+  const closeForm = useCloseAfterSave(formState.isDirty);
 
   const submitForm = form.handleSubmit((values) =>
     setAvailability.mutate(values, {
-      onSuccess: () => {
-        showSnackbar({ message: 'Availability saved' });
-        allowLeave();
-        navigation.goBack();
-      },
+      onSuccess: () => closeForm('Availability saved'),
       onError: (error) => applyServerError(form, error),
     }),
   );

@@ -2,27 +2,26 @@ import type { ReactElement } from 'react';
 
 import { useOutbox } from '../../sync/OutboxProvider';
 import type { Write } from '../../sync/writeKind';
-import { Banner, Button, Card, Stack, Text, useConfirm } from '../../ui';
+import { Banner, Button, Card, Stack, Text } from '../../ui';
+import { useConfirmedAction } from '../forms/useConfirmedAction';
 import { useErrorSnackbar } from '../forms/useErrorSnackbar';
 import { PendingSyncBadge } from './PendingSyncBadge';
 
 /** Shows a pending write, or a rejected one with its reason and actions. */
 export function UnsentWriteCard({ write }: { write: Write }): ReactElement {
   const outbox = useOutbox();
-  const confirm = useConfirm();
+  const runAfterConfirmation = useConfirmedAction();
   const showError = useErrorSnackbar();
   const { title, content } = outbox.describeWrite(write);
 
-  async function dismissWrite(): Promise<void> {
-    const isConfirmed = await confirm({
+  function dismissWrite(): void {
+    runAfterConfirmation({
       title: 'Dismiss this item?',
       message: 'It was never saved, and will be deleted from this phone.',
       confirmLabel: 'Delete item',
       destructive: true,
+      action: () => outbox.dismiss(write.id),
     });
-    if (isConfirmed) {
-      await outbox.dismiss(write.id).catch(showError);
-    }
   }
 
   return (

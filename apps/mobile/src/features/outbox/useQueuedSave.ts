@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 
 import { useEnqueueWrite } from '../../sync/useWrites';
 import type { WriteKind } from '../../sync/writeKind';
-import { playSuccessHaptic, useSnackbar, useUnsavedChangesGuard } from '../../ui';
+import { playSuccessHaptic } from '../../ui';
+import { useCloseAfterSave } from '../forms/useCloseAfterSave';
 import { ENQUEUE_FAILURE_MESSAGE } from './enqueueFailureMessage';
 
 interface QueuedSave<Payload> {
@@ -19,10 +19,8 @@ export function useQueuedSave<Payload>(
   kind: WriteKind<Payload>,
   hasUnsavedChanges: boolean,
 ): QueuedSave<Payload> {
-  const navigation = useNavigation();
-  const showSnackbar = useSnackbar();
   const enqueueWrite = useEnqueueWrite(kind);
-  const { allowLeave } = useUnsavedChangesGuard(hasUnsavedChanges);
+  const closeForm = useCloseAfterSave(hasUnsavedChanges);
   const [status, setStatus] = useState<'idle' | 'saving' | 'failed'>('idle');
   // A second tap can arrive before `status` has rendered.
   const isLockedRef = useRef(false);
@@ -39,9 +37,7 @@ export function useQueuedSave<Payload>(
       return;
     }
     playSuccessHaptic();
-    if (successMessage !== undefined) showSnackbar({ message: successMessage });
-    allowLeave();
-    navigation.goBack();
+    closeForm(successMessage);
   }
 
   return {

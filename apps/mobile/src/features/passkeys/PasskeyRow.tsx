@@ -2,28 +2,25 @@ import type { ReactElement } from 'react';
 
 import type { Schemas } from '../../api/types';
 import { formatDeviceDate } from '../../lib/format';
-import { HeaderIconButton, ListRow, useConfirm } from '../../ui';
-import { useErrorSnackbar } from '../forms/useErrorSnackbar';
+import { HeaderIconButton, ListRow } from '../../ui';
+import { useConfirmedAction } from '../forms/useConfirmedAction';
 import { useRemovePasskeyMutation } from './passkeyQueries';
 
 export function PasskeyRow({ passkey }: { passkey: Schemas['Passkey'] }): ReactElement {
   const { id, name, createdAt, lastUsedAt } = passkey;
-  const confirm = useConfirm();
-  const showError = useErrorSnackbar();
+  const runAfterConfirmation = useConfirmedAction();
   const removePasskey = useRemovePasskeyMutation();
   const lastUse =
     lastUsedAt === null ? 'Not used yet' : `Last used ${formatDeviceDate(lastUsedAt)}`;
 
-  async function confirmRemoval(): Promise<void> {
-    const isConfirmed = await confirm({
+  function confirmRemoval(): void {
+    runAfterConfirmation({
       title: 'Remove this passkey?',
       message: `The passkey from ${name} will no longer sign you in. You can always use an email code.`,
       confirmLabel: 'Remove passkey',
       destructive: true,
+      action: () => removePasskey.mutateAsync(id),
     });
-    if (isConfirmed) {
-      removePasskey.mutate(id, { onError: showError });
-    }
   }
 
   return (

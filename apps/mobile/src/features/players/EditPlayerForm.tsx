@@ -1,27 +1,21 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { applyServerError } from '../../api/formErrors';
 import type { Schemas } from '../../api/types';
-import { Button, Screen, useSnackbar, useUnsavedChangesGuard } from '../../ui';
+import { Button, Screen } from '../../ui';
+import { useCloseAfterSave } from '../forms/useCloseAfterSave';
 import { PlayerFields } from './PlayerFields';
 import { usePlayerForm } from './playerForm';
 import { useUpdatePlayerMutation } from './playerQueries';
 
 export function EditPlayerForm({ player }: { player: Schemas['Player'] }): ReactNode {
-  const navigation = useNavigation();
-  const showSnackbar = useSnackbar();
   const updatePlayer = useUpdatePlayerMutation(player.id);
   const form = usePlayerForm(player);
-  const { allowLeave } = useUnsavedChangesGuard(form.formState.isDirty);
+  const closeForm = useCloseAfterSave(form.formState.isDirty);
 
   const submitForm = form.handleSubmit((values) =>
     updatePlayer.mutate(values, {
-      onSuccess: () => {
-        showSnackbar({ message: 'Changes saved' });
-        allowLeave();
-        navigation.goBack();
-      },
+      onSuccess: () => closeForm('Changes saved'),
       onError: (error) => applyServerError(form, error),
     }),
   );

@@ -55,18 +55,7 @@ export function PlayerFields({ form, player }: Props): ReactNode {
           enterKeyHint="done"
         />
       )}
-      <Controller
-        control={control}
-        name="birthDate"
-        render={({ field, fieldState }) => (
-          <OptionalPastDateField
-            label="Birth date"
-            value={field.value}
-            onChange={field.onChange}
-            error={fieldState.error?.message}
-          />
-        )}
-      />
+      <OptionalPastDateField control={control} name="birthDate" label="Birth date" />
       <Controller
         control={control}
         name="tagIds"

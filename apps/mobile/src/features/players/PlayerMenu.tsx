@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import type { Schemas } from '../../api/types';
-import { HeaderMenu, type SheetAction, useConfirm, useSnackbar } from '../../ui';
-import { useErrorSnackbar } from '../forms/useErrorSnackbar';
+import { HeaderMenu, type SheetAction } from '../../ui';
+import { useConfirmedAction } from '../forms/useConfirmedAction';
 import { useIsTeamWritable } from '../teams/useIsTeamWritable';
 import {
   useArchivePlayerMutation,
@@ -13,59 +13,45 @@ import {
 
 export function PlayerMenu({ player }: { player: Schemas['Player'] }): ReactNode {
   const navigation = useNavigation();
-  const confirm = useConfirm();
-  const showSnackbar = useSnackbar();
-  const showError = useErrorSnackbar();
+  const runAfterConfirmation = useConfirmedAction();
   const isWritable = useIsTeamWritable();
   const archivePlayer = useArchivePlayerMutation(player.id);
   const disconnectAccount = useDisconnectAccountMutation(player.id);
   const removePlayer = useRemovePlayerMutation(player.id);
 
-  async function confirmAndArchive(): Promise<void> {
-    const isConfirmed = await confirm({
+  function confirmAndArchive(): void {
+    runAfterConfirmation({
       title: `Archive ${player.name}?`,
       message:
         'They stop getting forms and reminders, and their open alerts are resolved. Their history is kept, and you can restore them.',
       confirmLabel: 'Archive',
       destructive: true,
-    });
-    if (!isConfirmed) return;
-    archivePlayer.mutate(undefined, {
-      onSuccess: () => showSnackbar({ message: `${player.name} archived` }),
-      onError: showError,
+      action: () => archivePlayer.mutateAsync(),
+      successMessage: `${player.name} archived`,
     });
   }
 
-  async function confirmAndDisconnect(): Promise<void> {
-    const isConfirmed = await confirm({
+  function confirmAndDisconnect(): void {
+    runAfterConfirmation({
       title: `Disconnect ${player.name}'s account?`,
       message:
         'Whoever joined with their code loses access at once. The history is kept, and you can give the right person a new code.',
       confirmLabel: 'Disconnect',
       destructive: true,
-    });
-    if (!isConfirmed) return;
-    disconnectAccount.mutate(undefined, {
-      onSuccess: () => showSnackbar({ message: 'Account disconnected' }),
-      onError: showError,
+      action: () => disconnectAccount.mutateAsync(),
+      successMessage: 'Account disconnected',
     });
   }
 
-  async function confirmAndRemove(): Promise<void> {
-    const isConfirmed = await confirm({
+  function confirmAndRemove(): void {
+    runAfterConfirmation({
       title: `Remove ${player.name}?`,
       message:
         "They lose access to the team at once and leave your player list. Their past forms stay in your reports. This can't be undone: archive them if they may return.",
       confirmLabel: 'Remove',
       destructive: true,
-    });
-    if (!isConfirmed) return;
-    removePlayer.mutate(undefined, {
-      onSuccess: () => {
-        navigation.goBack();
-        showSnackbar({ message: `${player.name} removed` });
-      },
-      onError: showError,
+      action: () => removePlayer.mutateAsync(undefined, { onSuccess: () => navigation.goBack() }),
+      successMessage: `${player.name} removed`,
     });
   }
 
@@ -82,7 +68,7 @@ export function PlayerMenu({ player }: { player: Schemas['Player'] }): ReactNode
       label: 'Disconnect account',
       description: 'If the wrong person used their code',
       icon: 'unlink-outline',
-      onPress: () => void confirmAndDisconnect(),
+      onPress: confirmAndDisconnect,
     });
   }
   if (player.active) {
@@ -90,7 +76,7 @@ export function PlayerMenu({ player }: { player: Schemas['Player'] }): ReactNode
       label: 'Archive player',
       icon: 'archive-outline',
       destructive: true,
-      onPress: () => void confirmAndArchive(),
+      onPress: confirmAndArchive,
     });
   }
   if (!player.removed) {
@@ -98,7 +84,7 @@ export function PlayerMenu({ player }: { player: Schemas['Player'] }): ReactNode
       label: 'Remove from team',
       icon: 'person-remove-outline',
       destructive: true,
-      onPress: () => void confirmAndRemove(),
+      onPress: confirmAndRemove,
     });
   }
 

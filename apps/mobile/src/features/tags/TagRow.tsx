@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { formatCount } from '../../lib/format';
 import { getSoftColor, radius } from '../../theme';
-import { HeaderIconButton, ListRow, useConfirm, useSnackbar } from '../../ui';
-import { useErrorSnackbar } from '../forms/useErrorSnackbar';
+import { HeaderIconButton, ListRow } from '../../ui';
+import { useConfirmedAction } from '../forms/useConfirmedAction';
 import { useIsTeamWritable } from '../teams/useIsTeamWritable';
 import { EditTagSheet } from './EditTagSheet';
 import { useDeleteTagMutation } from './tagQueries';
@@ -14,15 +14,13 @@ type Props = { tag: Schemas['Tag']; playerCount: number };
 
 export function TagRow({ tag, playerCount }: Props): ReactNode {
   const isWritable = useIsTeamWritable();
-  const confirm = useConfirm();
-  const showSnackbar = useSnackbar();
-  const showError = useErrorSnackbar();
+  const runAfterConfirmation = useConfirmedAction();
   const deleteTag = useDeleteTagMutation(tag.id);
   const [isEditing, setIsEditing] = useState(false);
   const playerCountText = playerCount === 0 ? 'No players' : formatCount(playerCount, 'player');
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await confirm({
+  function confirmDeletion(): void {
+    runAfterConfirmation({
       title: `Delete ${tag.label}?`,
       message:
         playerCount === 0
@@ -30,11 +28,8 @@ export function TagRow({ tag, playerCount }: Props): ReactNode {
           : `It's taken off ${playerCountText}. Nothing else about them changes.`,
       confirmLabel: 'Delete tag',
       destructive: true,
-    });
-    if (!isConfirmed) return;
-    deleteTag.mutate(undefined, {
-      onSuccess: () => showSnackbar({ message: `${tag.label} deleted` }),
-      onError: showError,
+      action: () => deleteTag.mutateAsync(),
+      successMessage: `${tag.label} deleted`,
     });
   }
 

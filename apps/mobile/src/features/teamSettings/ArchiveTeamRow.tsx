@@ -1,17 +1,15 @@
 import type { ReactNode } from 'react';
 
 import { useCurrentTeam } from '../../auth/currentTeam';
-import { ListRow, useConfirm, useSnackbar } from '../../ui';
-import { useErrorSnackbar } from '../forms/useErrorSnackbar';
+import { ListRow } from '../../ui';
+import { useConfirmedAction } from '../forms/useConfirmedAction';
 import { useRestoreTeam } from '../teams/useRestoreTeam';
 import { useArchiveTeamMutation } from './teamSettingsQueries';
 
 /** Archives the current team, or restores it when it is archived. */
 export function ArchiveTeamRow(): ReactNode {
   const { name, readOnlyReason } = useCurrentTeam();
-  const confirm = useConfirm();
-  const showSnackbar = useSnackbar();
-  const showError = useErrorSnackbar();
+  const runAfterConfirmation = useConfirmedAction();
   const archiveTeam = useArchiveTeamMutation();
   const restoreTeam = useRestoreTeam();
 
@@ -27,17 +25,14 @@ export function ArchiveTeamRow(): ReactNode {
     );
   }
 
-  async function confirmArchiving(): Promise<void> {
-    const isConfirmed = await confirm({
+  function confirmArchiving(): void {
+    runAfterConfirmation({
       title: `Archive ${name}?`,
       message:
         'It becomes read-only, sends no reminders and stops counting toward your plan. Nothing is deleted, and you can restore it.',
       confirmLabel: 'Archive',
-    });
-    if (!isConfirmed) return;
-    archiveTeam.mutate(undefined, {
-      onSuccess: () => showSnackbar({ message: `${name} archived` }),
-      onError: showError,
+      action: () => archiveTeam.mutateAsync(),
+      successMessage: `${name} archived`,
     });
   }
 

@@ -5,9 +5,8 @@ import type { Schemas } from '../../api/types';
 import { formatCount, formatNumber } from '../../lib/format';
 import { spacing, useTheme } from '../../theme';
 import { Stack, Text } from '../../ui';
+import { THRESHOLD_RANGE } from '../teams/teamSchemas';
 
-/** Scores are multiples of 5, so only these thresholds differ in effect. */
-export const THRESHOLD_STEP = 5;
 const MAX_BAR_HEIGHT = 88;
 const MIN_BAR_HEIGHT = 3;
 
@@ -42,9 +41,10 @@ type BarsProps = { options: Schemas['ThresholdOption'][]; threshold: number };
 /** Hidden from screen readers, which get the selected bar's value as text. */
 function FlaggedCountBars({ options, threshold }: BarsProps): ReactNode {
   const { colors } = useTheme();
-  const bars = options.filter((option) => option.threshold % THRESHOLD_STEP === 0);
+  const { step } = THRESHOLD_RANGE;
+  const bars = options.filter((option) => option.threshold % step === 0);
   const maxCount = Math.max(1, ...bars.map((bar) => bar.flaggedCount));
-  const selectedThreshold = Math.ceil(threshold / THRESHOLD_STEP) * THRESHOLD_STEP;
+  const selectedThreshold = Math.ceil(threshold / step) * step;
 
   return (
     <Stack direction="row" gap="xs" align="flex-end" aria-hidden>

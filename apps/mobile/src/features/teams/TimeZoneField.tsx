@@ -1,12 +1,34 @@
 import type { ReactElement } from 'react';
+import {
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+  useController,
+} from 'react-hook-form';
 
 import { listTimeZoneOptions } from '../../lib/timeZones';
 import { OptionPickerField } from '../../ui';
 
-type Props = { hint: string; value: string; onChange: (timeZone: string) => void; error?: string };
+type Props<Values extends FieldValues> = {
+  control: Control<Values>;
+  name: FieldPathByValue<Values, string>;
+  hint: string;
+};
 
-export function TimeZoneField(props: Props): ReactElement {
+export function TimeZoneField<Values extends FieldValues>({
+  control,
+  name,
+  hint,
+}: Props<Values>): ReactElement {
+  const { field, fieldState } = useController({ control, name });
   return (
-    <OptionPickerField {...props} label="Time zone" options={listTimeZoneOptions(props.value)} />
+    <OptionPickerField<string>
+      label="Time zone"
+      hint={hint}
+      options={listTimeZoneOptions(field.value)}
+      value={field.value}
+      onChange={field.onChange}
+      error={fieldState.error?.message}
+    />
   );
 }
