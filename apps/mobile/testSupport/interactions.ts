@@ -2,6 +2,8 @@ import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { server } from './fakeServer';
+import { FakeWebSocket } from './FakeWebSocket';
+import { TEAM_ID } from './fixtures';
 
 /** Waits for the button, presses it, and lets the promises that it starts settle. */
 export async function pressButton(name: string | RegExp): Promise<void> {
@@ -33,4 +35,14 @@ export function setOnline(isOnline: boolean): void {
 
 export async function advanceTime(durationMs: number): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Sends the app's socket a change of the team, and lets the refetch finish. */
+export async function announceTeamChange(): Promise<void> {
+  FakeWebSocket.getLatest().receiveMessage({
+    type: 'teamChanged',
+    teamId: TEAM_ID,
+    topic: 'sessions',
+  });
+  await advanceTime(2_000);
 }

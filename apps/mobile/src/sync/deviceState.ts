@@ -31,3 +31,11 @@ export function useIsOnline(): boolean {
 function subscribeToOnlineState(onChange: () => void): () => void {
   return onlineManager.subscribe(onChange);
 }
+
+export function useIsAppInForeground(): boolean {
+  return useSyncExternalStore(subscribeToFocusState, () => focusManager.isFocused());
+}
+
+function subscribeToFocusState(onChange: () => void): () => void {
+  return focusManager.subscribe(onChange);
+}

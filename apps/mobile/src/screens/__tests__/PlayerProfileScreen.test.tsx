@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { focusManager } from '@tanstack/react-query';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { server } from '../../../testSupport/fakeServer';
 import {
@@ -6,8 +7,15 @@ import {
   buildWellnessTrend,
   NOW,
   PLAYER_ID,
+  TODAY,
 } from '../../../testSupport/fixtures';
-import { advanceTime, fillField, pressButton, setOnline } from '../../../testSupport/interactions';
+import {
+  advanceTime,
+  announceTeamChange,
+  fillField,
+  pressButton,
+  setOnline,
+} from '../../../testSupport/interactions';
 import { buildInvite } from '../../../testSupport/inviteFixtures';
 import { navigateTo, renderApp } from '../../../testSupport/renderApp';
 import { buildPlayer, buildPlayerProfile, STARTERS_TAG } from '../../../testSupport/staffFixtures';
@@ -70,6 +78,33 @@ test('opening the profile reports the comments that it shows', async () => {
       { asOf: NOW, shownComments: unreadComments },
     ]),
   );
+});
+
+describe('a comment that arrives while the app is in the background', () => {
+  const newComments = [{ date: TODAY, comment: 'My knee is worse' }];
+  const getLastReport = () => server.getRequestBodies('POST /players/{id}/seen').at(-1);
+
+  beforeEach(async () => {
+    await openProfile();
+    await advanceTime(5_000);
+    act(() => focusManager.setFocused(false));
+    server.on('GET /players/{id}/profile', buildPlayerProfile({ unreadComments: newComments }));
+    await announceTeamChange();
+    await screen.findByText('My knee is worse');
+  });
+
+  afterEach(() => act(() => focusManager.setFocused(undefined)));
+
+  test('is not reported as shown', () => {
+    expect(getLastReport()).toMatchObject({ shownComments: unreadComments });
+  });
+
+  test('is reported on the return to the app', async () => {
+    act(() => focusManager.setFocused(true));
+    await advanceTime(0);
+
+    expect(getLastReport()).toMatchObject({ shownComments: newComments });
+  });
 });
 
 test('a comment stays on screen after it is marked as read', async () => {
