@@ -55,7 +55,7 @@ function describeAnswer(item: WellnessItem, value: number): string {
 
 /**
  * Returns the words of up to `maxCount` of the worst answers. Pain with `painRegions` is always
- * named, and ends the list: "pain 1, left knee".
+ * named, and ends the list: "pain 1, left knee". A worse answer, or another answer of 1, precedes it.
  */
 export function describeWorstAnswers(
   answers: WellnessAnswers,
@@ -67,7 +67,9 @@ export function describeWorstAnswers(
   const describeItem = (item: WellnessItem): string => describeAnswer(item, answers[item.key]);
   if (painRegions.length === 0) return items.slice(0, maxCount).map(describeItem);
 
-  const worstOtherItems = items.slice(0, 1).filter(({ key }) => key !== 'pain');
+  const worstOtherItems = items
+    .filter(({ key }, index) => key !== 'pain' && (index === 0 || answers[key] === 1))
+    .slice(0, 1);
   const regionText = describeRegions(painRegions, MAX_NAMED_REGION_COUNT);
   return [...worstOtherItems.map(describeItem), `pain ${answers.pain}, ${regionText}`];
 }

@@ -34,6 +34,7 @@ test('an early warning names an item that dropped to an ordinary answer', () => 
 test.each<[number[], BodyRegion[], string]>([
   [[3, 1, 3, 4, 3], ['leftKnee'], 'Score 45 · pain 1, left knee'],
   [[1, 3, 3, 4, 3], ['leftKnee'], 'Score 45 · barely slept, pain 3, left knee'],
+  [[4, 1, 4, 4, 1], ['leftKnee'], 'Score 45 · very low mood, pain 1, left knee'],
   [[3, 1, 3, 4, 3], ['head', 'neck', 'chest'], 'Score 45 · pain 1, head, neck and 1 more'],
 ])('the answers %j with the regions %j read "%s"', (answers, regions, expected) => {
   const alert = buildAlert({ value: 45, trigger: buildTrigger(answers, regions) });
