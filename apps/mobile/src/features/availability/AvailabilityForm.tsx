@@ -24,22 +24,30 @@ import { useSetAvailabilityMutation } from './useSetAvailabilityMutation';
 
 const MAX_NOTE_LENGTH = 280;
 
-const formSchema = z.object({
+const fieldsSchema = z.object({
   status: z.enum(['available', 'modified', 'out']),
   note: createTextSchema(MAX_NOTE_LENGTH),
   expectedReturnDate: z.string().nullable(),
 });
+
+/** `available` hides the other fields, so their values are neither validated nor sent. */
+const formSchema = z.preprocess(
+  (values: z.input<typeof fieldsSchema>) =>
+    values.status === 'available' ? { ...values, note: '', expectedReturnDate: null } : values,
+  fieldsSchema,
+);
 
 export function AvailabilityForm({ profile }: { profile: Schemas['PlayerProfile'] }): ReactNode {
   const { player, availability } = profile;
   const setAvailability = useSetAvailabilityMutation(player.id);
   const form = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: {
+    values: {
       status: availability?.status ?? 'available',
       note: availability?.note ?? '',
       expectedReturnDate: availability?.expectedReturnDate ?? null,
     },
+    resetOptions: { keepDirtyValues: true },
   });
   const { control, formState } = form;
   const selectedStatus = useWatch({ control, name: 'status' });
@@ -71,7 +79,7 @@ export function AvailabilityForm({ profile }: { profile: Schemas['PlayerProfile'
       </Text>
       <Stack role="radiogroup" aria-label="Availability">
         <RowGroup>
-          {formSchema.shape.status.options.map((status) => {
+          {fieldsSchema.shape.status.options.map((status) => {
             const { label, description, icon, tone } = AVAILABILITY_STATUSES[status];
             return (
               <OptionRow

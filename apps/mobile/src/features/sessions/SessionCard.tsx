@@ -54,6 +54,7 @@ function getStatusBadge(session: LocalSession, isStaff: boolean, now: Date): Rea
   }
   if (!hasStarted(session, now)) return null;
   if (!hasEnded(session, now)) return <Badge label="In progress" tone="accent" />;
+  if (session.isExcused) return null;
   const isOpen = isRpeFormOpen(session, now);
   if (!isStaff) {
     return <Badge label={isOpen ? 'Rate it' : 'Not rated'} tone={isOpen ? 'accent' : 'neutral'} />;

@@ -23,7 +23,13 @@ type Props = {
 export function SessionEditor({ defaultValues, session }: Props): ReactNode {
   const { id: teamId, timeZone } = useCurrentTeam();
   const isWritable = useIsTeamWritable();
-  const form = useForm({ resolver: zodResolver(sessionFormSchema), defaultValues });
+  const form = useForm({
+    resolver: zodResolver(sessionFormSchema),
+    defaultValues,
+    // An edit sends every field, so the untouched ones follow the refetched `session`.
+    values: session && defaultValues,
+    resetOptions: { keepDirtyValues: true },
+  });
   const { isDirty, errors } = form.formState;
   const { save, isSaving, errorMessage } = useQueuedSave(sessionWrite, isDirty);
   const [isScopeSheetOpen, setIsScopeSheetOpen] = useState(false);

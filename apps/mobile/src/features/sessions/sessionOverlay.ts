@@ -24,6 +24,7 @@ export type LocalSession = Omit<Schemas['Session'], 'ownEntry' | 'reminderAt' | 
 type PayloadOf<Action> = Extract<SessionPayload, { action: Action }>;
 
 const RPE_FORM_MINUTES = 48 * 60;
+const RPE_CORRECTION_MINUTES = 28 * 24 * 60;
 const NO_RESULTS = { completion: null, ownEntry: null, isExcused: false };
 
 /** Returns `sessions` with `writes` applied, earliest first. It can add sessions of any date. */
@@ -74,12 +75,12 @@ function isLaterInSeries(session: LocalSession, original: EditedSession): boolea
 function estimateTimes({ startsAt, plannedMinutes }: SessionFields) {
   const addMinutes = (minutes: number) =>
     new Date(Date.parse(startsAt) + minutes * MINUTE_MS).toISOString();
-  const closesAt = addMinutes(plannedMinutes + RPE_FORM_MINUTES);
+
   return {
     opensAt: startsAt,
     endsAt: addMinutes(plannedMinutes),
-    closesAt,
-    correctableUntil: closesAt,
+    closesAt: addMinutes(plannedMinutes + RPE_FORM_MINUTES),
+    correctableUntil: addMinutes(plannedMinutes + RPE_FORM_MINUTES + RPE_CORRECTION_MINUTES),
   };
 }
 

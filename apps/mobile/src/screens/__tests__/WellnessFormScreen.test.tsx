@@ -10,6 +10,7 @@ import {
 } from '../../../testSupport/fixtures';
 import {
   advanceTime,
+  announceTeamChange,
   answerWellnessItems,
   fillField,
   pressButton,
@@ -117,6 +118,18 @@ test('a comment of 281 emoji is refused and kept', async () => {
 test('closing a started form asks first', async () => {
   await openNewForm();
   await answerWellnessItems({ Sleep: 4 });
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('closing a started form still asks after an entry arrives from another device', async () => {
+  await openNewForm();
+  await answerWellnessItems({ Sleep: 1 });
+  const wellness = buildWellnessTrend({ entries: [buildWellnessEntry()] });
+  server.on(HOME_ROUTE, buildPlayerHome({ wellness }));
+  await announceTeamChange();
 
   await pressButton('Close');
 

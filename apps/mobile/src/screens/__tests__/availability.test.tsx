@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { server } from '../../../testSupport/fakeServer';
 import { buildMembership, buildPlayerHome, NOW, PLAYER_ID } from '../../../testSupport/fixtures';
-import { fillField, pressButton, setOnline } from '../../../testSupport/interactions';
+import { fillField, openTab, pressButton, setOnline } from '../../../testSupport/interactions';
 import { navigateTo, renderApp } from '../../../testSupport/renderApp';
 import {
   buildParticipant,
@@ -81,4 +81,30 @@ test('Player home asks a player who is out for no RPE', async () => {
 
   expect(await screen.findByText("You're marked as out")).toBeOnTheScreen();
   expect(screen.queryByText('How hard was it?')).toBeNull();
+});
+
+test('the session list asks a player who is out for no rating', async () => {
+  server.on('GET /teams/{id}/sessions', {
+    items: [buildSession({ isExcused: true })],
+    nextCursor: null,
+  });
+  await renderApp({ membership: buildMembership('player') });
+  await openTab('Sessions');
+
+  fireEvent.press(await screen.findByRole('radio', { name: 'Past' }));
+
+  expect(await screen.findByRole('button', { name: /Pressing/ })).not.toHaveTextContent(/Rate it/);
+});
+
+test('a hidden note that is too long does not block the status Available', async () => {
+  await openProfile(buildPlayerProfile({ availability: OUT }));
+  navigateTo('Availability', { playerId: PLAYER_ID });
+  await fillField('Staff note', 'a'.repeat(281));
+  fireEvent.press(screen.getByRole('radio', { name: /Trains and plays as usual/ }));
+
+  await pressButton('Save availability');
+
+  expect(server.getRequestBodies('PUT /players/{id}/availability')).toEqual([
+    { status: 'available', note: '', expectedReturnDate: null },
+  ]);
 });

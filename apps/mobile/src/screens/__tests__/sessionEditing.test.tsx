@@ -2,7 +2,13 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { server } from '../../../testSupport/fakeServer';
 import { PLAYER_ID } from '../../../testSupport/fixtures';
-import { fillField, openTab, pressButton, setOnline } from '../../../testSupport/interactions';
+import {
+  announceTeamChange,
+  fillField,
+  openTab,
+  pressButton,
+  setOnline,
+} from '../../../testSupport/interactions';
 import { navigateTo, renderApp } from '../../../testSupport/renderApp';
 import { buildSession, serveSessionDetail, SESSION_ID } from '../../../testSupport/sessionFixtures';
 import { buildRosterPlayer, STARTERS_TAG } from '../../../testSupport/staffFixtures';
@@ -137,4 +143,18 @@ test('deletion waits for confirmation', async () => {
   await pressButton('Delete');
 
   await waitFor(() => expect(server.getRequests(DELETE_ROUTE)).toHaveLength(1));
+});
+
+test("an edit keeps a colleague's change to a field that it did not touch", async () => {
+  serveSessionDetail(buildSession());
+  await chooseSessionOption('Edit session');
+  await fillField('Title', 'Passing');
+  serveSessionDetail(buildSession({ startsAt: '2027-03-12T18:00:00Z' }));
+  await announceTeamChange();
+
+  await pressButton('Save changes');
+
+  expect(server.getRequestBodies(UPDATE_ROUTE)).toMatchObject([
+    { title: 'Passing', startsAt: '2027-03-12T18:00:00.000Z' },
+  ]);
 });

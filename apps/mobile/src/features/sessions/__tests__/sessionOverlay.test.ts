@@ -66,3 +66,12 @@ test('a queued deletion of the following sessions keeps the earlier ones', () =>
 
   expect(listStarts(applySessionWrites(SERIES, [write]))).toEqual(['01-19T17:00']);
 });
+
+test('a queued edit leaves the correction period at 28 days after the form closes', () => {
+  const session = buildOccurrence(19);
+  const write = buildWrite({ action: 'update', session, fields: session, scope: 'this', timeZone });
+
+  expect(applySessionWrites([session], [write])[0]?.correctableUntil).toBe(
+    '2027-02-18T18:30:00.000Z',
+  );
+});
