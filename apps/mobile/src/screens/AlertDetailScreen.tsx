@@ -9,6 +9,7 @@ import { useAlertQuery } from '../features/alerts/alertQueries';
 import { AlertSummaryCard } from '../features/alerts/AlertSummaryCard';
 import { AlertTimeline } from '../features/alerts/AlertTimeline';
 import { useMarkSeen } from '../features/alerts/useMarkSeen';
+import { useMarkWarningsAsRead } from '../features/notifications/useMarkWarningsAsRead';
 import { QueryScreen, Skeleton, SkeletonList } from '../ui';
 
 export function AlertDetailScreen({ route }: StaticScreenProps<{ alertId: string }>): ReactNode {
@@ -40,6 +41,7 @@ function AlertContent({ detail, updatedAt }: AlertContentProps): ReactNode {
     [entry],
   );
   useMarkSeen('/alerts/{id}/seen', alert.id, generatedAt, shownComments);
+  useMarkWarningsAsRead(alert.playerId, generatedAt, alert.date);
 
   return (
     <>

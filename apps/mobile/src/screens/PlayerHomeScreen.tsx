@@ -42,13 +42,16 @@ export function PlayerHomeScreen(): ReactElement {
       ) : (
         <TodayWellnessCard playerId={playerId} />
       )}
+      {homeQuery.data?.active && (
+        <>
+          <OwnAvailabilityBanner availability={homeQuery.data.availability} />
+          <OpenRpeForms sessions={homeQuery.data.sessions} updatedAt={updatedAt} />
+        </>
+      )}
       <PermissionBanner />
-      <PasskeyOffer />
       <QueryContent query={homeQuery} skeleton={<Skeleton height={160} />}>
-        {({ active, availability, sessions, load }) => (
+        {({ active, sessions, load }) => (
           <>
-            {active && <OwnAvailabilityBanner availability={availability} />}
-            {active && <OpenRpeForms sessions={sessions} updatedAt={updatedAt} />}
             <SectionLabel title="Your week" />
             <WellnessWeekCard playerId={playerId} />
             <WeekLoadCard playerId={playerId} trend={load} updatedAt={updatedAt} />
@@ -59,6 +62,7 @@ export function PlayerHomeScreen(): ReactElement {
               updatedAt={updatedAt}
               maxCount={3}
             />
+            <PasskeyOffer />
             <LastSyncedLabel updatedAt={updatedAt} />
           </>
         )}

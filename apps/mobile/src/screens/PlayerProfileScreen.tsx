@@ -7,6 +7,7 @@ import { useMarkSeen } from '../features/alerts/useMarkSeen';
 import { AvailabilityCard } from '../features/availability/AvailabilityCard';
 import { PlayerLoadCard } from '../features/load/PlayerLoadCard';
 import { RecentRpeEntries } from '../features/load/RecentRpeEntries';
+import { useMarkWarningsAsRead } from '../features/notifications/useMarkWarningsAsRead';
 import { PlanComparisonCard } from '../features/plannedLoad/PlanComparisonCard';
 import { NewCommentCards } from '../features/players/NewCommentCards';
 import { PlayerActionButton } from '../features/players/PlayerActionButton';
@@ -45,6 +46,7 @@ type ProfileContentProps = { profile: Schemas['PlayerProfile']; updatedAt: numbe
 function ProfileContent({ profile, updatedAt }: ProfileContentProps): ReactNode {
   const { player, alerts, latestNote, unreadComments, wellness, load, generatedAt } = profile;
   useMarkSeen('/players/{id}/seen', player.id, generatedAt, unreadComments);
+  useMarkWarningsAsRead(player.id, generatedAt);
 
   return (
     <>

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useLayoutEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
@@ -6,6 +6,7 @@ import { useIsStaff } from '../auth/currentTeam';
 import { SyncStatusBanner } from '../features/outbox/SyncStatusBanner';
 import { SessionCalendar } from '../features/sessions/SessionCalendar';
 import { SessionList } from '../features/sessions/SessionList';
+import type { SessionPeriod } from '../features/sessions/sessionQueries';
 import { sessionViewStore, toggleSessionView } from '../features/sessions/sessionViewStore';
 import { ReadOnlyBanner } from '../features/teams/ReadOnlyBanner';
 import { useIsTeamWritable } from '../features/teams/useIsTeamWritable';
@@ -13,7 +14,9 @@ import type { CalendarDate } from '../lib/dates';
 import { useToday } from '../sync/useNow';
 import { FloatingButton, HeaderIconButton, Screen } from '../ui';
 
-export function SessionsScreen(): ReactNode {
+type Props = StaticScreenProps<{ period?: SessionPeriod } | undefined>;
+
+export function SessionsScreen({ route }: Props): ReactNode {
   const navigation = useNavigation();
   const isStaff = useIsStaff();
   const isWritable = useIsTeamWritable();
@@ -52,7 +55,10 @@ export function SessionsScreen(): ReactNode {
       {isCalendar ? (
         <SessionCalendar selectedDate={chosenDate ?? today} onSelect={setChosenDate} />
       ) : (
-        <SessionList />
+        <SessionList
+          period={route.params?.period ?? 'upcoming'}
+          onChangePeriod={(period) => navigation.dispatch(CommonActions.setParams({ period }))}
+        />
       )}
     </Screen>
   );

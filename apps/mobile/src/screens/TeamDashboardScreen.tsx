@@ -5,6 +5,7 @@ import { AttentionSection } from '../features/dashboard/AttentionSection';
 import { useDashboardQuery } from '../features/dashboard/dashboardQueries';
 import { GettingStartedCard } from '../features/dashboard/GettingStartedCard';
 import { MissingPlayerSection } from '../features/dashboard/MissingPlayerSection';
+import { MissingRpeBanner } from '../features/dashboard/MissingRpeBanner';
 import { TodayCard } from '../features/dashboard/TodayCard';
 import { UnreadCommentSection } from '../features/dashboard/UnreadCommentSection';
 import { CompletionBar } from '../features/forms/CompletionBar';
@@ -61,6 +62,7 @@ export function TeamDashboardScreen(): ReactNode {
                 maxCount={1}
               />
               <MissingPlayerSection dashboard={dashboard} updatedAt={updatedAt} />
+              <MissingRpeBanner completion={dashboard.rpeCompletion} />
               <NotJoinedBanner pendingCount={dashboard.playerCount - dashboard.joinedPlayerCount} />
             </>
           )}

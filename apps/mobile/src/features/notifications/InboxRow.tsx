@@ -36,7 +36,8 @@ export function InboxRow({ item }: { item: Schemas['InboxItem'] }): ReactElement
       tone={message.kind === 'lowWellness' ? 'lowWellness' : regularTone}
       title={getSubject(message.title, team?.name)}
       showChevron={false}
-      subtitle={message.body}
+      // A warning's own text asks the reader to open the app.
+      subtitle={message.kind === 'lowWellness' ? 'Tap to see who and why.' : message.body}
       onPress={() => openNotification(message)}
     >
       <Stack direction="row" gap="sm" wrap>

@@ -1,5 +1,6 @@
 import {
   type InfiniteData,
+  type QueryClient,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
   useMutation,
@@ -27,6 +28,11 @@ export function useInboxQuery(): UseInfiniteQueryResult<InboxItem[]> {
       unwrap(api.GET('/notifications', { params: { query: { cursor } }, signal })),
     select: selectPageItems,
   });
+}
+
+export function listCachedInboxItems(queryClient: QueryClient): InboxItem[] {
+  const data = queryClient.getQueryData<InfiniteData<{ items: InboxItem[] }>>(inboxKey);
+  return data?.pages.flatMap(({ items }) => items) ?? [];
 }
 
 export function useRemindersQuery(): UseQueryResult<Schemas['Reminder'][]> {

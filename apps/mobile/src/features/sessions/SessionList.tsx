@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useCurrentTeam } from '../../auth/currentTeam';
@@ -31,15 +31,16 @@ const PERIOD_OPTIONS: Option<SessionPeriod>[] = [
   { value: 'past', label: 'Past' },
 ];
 
-export function SessionList(): ReactNode {
-  const [period, setPeriod] = useState<SessionPeriod>('upcoming');
+type Props = { period: SessionPeriod; onChangePeriod: (period: SessionPeriod) => void };
+
+export function SessionList({ period, onChangePeriod }: Props): ReactNode {
   return (
     <>
       <SegmentedControl
         accessibilityLabel="Period"
         options={PERIOD_OPTIONS}
         value={period}
-        onChange={setPeriod}
+        onChange={onChangePeriod}
       />
       <PeriodList key={period} period={period} />
     </>

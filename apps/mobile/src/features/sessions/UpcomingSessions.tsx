@@ -39,7 +39,7 @@ export function UpcomingSessions({ title, sessions, updatedAt, maxCount }: Props
           icon="calendar-outline"
           tone={canAdd ? 'accent' : 'neutral'}
           title="Nothing planned"
-          subtitle={canAdd ? 'Add a session to start tracking load' : undefined}
+          subtitle={canAdd ? 'Add one, and players rate how hard it was' : undefined}
           onPress={canAdd ? () => navigation.navigate('NewSession', {}) : undefined}
         />
       )}

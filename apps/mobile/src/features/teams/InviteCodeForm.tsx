@@ -6,6 +6,15 @@ import { FormIntro } from '../forms/FormIntro';
 
 const CODE_LENGTH = 8;
 
+const ENTRY_INTRO = {
+  title: 'Enter your invite code',
+  message: 'Ask your coach for your code. It has 8 characters, and works once within 14 days.',
+};
+const LINK_INTRO = {
+  title: "You've been invited",
+  message: 'Your code is filled in. Continue to see the team before you join.',
+};
+
 interface InviteCodeFormProps {
   initialCode: string;
   isSubmitting?: boolean;
@@ -35,8 +44,7 @@ export function InviteCodeForm({
     <Screen footer={<Button label="Continue" loading={isSubmitting} onPress={submitCode} />}>
       <FormIntro
         icon="ticket-outline"
-        title="Enter your invite code"
-        message="Ask your coach for your code. It has 8 characters, and works once within 14 days."
+        {...(initialCode !== '' && error === undefined ? LINK_INTRO : ENTRY_INTRO)}
       />
       <TextField
         label="Invite code"

@@ -1,11 +1,20 @@
-import type { ReactElement } from 'react';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactElement, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
 
-import { getErrorMessage } from '../../api/errorMessages';
+import { applyServerError } from '../../api/formErrors';
 import type { Schemas } from '../../api/types';
-import { Banner, Button, ListRow, RowGroup, Screen, SectionLabel } from '../../ui';
+import { useMeQuery } from '../../auth/useMeQuery';
+import { Button, FormTextField, ListRow, RowGroup, Screen, SectionLabel } from '../../ui';
+import { useRenameUserMutation } from '../account/accountMutations';
+import { displayNameSchema, getChosenName } from '../account/displayName';
+import { FormError } from '../forms/FormError';
 import { FormIntro } from '../forms/FormIntro';
 import { useRedeemInviteMutation } from './teamQueries';
 import { useOpenTeam } from './useOpenTeam';
+
+const formSchema = z.object({ displayName: displayNameSchema });
 
 interface InviteConfirmationProps {
   code: string;
@@ -20,16 +29,31 @@ export function InviteConfirmation({
 }: InviteConfirmationProps): ReactElement {
   const openTeam = useOpenTeam();
   const redeemInvite = useRedeemInviteMutation();
-  const joinTeam = () => redeemInvite.mutate(code, { onSuccess: ({ team }) => openTeam(team.id) });
+  const renameUser = useRenameUserMutation();
+  const user = useMeQuery().data?.user;
+  // A player's name is on the roster.
+  const [needsDisplayName] = useState(
+    invite.role !== 'player' && user !== undefined && getChosenName(user) === undefined,
+  );
+  const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { displayName: '' } });
+
+  const joinTeam = form.handleSubmit(async ({ displayName }) => {
+    try {
+      if (displayName !== '') {
+        await renameUser.mutateAsync(displayName);
+      }
+      openTeam((await redeemInvite.mutateAsync(code)).teamId);
+    } catch (error) {
+      applyServerError(form, error);
+    }
+  });
 
   return (
     <Screen
       footer={
         <>
-          {redeemInvite.isError && (
-            <Banner tone="error" message={getErrorMessage(redeemInvite.error)} />
-          )}
-          <Button label="Join team" loading={redeemInvite.isPending} onPress={joinTeam} />
+          <FormError errors={form.formState.errors} />
+          <Button label="Join team" loading={form.formState.isSubmitting} onPress={joinTeam} />
         </>
       }
     >
@@ -38,6 +62,19 @@ export function InviteConfirmation({
         title={invite.teamName}
         message={`You're joining as ${invite.playerName ?? 'a member of staff'}.`}
       />
+      {needsDisplayName && (
+        <FormTextField
+          control={form.control}
+          name="displayName"
+          label="Your name"
+          placeholder="First and last name"
+          hint="Players and staff see it, also beside your notes."
+          autoComplete="name"
+          autoCapitalize="words"
+          enterKeyHint="done"
+          onSubmitEditing={joinTeam}
+        />
+      )}
       {invite.role === 'player' ? <PlayerAccess staffNames={invite.staffNames} /> : <StaffAccess />}
       <Button label="Use a different code" variant="text" onPress={onCancel} />
     </Screen>

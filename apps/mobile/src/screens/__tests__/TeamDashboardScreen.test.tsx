@@ -69,6 +69,17 @@ test('a form entered offline for a missing player is marked as pending', async (
   ).toBeOnTheScreen();
 });
 
+test('missing RPE forms lead to the past sessions', async () => {
+  const rpeCompletion = { completed: 15, expected: 18, percent: 83 };
+  server.on(DASHBOARD_ROUTE, buildDashboard({ rpeCompletion }));
+  await renderApp();
+  await screen.findByText('3 RPE forms are missing');
+
+  await pressButton('Sessions');
+
+  expect(await screen.findByRole('radio', { name: 'Past' })).toBeChecked();
+});
+
 test('a read-only team does not offer entering forms', async () => {
   server.on(DASHBOARD_ROUTE, buildDashboard({ missingPlayers: [MAYA] }));
 

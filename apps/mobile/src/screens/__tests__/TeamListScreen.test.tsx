@@ -2,8 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { createErrorResponse, server } from '../../../testSupport/fakeServer';
 import { buildMembership, buildTeam, buildUser, TODAY } from '../../../testSupport/fixtures';
-import { fillField, pressButton } from '../../../testSupport/interactions';
-import { navigateTo, renderApp } from '../../../testSupport/renderApp';
+import { advanceTime, fillField, pressButton } from '../../../testSupport/interactions';
+import { navigateTo, renderApp, restartApp } from '../../../testSupport/renderApp';
 
 function serveTeamCard(date: string) {
   const wellnessCompletion = { completed: 12, expected: 18, percent: 66 };
@@ -79,6 +79,29 @@ test('a used invite code shows "Code not valid"', async () => {
   navigateTo('JoinTeam', { code: 'K7PM2XQD' });
 
   expect(await screen.findByText('Code not valid')).toBeOnTheScreen();
+});
+
+test('a staff member without a name can give one when joining', async () => {
+  const invite = {
+    teamName: 'U18',
+    role: 'staff',
+    playerName: null,
+    staffNames: [] as string[],
+  } as const;
+  server.on('POST /invites/preview', invite);
+  server.on('POST /invites/redeem', buildMembership('staff'));
+  server.on('PUT /me', buildUser({ displayName: 'Priya Nair' }));
+  const services = await renderApp({ membership: null });
+  server.on('GET /me', { user: buildUser({ displayName: 'alex' }), memberships: [] });
+  restartApp(services);
+  await advanceTime(2_000);
+  navigateTo('JoinTeam', { code: 'K7PM2XQD' });
+
+  await fillField('Your name', 'Priya Nair');
+  await pressButton('Join team');
+
+  await waitFor(() => expect(server.getRequests('POST /invites/redeem')).toHaveLength(1));
+  expect(server.getRequestBodies('PUT /me')).toEqual([{ displayName: 'Priya Nair' }]);
 });
 
 test('a removed member is taken out of the team and its open screens', async () => {

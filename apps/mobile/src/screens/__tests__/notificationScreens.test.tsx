@@ -11,7 +11,7 @@ import {
   WELLNESS_REMINDER,
 } from '../../../testSupport/notificationFixtures';
 import { navigateTo, renderApp } from '../../../testSupport/renderApp';
-import { buildDashboard } from '../../../testSupport/staffFixtures';
+import { buildAlertDetail, buildDashboard } from '../../../testSupport/staffFixtures';
 import { navigationRef } from '../../navigation/AppNavigation';
 
 describe('the inbox', () => {
@@ -47,6 +47,26 @@ describe('the inbox', () => {
 
     expect(server.getRequestBodies('POST /notifications/read')).toEqual([{ ids: ['warning-1'] }]);
   });
+
+  test.each([
+    ['that it shows', '2027-03-11T07:42:00Z', [{ ids: ['warning-1'] }]],
+    ['of another day', '2027-03-10T07:42:00Z', []],
+    ['that is newer than its data', '2027-03-11T08:31:00Z', []],
+  ])(
+    'opening an alert, with a warning %s from %s, marks %j as read',
+    async (_case, createdAt, expected) => {
+      serveNotifications([buildInboxItem(WARNING, { createdAt })]);
+      server.on('GET /alerts/{id}', buildAlertDetail());
+      await renderApp();
+      await screen.findByRole('button', { name: 'Inbox, 1 new' });
+
+      navigateTo('AlertDetail', { alertId: 'alert-1' });
+      await screen.findByText("Below the team's threshold of 60.");
+      await advanceTime(0);
+
+      expect(server.getRequestBodies('POST /notifications/read')).toEqual(expected);
+    },
+  );
 
   test('leads to the toggles while it is empty', async () => {
     serveNotifications();
