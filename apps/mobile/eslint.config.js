@@ -18,6 +18,7 @@ const LAYERS = [
 
 /** The directories of `src/features/`, top tier first. A feature imports only the tiers below it. */
 const FEATURE_TIERS = [
+  ['joining'],
   ['account', 'appearance', 'dashboard', 'notifications', 'plans', 'reports', 'sessionRpe'],
   ['import', 'sessions', 'signIn', 'staff', 'teamSettings', 'weeklySummary'],
   ['passkeys', 'plannedLoad', 'players'],

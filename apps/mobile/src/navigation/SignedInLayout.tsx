@@ -9,7 +9,7 @@ import { usePaywallOnRefusal } from '../features/plans/usePaywallOnRefusal';
 import { useReceiptSync } from '../features/plans/useReceiptSync';
 import { useSharedFileCleanup } from '../features/reports/useSharedFileCleanup';
 import { useLostTeamNotice } from '../features/staff/useLostTeamNotice';
-import { useResumeInvite } from '../features/teams/pendingInvite';
+import { useResumeInvite } from '../features/joining/pendingInvite';
 import { useLiveUpdates } from '../sync/useLiveUpdates';
 import { useRefetchOnNewDay } from '../sync/useRefetchOnNewDay';
 

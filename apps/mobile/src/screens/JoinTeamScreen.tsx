@@ -3,9 +3,9 @@ import { type ReactElement, useEffect } from 'react';
 
 import { getErrorMessage } from '../api/errorMessages';
 import { useIsSignedIn } from '../auth/AuthProvider';
-import { InviteCodeForm } from '../features/teams/InviteCodeForm';
-import { InviteConfirmation } from '../features/teams/InviteConfirmation';
-import { setPendingInviteCode } from '../features/teams/pendingInvite';
+import { InviteCodeForm } from '../features/joining/InviteCodeForm';
+import { InviteConfirmation } from '../features/joining/InviteConfirmation';
+import { setPendingInviteCode } from '../features/joining/pendingInvite';
 import { usePreviewInviteMutation } from '../features/teams/teamQueries';
 
 export function JoinTeamScreen({

@@ -18,7 +18,7 @@ import { PlayerStatusNotice } from '../features/players/PlayerStatusNotice';
 import { ReadOnlyBanner } from '../features/teams/ReadOnlyBanner';
 import { RecentWellnessEntries } from '../features/wellnessHistory/RecentWellnessEntries';
 import { WellnessChartCard } from '../features/wellnessHistory/WellnessChartCard';
-import { QueryScreen, Skeleton, SkeletonList } from '../ui';
+import { DeferredContent, QueryScreen, Skeleton, SkeletonList } from '../ui';
 
 export function PlayerProfileScreen({ route }: StaticScreenProps<{ playerId: string }>): ReactNode {
   const profileQuery = usePlayerProfileQuery(route.params.playerId);
@@ -44,12 +44,11 @@ export function PlayerProfileScreen({ route }: StaticScreenProps<{ playerId: str
 type ProfileContentProps = { profile: Schemas['PlayerProfile']; updatedAt: number };
 
 function ProfileContent({ profile, updatedAt }: ProfileContentProps): ReactNode {
-  const { player, alerts, latestNote, unreadComments, wellness, load, generatedAt } = profile;
-  useMarkSeen('/players/{id}/seen', player.id, generatedAt, unreadComments);
-  useMarkWarningsAsRead(player.id, generatedAt);
+  const { player, alerts, latestNote, unreadComments, wellness, load } = profile;
 
   return (
     <>
+      <SeenReporter profile={profile} />
       <PlayerMenu player={player} />
       <PlayerHeader player={player} />
       <PlayerStatusNotice player={player} />
@@ -59,10 +58,20 @@ function ProfileContent({ profile, updatedAt }: ProfileContentProps): ReactNode 
       )}
       <NewCommentCards key={player.id} unreadComments={unreadComments} />
       <WellnessChartCard playerId={player.id} trend={wellness} updatedAt={updatedAt} />
-      <PlayerLoadCard playerId={player.id} trend={load} updatedAt={updatedAt} />
-      <PlanComparisonCard weeks={profile.planWeeks} />
-      <RecentWellnessEntries playerId={player.id} trend={wellness} updatedAt={updatedAt} />
-      <RecentRpeEntries playerId={player.id} trend={load} updatedAt={updatedAt} />
+      <DeferredContent>
+        <PlayerLoadCard playerId={player.id} trend={load} updatedAt={updatedAt} />
+        <PlanComparisonCard weeks={profile.planWeeks} />
+        <RecentWellnessEntries playerId={player.id} trend={wellness} updatedAt={updatedAt} />
+        <RecentRpeEntries playerId={player.id} trend={load} updatedAt={updatedAt} />
+      </DeferredContent>
     </>
   );
+}
+
+/** A component of its own, so that the state of its requests does not render the profile again. */
+function SeenReporter({ profile }: Pick<ProfileContentProps, 'profile'>): null {
+  const { player, generatedAt, unreadComments } = profile;
+  useMarkSeen('/players/{id}/seen', player.id, generatedAt, unreadComments);
+  useMarkWarningsAsRead(player.id, generatedAt);
+  return null;
 }

@@ -1,24 +1,18 @@
-import { useNavigation } from '@react-navigation/native';
 import { Fragment, type ReactNode, useState } from 'react';
 
-import { BaselineGridCard } from '../features/reports/BaselineGridCard';
-import { CompletionCard } from '../features/reports/CompletionCard';
 import { EmptyReport } from '../features/reports/EmptyReport';
 import { ExportButton } from '../features/reports/ExportButton';
-import { LoadReportCards } from '../features/reports/LoadReportCards';
 import { PeriodPicker } from '../features/reports/PeriodPicker';
-import { PlayerTable } from '../features/reports/PlayerTable';
 import { useTeamReportQuery } from '../features/reports/reportQueries';
 import { ReportSkeleton } from '../features/reports/ReportSkeleton';
 import { SummaryCard } from '../features/reports/SummaryCard';
+import { TeamReportCards } from '../features/reports/TeamReportCards';
 import { usePeriodSelection } from '../features/reports/usePeriodSelection';
-import { WellnessReportCard } from '../features/reports/WellnessReportCard';
 import { useTagsQuery } from '../features/tags/tagQueries';
 import { ReadOnlyBanner } from '../features/teams/ReadOnlyBanner';
 import { FilterChips, QueryScreen } from '../ui';
 
 export function ReportsScreen(): ReactNode {
-  const navigation = useNavigation();
   const tags = useTagsQuery().data ?? [];
   const [periodSelection, setPeriodSelection] = usePeriodSelection({ range: 'week', offset: 0 });
   const [chosenTagId, setChosenTagId] = useState<string>();
@@ -64,16 +58,7 @@ export function ReportsScreen(): ReactNode {
             <SummaryCard period={period} series={team} updatedAt={reportQuery.dataUpdatedAt}>
               <ExportButton report={report} selection={selection} />
             </SummaryCard>
-            <WellnessReportCard period={period} series={team} />
-            {team.current.wellness && <BaselineGridCard period={period} rows={players} />}
-            <LoadReportCards period={period} series={team} />
-            <CompletionCard series={team} />
-            <PlayerTable
-              rows={players}
-              onOpenPlayer={(playerId) =>
-                navigation.navigate('PlayerReport', { playerId, ...periodSelection })
-              }
-            />
+            <TeamReportCards period={period} team={team} players={players} {...periodSelection} />
           </Fragment>
         );
       }}

@@ -5,6 +5,8 @@ import { getServerNow, serverClockStore } from '../api/serverClock';
 import { useCurrentTeam } from '../auth/currentTeam';
 import { type CalendarDate, getCalendarDate, MINUTE_MS } from '../lib/dates';
 
+let latestToday: { minute: number; timeZone: string; date: CalendarDate } | undefined;
+
 /** Returns the server-corrected time, rounded down to the minute. It re-renders every minute. */
 export function useNow(): Date {
   const minute = useSyncExternalStore(subscribeToClock, getEpochMinute);
@@ -13,9 +15,21 @@ export function useNow(): Date {
 
 /** Returns today's date in the current team's time zone. It re-renders at midnight. */
 export function useToday(): CalendarDate {
-  const { timeZone } = useCurrentTeam();
-  const now = useNow();
-  return useMemo(() => getCalendarDate(now, timeZone), [now, timeZone]);
+  return useTodayIn(useCurrentTeam().timeZone);
+}
+
+/** Returns today's date in `timeZone`. It re-renders at midnight. */
+export function useTodayIn(timeZone: string): CalendarDate {
+  return useSyncExternalStore(subscribeToClock, () => getToday(timeZone));
+}
+
+/** React reads a snapshot at every render, and on Hermes a time zone lookup runs in a polyfill. */
+function getToday(timeZone: string): CalendarDate {
+  const minute = getEpochMinute();
+  if (latestToday?.minute !== minute || latestToday.timeZone !== timeZone) {
+    latestToday = { minute, timeZone, date: getCalendarDate(minute * MINUTE_MS, timeZone) };
+  }
+  return latestToday.date;
 }
 
 function getEpochMinute(): number {

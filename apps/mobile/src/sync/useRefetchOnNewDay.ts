@@ -2,13 +2,12 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 
 import { useOptionalMembership } from '../auth/currentTeam';
-import { getCalendarDate } from '../lib/dates';
-import { useNow } from './useNow';
+import { useTodayIn } from './useNow';
 
 /** Invalidates all queries at the current team's midnight, because their keys hold no date. */
 export function useRefetchOnNewDay(): void {
   const queryClient = useQueryClient();
-  const today = getCalendarDate(useNow(), useOptionalMembership()?.team.timeZone ?? 'UTC');
+  const today = useTodayIn(useOptionalMembership()?.team.timeZone ?? 'UTC');
   const previousDateRef = useRef(today);
 
   useEffect(() => {

@@ -9,6 +9,7 @@ export * from './Card';
 export * from './CardList';
 export * from './Chip';
 export { useConfirm } from './ConfirmProvider';
+export * from './DeferredContent';
 export * from './Divider';
 export * from './EmptyState';
 export * from './Field';

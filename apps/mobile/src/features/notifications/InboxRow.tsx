@@ -5,7 +5,7 @@ import { useMeQuery } from '../../auth/useMeQuery';
 import { getCalendarDate, getDeviceTimeZone } from '../../lib/dates';
 import { formatRelativeDate, formatTime } from '../../lib/format';
 import { capitalize } from '../../lib/text';
-import { useNow } from '../../sync/useNow';
+import { useTodayIn } from '../../sync/useNow';
 import { Badge, type IconName, ListRow, Stack, Text } from '../../ui';
 import { openNotification } from './useNotificationRouting';
 
@@ -25,7 +25,7 @@ export function InboxRow({ item }: { item: Schemas['InboxItem'] }): ReactElement
   const { message, createdAt, isCurrent, isRead } = item;
   const team = useMeQuery().data?.memberships.find(({ teamId }) => teamId === message.teamId)?.team;
   const timeZone = team?.timeZone ?? getDeviceTimeZone();
-  const today = getCalendarDate(useNow(), timeZone);
+  const today = useTodayIn(timeZone);
   const day = formatRelativeDate(getCalendarDate(createdAt, timeZone), today);
   const isNew = isCurrent && !isRead;
   const regularTone = isNew ? 'accent' : 'neutral';

@@ -4,20 +4,23 @@ import { useEffect } from 'react';
 
 import { useCurrentTeam } from '../../auth/currentTeam';
 import { type CalendarDate, getCalendarDate } from '../../lib/dates';
+import { useIsAppInForeground } from '../../sync/deviceState';
 import { listCachedInboxItems, useMarkAsRead } from './notificationQueries';
 
 /**
- * Marks as read the warnings about `playerId` that the focused screen accounts for: those up to
+ * Marks as read the warnings about `playerId` that the visible screen accounts for: those up to
  * `asOf`, the `generatedAt` of its response, and with `date` only those of that day.
  */
 export function useMarkWarningsAsRead(playerId: string, asOf: string, date?: CalendarDate): void {
   const queryClient = useQueryClient();
   const { timeZone } = useCurrentTeam();
   const isFocused = useIsFocused();
+  // A read warning is not shown, so a refetch in the background must not count.
+  const isVisible = useIsAppInForeground() && isFocused;
   const markAsRead = useMarkAsRead();
 
   useEffect(() => {
-    if (!isFocused) return;
+    if (!isVisible) return;
     const ids = listCachedInboxItems(queryClient)
       .filter(({ message }) => message.kind === 'lowWellness' && message.playerId === playerId)
       .filter(({ isRead, createdAt }) => !isRead && Date.parse(createdAt) <= Date.parse(asOf))
@@ -26,5 +29,5 @@ export function useMarkWarningsAsRead(playerId: string, asOf: string, date?: Cal
       )
       .map(({ message }) => message.id);
     if (ids.length > 0) markAsRead(ids);
-  }, [asOf, date, isFocused, markAsRead, playerId, queryClient, timeZone]);
+  }, [asOf, date, isVisible, markAsRead, playerId, queryClient, timeZone]);
 }

@@ -11,8 +11,8 @@ import { useRenameUserMutation } from '../account/accountMutations';
 import { displayNameSchema, getChosenName } from '../account/displayName';
 import { FormError } from '../forms/FormError';
 import { FormIntro } from '../forms/FormIntro';
-import { useRedeemInviteMutation } from './teamQueries';
-import { useOpenTeam } from './useOpenTeam';
+import { useRedeemInviteMutation } from '../teams/teamQueries';
+import { useOpenTeam } from '../teams/useOpenTeam';
 
 const formSchema = z.object({ displayName: displayNameSchema });
 
