@@ -1,4 +1,7 @@
 //! Settings of the production server, read from the environment and validated at start-up.
+//!
+//! A setting that holds a secret is a `String` and is parsed later, because clap prints a value
+//! that it rejects.
 
 use std::net::IpAddr;
 use std::num::{NonZeroU32, NonZeroUsize};
@@ -7,11 +10,10 @@ use std::path::PathBuf;
 use clap::Args;
 use ipnet::IpNet;
 use lettre::message::Mailbox;
-use url::Url;
 
 use crate::domain::app_identity::AppIdentity;
 use crate::domain::calendar::BoundedDate;
-use crate::domain::credentials::AuthSecret;
+
 use crate::domain::email_address::EmailAddress;
 use crate::domain::plan::Plan;
 use crate::domain::public_url::PublicUrl;
@@ -47,10 +49,10 @@ pub struct ServerConfig {
     pub media_directory: PathBuf,
     /// Random key of at least 32 characters for the HMAC of sign-in codes.
     #[arg(long, env, hide_env_values = true)]
-    pub auth_secret: AuthSecret,
+    pub auth_secret: String,
     /// smtps://user:password@host, or smtp://user:password@host?tls=required for STARTTLS.
     #[arg(long, env, hide_env_values = true)]
-    pub smtp_url: Url,
+    pub smtp_url: String,
     /// Sender of all email, such as "Squadwell <no-reply@example.com>".
     #[arg(long, env)]
     pub mail_from: Mailbox,

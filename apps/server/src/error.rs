@@ -1,5 +1,5 @@
-use diesel::pg::sql_state::T_R_DEADLOCK_DETECTED;
-use diesel::result::{DatabaseErrorKind, Error as DieselError};
+use diesel::pg::sql_state;
+use diesel::result::{DatabaseErrorKind, Error as DieselError, SqlState};
 use diesel_async::pooled_connection::deadpool::PoolError;
 use serde::Serialize;
 use utoipa::ToSchema;
@@ -64,16 +64,30 @@ pub enum Conflict {
     EntryWindowClosed,
     #[error("an entry with a later capture time is stored")]
     EntrySuperseded,
+    #[error("the player has the maximum number of external entries on this date")]
+    ExternalEntryLimitReached,
+    #[error("the user has the maximum number of memberships")]
+    MembershipLimitReached,
+    #[error("the player's alerts of this date have the maximum number of notes")]
+    NoteLimitReached,
     #[error("the owner must transfer or delete the team instead of leaving it")]
     OwnerCannotLeave,
     #[error("the user has the maximum number of passkeys")]
     PasskeyLimitReached,
     #[error("the player is archived")]
     PlayerArchived,
+    #[error("the team would exceed the maximum number of players, archived and removed included")]
+    PlayerLimitReached,
     #[error("the purchase is bound to another account")]
     PurchaseInUse,
     #[error("the store does not confirm the receipt")]
     ReceiptNotValid,
+    #[error("the team would exceed the maximum number of sessions, deleted ones included")]
+    SessionLimitReached,
+    #[error("the team has the maximum number of staff and staff invites")]
+    StaffLimitReached,
+    #[error("the team has the maximum number of tags")]
+    TagLimitReached,
     #[error("the team is archived")]
     TeamArchived,
     #[error("the user must first delete or transfer each team that they own")]
@@ -89,29 +103,52 @@ impl AppError {
 impl From<DieselError> for AppError {
     fn from(error: DieselError) -> Self {
         use DatabaseErrorKind::{
-            ClosedConnection, ForeignKeyViolation, SerializationFailure, UnableToSendCommand,
-            UniqueViolation,
+            ForeignKeyViolation, SerializationFailure, UnableToSendCommand, UniqueViolation,
+        };
+        let sql_state = match &error {
+            DieselError::DatabaseError(_, info) => info.sqlstate(),
+            _ => None,
         };
         match error {
             DieselError::NotFound => Self::NotFound,
+            DieselError::DatabaseError(UniqueViolation, _) => Conflict::AlreadyExists.into(),
             // Services check references first, so a violation means a concurrent deletion. The
             // deleted row can be incidental, such as a notification's recipient, so only a retry
             // shows whether the request is still valid.
             DieselError::DatabaseError(ForeignKeyViolation | SerializationFailure, _) => {
                 Self::TransactionConflict(error)
             }
-            DieselError::DatabaseError(_, ref info)
-                if info.sqlstate() == Some(T_R_DEADLOCK_DETECTED) =>
-            {
+            DieselError::DatabaseError(UnableToSendCommand, _)
+            | DieselError::BrokenTransactionManager
+            | DieselError::RollbackErrorOnCommit { .. } => Self::DatabaseUnavailable(error.into()),
+            _ if sql_state == Some(sql_state::T_R_DEADLOCK_DETECTED) => {
                 Self::TransactionConflict(error)
             }
-            DieselError::DatabaseError(UniqueViolation, _) => Conflict::AlreadyExists.into(),
-            DieselError::DatabaseError(ClosedConnection | UnableToSendCommand, _) => {
+            _ if sql_state.is_some_and(is_database_outage) => {
                 Self::DatabaseUnavailable(error.into())
             }
             _ => Self::Internal(error.into()),
         }
     }
+}
+
+/// Whether `state` reports a condition of the database server rather than a fault in the query.
+fn is_database_outage(state: SqlState) -> bool {
+    let outage_classes = [
+        sql_state::CONNECTION_EXCEPTION.class(),
+        sql_state::INSUFFICIENT_RESOURCES.class(),
+        // Includes shutdown, crash recovery, a terminated backend and `statement_timeout`.
+        sql_state::OPERATOR_INTERVENTION.class(),
+        sql_state::SYSTEM_ERROR.class(),
+    ];
+    let outage_states = [
+        sql_state::IDLE_IN_TRANSACTION_SESSION_TIMEOUT,
+        sql_state::LOCK_NOT_AVAILABLE,
+        // After a failover, the former primary is read-only.
+        sql_state::READ_ONLY_SQL_TRANSACTION,
+        sql_state::TRANSACTION_TIMEOUT,
+    ];
+    outage_classes.contains(&state.class()) || outage_states.contains(&state)
 }
 
 impl From<PoolError> for AppError {

@@ -50,16 +50,18 @@ async fn serve_api(config: ServerConfig) -> anyhow::Result<()> {
     let log_filter = EnvFilter::try_new(&config.log_filter).context("LOG_FILTER is invalid")?;
     tracing_subscriber::fmt().json().with_env_filter(log_filter).init();
 
+    let auth_secret = config.auth_secret.parse().context("AUTH_SECRET is invalid")?;
+    let smtp_url = config.smtp_url.parse().context("SMTP_URL is invalid")?;
     let connector = Connector::new(&config.database.database_url)?;
     let state = AppState {
         pool: connector.create_pool(config.database_pool_size)?,
         clock: Arc::new(SystemClock),
-        mailer: Arc::new(SmtpMailer::new(&config.smtp_url, config.mail_from)?),
+        mailer: Arc::new(SmtpMailer::new(&smtp_url, config.mail_from)?),
         media_store: Arc::new(DiskMediaStore::open(&config.media_directory)?),
         push_sender: Arc::new(SocketPushSender),
         live_hub: LiveHub::start(connector.clone()),
         receipt_verifier: Arc::new(RejectingReceiptVerifier),
-        auth_secret: config.auth_secret,
+        auth_secret,
         webauthn: configure_webauthn(&config.public_url, &config.app_identity)?.build()?,
         public_url: config.public_url,
         app_identity: config.app_identity,

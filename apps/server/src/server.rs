@@ -44,15 +44,32 @@ pub fn create_app(
         )
 }
 
-/// On SIGTERM the server stops accepting connections and lets running requests finish.
+/// On SIGTERM the server stops accepting connections, closes its WebSockets and lets running
+/// requests finish.
 pub fn start_server(
     listener: TcpListener,
     state: AppState,
     limiter: RequestLimiter,
 ) -> io::Result<Server> {
+    #[cfg(unix)]
+    close_sockets_on_sigterm(&state)?;
     let (state, limiter) = (web::Data::new(state), web::Data::new(limiter));
     Ok(HttpServer::new(move || create_app(state.clone(), limiter.clone()))
         .shutdown_timeout(SHUTDOWN_TIMEOUT_SECONDS)
         .listen(listener)?
         .run())
+}
+
+/// Actix waits for every open connection, and a WebSocket never ends by itself.
+#[cfg(unix)]
+fn close_sockets_on_sigterm(state: &AppState) -> io::Result<()> {
+    use tokio::signal::unix::{SignalKind, signal};
+
+    let mut sigterm = signal(SignalKind::terminate())?;
+    let live_hub = state.live_hub.clone();
+    tokio::spawn(async move {
+        sigterm.recv().await;
+        live_hub.begin_shutdown();
+    });
+    Ok(())
 }

@@ -19,6 +19,19 @@ pub async fn find_invite_for_update(
         .optional()
 }
 
+pub async fn lock_valid_player_invites(
+    connection: &mut Connection,
+    team_id: Uuid,
+    now: Timestamp,
+) -> QueryResult<Vec<Membership>> {
+    Membership::query()
+        .filter(memberships::team_id.eq(team_id).and(memberships::role.eq(Role::Player)))
+        .filter(memberships::invite_expires_at.gt(now))
+        .for_update()
+        .load(connection)
+        .await
+}
+
 pub async fn activate_membership(
     connection: &mut Connection,
     membership_id: Uuid,

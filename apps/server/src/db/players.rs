@@ -44,6 +44,15 @@ pub async fn lock_player(connection: &mut Connection, player_id: Uuid) -> QueryR
     Player::query().find(player_id).for_no_key_update().get_result(connection).await
 }
 
+/// Like `lock_player`. A removed player is `NotFound`, because only reports still show them.
+pub async fn lock_roster_player(
+    connection: &mut Connection,
+    player_id: Uuid,
+) -> QueryResult<Player> {
+    let query = Player::query().find(player_id).filter(players::removed_at.is_null());
+    query.for_no_key_update().get_result(connection).await
+}
+
 /// Inserts an active player.
 pub async fn insert_player(connection: &mut Connection, player: &Player) -> QueryResult<()> {
     diesel::insert_into(players::table).values(player).execute(connection).await?;
@@ -124,6 +133,19 @@ async fn open_active_period(
         .execute(connection)
         .await?;
     Ok(())
+}
+
+/// Includes archived and removed players.
+pub async fn count_team_players(connection: &mut Connection, team_id: Uuid) -> QueryResult<i64> {
+    players::table.filter(players::team_id.eq(team_id)).count().get_result(connection).await
+}
+
+pub async fn count_active_players(connection: &mut Connection, team_id: Uuid) -> QueryResult<i64> {
+    players::table
+        .filter(players::team_id.eq(team_id).and(players::archived_at.is_null()))
+        .count()
+        .get_result(connection)
+        .await
 }
 
 /// Includes archived and removed players.

@@ -1,5 +1,5 @@
 use super::prelude::*;
-use super::schema::{players, purchases, subscriptions, teams};
+use super::schema::{purchases, subscriptions, teams};
 use crate::domain::plan::{Plan, SubscriptionStatus};
 
 /// A user without a row is on the Free plan.
@@ -60,14 +60,6 @@ pub async fn list_unarchived_team_ids(
         .filter(teams::owner_id.eq(owner_id).and(teams::archived_at.is_null()))
         .select(teams::id)
         .load(connection)
-        .await
-}
-
-pub async fn count_active_players(connection: &mut Connection, team_id: Uuid) -> QueryResult<i64> {
-    players::table
-        .filter(players::team_id.eq(team_id).and(players::archived_at.is_null()))
-        .count()
-        .get_result(connection)
         .await
 }
 

@@ -1,6 +1,7 @@
 use super::prelude::*;
-use super::schema::users;
+use super::schema::{memberships, users};
 use crate::domain::email_address::EmailAddress;
+use crate::domain::membership::MembershipStatus;
 
 const MAX_DISPLAY_NAME_LENGTH: usize = 60;
 
@@ -60,6 +61,18 @@ pub async fn set_display_name(
     diesel::update(users::table.find(user_id))
         .set(users::display_name.eq(display_name))
         .returning(User::as_returning())
+        .get_result(connection)
+        .await
+}
+
+pub async fn count_active_memberships(
+    connection: &mut Connection,
+    user_id: Uuid,
+) -> QueryResult<i64> {
+    memberships::table
+        .filter(memberships::user_id.eq(user_id))
+        .filter(memberships::status.eq(MembershipStatus::Active))
+        .count()
         .get_result(connection)
         .await
 }

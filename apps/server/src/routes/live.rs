@@ -63,6 +63,10 @@ impl Actor for LiveSocket {
                 close_socket(context, CloseCode::Policy);
             }));
         context.run_interval(HEARTBEAT_INTERVAL, Self::send_heartbeat);
+
+        let state = self.state.clone();
+        let shutdown = async move { state.live_hub.wait_for_shutdown().await }.into_actor(self);
+        context.spawn(shutdown.map(|(), _, context| close_socket(context, CloseCode::Restart)));
     }
 }
 

@@ -3,6 +3,7 @@ use serde_json::Value;
 use uuid::Uuid;
 
 use super::access::{Caller, list_accessible_teams};
+use super::invites::rotate_player_invites;
 use super::media::{StoredImage, delete_detached_files, read_stored_image};
 use super::players::deactivate_player;
 use super::tags::assign_tags;
@@ -57,6 +58,11 @@ pub async fn delete_account(state: &AppState, caller: Caller) -> AppResult<()> {
             let user = db::users::lock_user(connection, caller.user_id).await?;
             if db::account::owns_any_team(connection, user.id).await? {
                 return Err(Conflict::UserOwnsTeam.into());
+            }
+            for access in list_accessible_teams(connection, caller).await? {
+                if access.is_staff() {
+                    rotate_player_invites(connection, access.team.id, caller.now).await?;
+                }
             }
             let player_ids = db::account::list_own_player_ids(connection, user.id).await?;
             for player_id in &player_ids {

@@ -12,7 +12,7 @@ use crate::db::connection::Connection;
 use crate::db::events::{Audience, Topic, publish_event};
 use crate::domain::alert::{AlertNoteText, MAX_NOTE_COUNT};
 use crate::domain::membership::Role;
-use crate::error::{AppError, AppResult, Conflict};
+use crate::error::{AppResult, Conflict};
 
 pub struct NewAlertNote {
     pub id: Uuid,
@@ -36,8 +36,7 @@ pub async fn add_note(
     let notes =
         db::alert_notes::list_notes_of_date(connection, alert.player_id, alert.date).await?;
     if notes.len() >= MAX_NOTE_COUNT {
-        let reason = format!("an alert has at most {MAX_NOTE_COUNT} notes");
-        return Err(AppError::invalid_input("text", reason));
+        return Err(Conflict::NoteLimitReached.into());
     }
     let note = AlertNote {
         id: note.id,

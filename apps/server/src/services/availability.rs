@@ -5,7 +5,6 @@ use jiff::civil::Date;
 use uuid::Uuid;
 
 use super::access::{Caller, Permission, authorize_player};
-use super::players::lock_roster_player;
 use crate::db;
 use crate::db::availability::AvailabilityPeriod;
 use crate::db::connection::Connection;
@@ -35,7 +34,7 @@ pub async fn set_availability(
                 authorize_player(connection, caller, player_id, Permission::Write(Role::Staff))
                     .await?;
             let team_id = access.team.id;
-            if !lock_roster_player(connection, player_id).await?.is_active() {
+            if !db::players::lock_roster_player(connection, player_id).await?.is_active() {
                 return Err(Conflict::PlayerArchived.into());
             }
             let current_period =

@@ -9,7 +9,6 @@ use uuid::Uuid;
 
 use super::access::{Caller, Permission, TeamAccess, authorize_player};
 use super::load::propagate_load_changes;
-use super::players::lock_roster_player;
 use crate::db;
 use crate::db::connection::Connection;
 use crate::db::rpe_entries::RpeEntry;
@@ -95,7 +94,7 @@ async fn lock_target(
     let ExternalEntryTarget { player_id, entry_id, captured_at } = target;
     let (access, _) =
         authorize_player(connection, caller, player_id, Permission::Write(Role::Player)).await?;
-    let player = lock_roster_player(connection, player_id).await?;
+    let player = db::players::lock_roster_player(connection, player_id).await?;
     if player.was_archived_by(captured_at) {
         return Err(Conflict::PlayerArchived.into());
     }
@@ -133,8 +132,7 @@ async fn check_daily_limit(
             .filter(|row| row.entry.external_activity.is_some() && row.entry.id != target.entry_id)
             .count();
     if other_entry_count >= MAX_DAILY_EXTERNAL_ENTRY_COUNT {
-        let reason = format!("must have at most {MAX_DAILY_EXTERNAL_ENTRY_COUNT} external entries");
-        return Err(AppError::invalid_input("date", reason));
+        return Err(Conflict::ExternalEntryLimitReached.into());
     }
     Ok(())
 }

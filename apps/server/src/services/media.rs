@@ -7,7 +7,6 @@ use tokio::task::spawn_blocking;
 use uuid::Uuid;
 
 use super::access::{Caller, Permission, authorize_player, authorize_team};
-use super::players::lock_roster_player;
 use super::rate_limit::RateLimit;
 use crate::db;
 use crate::db::connection::Connection;
@@ -60,7 +59,7 @@ pub async fn upload_image(
         .transaction(async |connection| {
             let team_id = authorize_change(connection, caller, owner, Permission::Write).await?;
             if let ImageOwner::Player(player_id) = owner {
-                lock_roster_player(connection, player_id).await?;
+                db::players::lock_roster_player(connection, player_id).await?;
             }
             db::media::replace_image(connection, owner, file.id).await?;
             publish_change(connection, team_id, owner).await

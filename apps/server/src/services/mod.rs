@@ -9,6 +9,7 @@ pub mod availability;
 pub mod external_training;
 pub mod imports;
 pub mod invites;
+pub mod limits;
 pub mod load;
 pub mod load_projection;
 pub mod media;

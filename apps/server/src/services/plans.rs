@@ -36,7 +36,7 @@ pub async fn get_remaining_player_capacity(
 ) -> AppResult<usize> {
     let team = db::teams::find_team(connection, team_id).await?.ok_or(AppError::NotFound)?;
     let limits = get_effective_plan(connection, team.owner_id).await?.get_limits();
-    let player_count = db::subscriptions::count_active_players(connection, team_id).await?;
+    let player_count = db::players::count_active_players(connection, team_id).await?;
     Ok(usize::try_from(i64::from(limits.max_player_count) - player_count).unwrap_or(0))
 }
 

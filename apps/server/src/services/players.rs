@@ -5,6 +5,7 @@ use uuid::Uuid;
 
 use super::access::{Caller, Permission, authorize_player, lock_and_authorize_team};
 use super::invites::{change_invited_email, insert_invite};
+use super::limits::check_player_limit;
 use super::load::propagate_load_changes;
 use super::plans::require_player_capacity;
 use super::tags::assign_tags;
@@ -47,6 +48,7 @@ pub async fn add_player(
                 None => {}
             }
             require_player_capacity(connection, team_id, 1).await?;
+            check_player_limit(connection, team_id, 1).await?;
             let player =
                 insert_invited_player(connection, team_id, player_id, details, caller.now).await?;
             publish_event(connection, team_id, Topic::Players, Audience::Staff).await?;
@@ -93,7 +95,7 @@ pub async fn update_player(
                 authorize_player(connection, caller, player_id, Permission::Write(Role::Staff))
                     .await?;
             check_birth_date(details.birth_date, access.today)?;
-            lock_roster_player(connection, player_id).await?;
+            db::players::lock_roster_player(connection, player_id).await?;
             let position = details.position.and_then(PlayerPosition::into_non_empty);
             let player = db::players::update_player_details(
                 connection,
@@ -121,7 +123,7 @@ pub async fn archive_player(
         .transaction(async |connection| {
             authorize_player(connection, caller, player_id, Permission::Administer(Role::Staff))
                 .await?;
-            let player = lock_roster_player(connection, player_id).await?;
+            let player = db::players::lock_roster_player(connection, player_id).await?;
             deactivate_player(connection, &player, caller.now).await
         })
         .await
@@ -158,7 +160,7 @@ pub async fn restore_player(
                 authorize_player(connection, caller, player_id, Permission::Write(Role::Staff))
                     .await?;
             db::teams::lock_team(connection, access.team.id).await?;
-            let player = lock_roster_player(connection, player_id).await?;
+            let player = db::players::lock_roster_player(connection, player_id).await?;
             if player.is_active() {
                 return Ok(());
             }
@@ -170,15 +172,6 @@ pub async fn restore_player(
             publish_player_change(connection, &player).await
         })
         .await
-}
-
-/// Locks the player. A removed player is `NotFound`, because only reports still show them.
-pub async fn lock_roster_player(connection: &mut Connection, player_id: Uuid) -> AppResult<Player> {
-    let player = db::players::lock_player(connection, player_id).await?;
-    if player.removed_at.is_some() {
-        return Err(AppError::NotFound);
-    }
-    Ok(player)
 }
 
 fn check_birth_date(birth_date: Option<Date>, today: Date) -> AppResult<()> {

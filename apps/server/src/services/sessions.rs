@@ -5,7 +5,8 @@ use std::collections::BTreeSet;
 use jiff::Timestamp;
 use uuid::Uuid;
 
-use super::access::{Caller, Permission, TeamAccess, authorize_session, authorize_team};
+use super::access::{Caller, Permission, TeamAccess, authorize_session, lock_and_authorize_team};
+use super::limits::check_session_limit;
 use super::load::propagate_load_changes;
 use super::notifications::sessions::{
     notify_sessions_cancelled, notify_sessions_moved, schedule_reminders,
@@ -49,7 +50,7 @@ pub async fn create_sessions(
     details: SessionDetails,
     repeat: Option<WeeklyRepeat>,
 ) -> AppResult<TeamAccess> {
-    let access = authorize_team(connection, caller, team_id, WRITE_PERMISSION).await?;
+    let access = lock_and_authorize_team(connection, caller, team_id, WRITE_PERMISSION).await?;
     let player_ids = resolve_selection(connection, team_id, &details, &[]).await?;
 
     let first_session = Session {
@@ -72,6 +73,7 @@ pub async fn create_sessions(
         deleted_at: None,
     };
     let sessions = list_occurrences(&access.team, first_session, repeat)?;
+    check_session_limit(connection, team_id, sessions.len()).await?;
     db::sessions::insert_sessions(connection, &sessions).await?;
     db::sessions::replace_assignments(connection, &list_ids(&sessions), &player_ids).await?;
     schedule_reminders(connection, &sessions).await?;
@@ -88,11 +90,9 @@ pub async fn update_sessions(
     details: SessionDetails,
     scope: SeriesScope,
 ) -> AppResult<TeamAccess> {
-    let (access, session, old_sessions) = lock_scope(connection, caller, session_id, scope).await?;
+    let (access, session, old_sessions) =
+        lock_scope(connection, caller, session_id, scope, details.captured_at).await?;
     let team = &access.team;
-    if session.captured_at > details.captured_at {
-        return Err(Conflict::EntrySuperseded.into());
-    }
     let old_player_ids = db::sessions::list_selected_player_ids(connection, &[session_id]).await?;
     let player_ids = resolve_selection(connection, team.id, &details, &old_player_ids).await?;
     let is_reassigned = player_ids != old_player_ids || details.all_players != session.all_players;
@@ -134,20 +134,24 @@ pub async fn delete_sessions(
     caller: Caller,
     session_id: Uuid,
     scope: SeriesScope,
+    captured_at: Timestamp,
 ) -> AppResult<TeamAccess> {
-    let (access, _, sessions) = lock_scope(connection, caller, session_id, scope).await?;
+    let (access, _, sessions) =
+        lock_scope(connection, caller, session_id, scope, captured_at).await?;
     publish_session_change(connection, access.team.id, &sessions).await?;
     notify_sessions_cancelled(connection, &access.team, &sessions, caller.now).await?;
     db::sessions::mark_sessions_deleted(connection, &list_ids(&sessions), caller.now).await?;
     Ok(access)
 }
 
-/// Returns the session, and all the sessions in `scope`, which start with it.
+/// Returns the session, and the sessions in `scope`, which start with it. A write that was captured
+/// after `captured_at` stays: it fails the operation for this session, and omits a following one.
 async fn lock_scope(
     connection: &mut Connection,
     caller: Caller,
     session_id: Uuid,
     scope: SeriesScope,
+    captured_at: Timestamp,
 ) -> AppResult<(TeamAccess, Session, Vec<Session>)> {
     let access = authorize_session(connection, caller, session_id, WRITE_PERMISSION).await?;
     // Two edits of one series would otherwise lock its sessions in different orders.
@@ -156,9 +160,13 @@ async fn lock_scope(
     if session.deleted_at.is_some() {
         return Err(AppError::NotFound);
     }
+    if session.captured_at > captured_at {
+        return Err(Conflict::EntrySuperseded.into());
+    }
     let mut sessions = vec![session.clone()];
     if scope == SeriesScope::ThisAndFollowing {
         sessions.extend(db::sessions::lock_following_sessions(connection, &session).await?);
+        sessions.retain(|session| session.captured_at <= captured_at);
     }
     Ok((access, session, sessions))
 }

@@ -1,13 +1,15 @@
 //! Ends memberships and transfers ownership.
 
 use diesel_async::AsyncConnection;
+use jiff::Timestamp;
 use uuid::Uuid;
 
 use super::access::{
     Caller, Permission, authorize_player, authorize_staff_resource, lock_and_authorize_team,
 };
+use super::invites::rotate_player_invites;
 use super::plans::require_team_capacity;
-use super::players::{deactivate_player, lock_roster_player};
+use super::players::deactivate_player;
 
 use crate::db;
 use crate::db::connection::Connection;
@@ -37,7 +39,7 @@ pub async fn remove_staff_member(
             if access.membership.id == membership.id {
                 return Err(Conflict::OwnerCannotLeave.into());
             }
-            end_membership(connection, &membership).await
+            end_membership(connection, &membership, caller.now).await
         })
         .await
 }
@@ -55,7 +57,8 @@ pub async fn leave_team(
             if access.membership.role == Role::Owner {
                 return Err(Conflict::OwnerCannotLeave.into());
             }
-            end_membership(connection, &access.membership).await
+            db::account::mark_membership_left(connection, access.membership.id).await?;
+            end_membership(connection, &access.membership, caller.now).await
         })
         .await
 }
@@ -70,11 +73,11 @@ pub async fn remove_player(
         .transaction(async |connection| {
             authorize_player(connection, caller, player_id, Permission::Administer(Role::Staff))
                 .await?;
-            let player = lock_roster_player(connection, player_id).await?;
+            let player = db::players::lock_roster_player(connection, player_id).await?;
             deactivate_player(connection, &player, caller.now).await?;
             db::players::mark_player_removed(connection, player_id, caller.now).await?;
             match db::memberships::find_current_player_membership(connection, player_id).await? {
-                Some(membership) => end_membership(connection, &membership).await,
+                Some(membership) => end_membership(connection, &membership, caller.now).await,
                 None => {
                     publish_event(connection, player.team_id, Topic::Players, Audience::Staff).await
                 }
@@ -94,7 +97,7 @@ pub async fn disconnect_player_account(
         .transaction(async |connection| {
             authorize_player(connection, caller, player_id, Permission::Administer(Role::Staff))
                 .await?;
-            let player = lock_roster_player(connection, player_id).await?;
+            let player = db::players::lock_roster_player(connection, player_id).await?;
             db::memberships::delete_active_player_membership(connection, player_id).await?;
             publish_event(connection, player.team_id, Topic::Players, Audience::Staff).await
         })
@@ -141,7 +144,14 @@ fn attribute_limit_to_new_owner(error: AppError) -> AppError {
     }
 }
 
-async fn end_membership(connection: &mut Connection, membership: &Membership) -> AppResult<()> {
+async fn end_membership(
+    connection: &mut Connection,
+    membership: &Membership,
+    now: Timestamp,
+) -> AppResult<()> {
+    if membership.role.is_staff() && membership.status == MembershipStatus::Active {
+        rotate_player_invites(connection, membership.team_id, now).await?;
+    }
     db::memberships::end_membership(connection, membership.id).await?;
     let audience = Audience::StaffAndPlayers(membership.player_id.into_iter().collect());
     publish_event(connection, membership.team_id, Topic::Memberships, audience).await

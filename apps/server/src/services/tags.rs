@@ -8,7 +8,7 @@ use crate::db::events::{Audience, Topic, publish_event};
 use crate::db::tags::Tag;
 use crate::domain::membership::Role;
 use crate::domain::tag::{MAX_TAGS_PER_TEAM, TagColor, TagLabel};
-use crate::error::{AppError, AppResult};
+use crate::error::{AppError, AppResult, Conflict};
 
 pub struct NewTag {
     pub id: Uuid,
@@ -32,8 +32,7 @@ pub async fn create_tag(
                 return Ok(tag.clone());
             }
             if team_tags.len() >= MAX_TAGS_PER_TEAM {
-                let reason = format!("a team has at most {MAX_TAGS_PER_TEAM} tags");
-                return Err(AppError::invalid_input("label", reason));
+                return Err(Conflict::TagLimitReached.into());
             }
             let tag = Tag {
                 id: new_tag.id,

@@ -2,6 +2,7 @@ use diesel_async::AsyncConnection;
 use uuid::Uuid;
 
 use super::access::{Caller, Permission, TeamAccess, authorize_team};
+use super::limits::check_membership_limit;
 use super::plans::require_team_capacity;
 use crate::db;
 use crate::db::connection::Connection;
@@ -44,6 +45,7 @@ async fn insert_team_with_owner(
     new_team: NewTeam,
 ) -> AppResult<()> {
     require_team_capacity(connection, caller.user_id, new_team.id).await?;
+    check_membership_limit(connection, caller.user_id).await?;
     let team = Team {
         id: new_team.id,
         owner_id: caller.user_id,

@@ -296,23 +296,77 @@ async fn former_player_is_not_expected_to_submit() {
 }
 
 #[actix_web::test]
-async fn deletion_keeps_a_player_that_another_account_has_joined_as() {
-    let team = spawn_app().await.create_team().await;
-    let player = team.add_joined_player(NAME).await;
-    player.client.post(&team.format_path("leave"), json!({})).await.expect_success();
-    let invite = team.owner.post(&player.format_path("invite"), json!({})).await.expect_success();
-    let successor = team.app.create_user().await;
-    successor.redeem_invite(&get_string(&invite, "inviteCode")).await.expect_success();
-
-    player.client.delete("/me").await.expect_success();
-
-    let home = successor.get(&player.format_path("home")).await.expect_success();
-    assert_eq!(home["player"]["name"], NAME);
-}
-
-#[actix_web::test]
 async fn owner_of_a_team_cannot_delete_their_account() {
     let team = spawn_app().await.create_team().await;
 
     team.owner.delete("/me").await.assert_error(409, "userOwnsTeam");
+}
+
+async fn get_player_name(team: &TestTeam, player: &TestPlayer) -> Value {
+    team.owner.get(&player.format_path("profile")).await.expect_success()["player"]["name"].take()
+}
+
+/// Has a new user redeem a new code of `player`, and returns that user's view of the player.
+async fn join_with_new_account(team: &TestTeam, player: &TestPlayer) -> TestPlayer {
+    let invite = team.owner.post(&player.format_path("invite"), json!({})).await.expect_success();
+    let (client, invite_code) = (team.app.create_user().await, get_string(&invite, "inviteCode"));
+    client.redeem_invite(&invite_code).await.expect_success();
+    TestPlayer { app: team.app.clone(), id: player.id.clone(), invite_code, client }
+}
+
+#[actix_web::test]
+async fn deletion_keeps_a_player_that_another_account_has_joined_as() {
+    let (team, player) = create_player_with_history().await;
+    player.client.post(&team.format_path("leave"), json!({})).await.expect_success();
+    join_with_new_account(&team, &player).await;
+
+    player.client.delete("/me").await.expect_success();
+
+    assert_eq!(get_player_name(&team, &player).await, NAME);
+}
+
+#[actix_web::test]
+async fn deletion_keeps_a_player_whose_later_account_has_left_too() {
+    let (team, player) = create_player_with_history().await;
+    player.client.post(&team.format_path("leave"), json!({})).await.expect_success();
+    let successor = join_with_new_account(&team, &player).await;
+    successor.submit_wellness([4; 5]).await;
+    successor.client.post(&team.format_path("leave"), json!({})).await.expect_success();
+
+    player.client.delete("/me").await.expect_success();
+
+    assert_eq!(get_player_name(&team, &player).await, NAME);
+}
+
+#[actix_web::test]
+async fn deletion_keeps_a_player_that_the_account_left_without_an_entry() {
+    let team = spawn_app().await.create_team().await;
+    let player = team.add_joined_player(NAME).await;
+    player.put_wellness(&team.owner, "2027-01-15", [4; 5]).await.expect_success();
+    player.client.post(&team.format_path("leave"), json!({})).await.expect_success();
+
+    player.client.delete("/me").await.expect_success();
+
+    assert_eq!(get_player_name(&team, &player).await, NAME);
+}
+
+#[actix_web::test]
+async fn deletion_erases_a_player_who_left_after_an_entry() {
+    let (team, player) = create_player_with_history().await;
+    player.client.post(&team.format_path("leave"), json!({})).await.expect_success();
+
+    player.client.delete("/me").await.expect_success();
+
+    assert_eq!(get_player_name(&team, &player).await, "Former player");
+}
+
+#[actix_web::test]
+async fn deletion_erases_a_player_whom_staff_removed() {
+    let team = spawn_app().await.create_team().await;
+    let player = team.add_joined_player(NAME).await;
+    team.owner.delete(&format!("/players/{}", player.id)).await.expect_success();
+
+    player.client.delete("/me").await.expect_success();
+
+    assert_eq!(get_player_name(&team, &player).await, "Former player");
 }

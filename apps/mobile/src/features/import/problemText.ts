@@ -47,6 +47,8 @@ function describeCause({ code, field, value }: Problem): string {
       return `${label} “${value}” isn't a whole number.`;
     case 'outOfRange':
       return `${label} “${value}” is outside ${(field && RANGES[field]) ?? 'its scale'}.`;
+    case 'tooManySessions':
+      return `${value} already has 20 imported sessions that day.`;
     case 'tooManyTags':
       return `A team can have 50 tags, so “${value}” isn't added.`;
     case 'unclosedQuote':

@@ -42,7 +42,7 @@ export function useStaffMemberActions(member: Schemas['StaffMember']): SheetActi
   async function confirmRemoval(): Promise<void> {
     const isConfirmed = await confirm({
       title: `Remove ${displayName}?`,
-      message: `They lose access to ${team.name} at once. The sessions and forms they entered stay.`,
+      message: `They lose access to ${team.name} at once. The sessions and forms they entered stay. Players who haven't joined yet get new invite codes, which you'll need to share again.`,
       confirmLabel: 'Remove',
       destructive: true,
     });

@@ -15,7 +15,7 @@ export function LeaveTeamRow(): ReactNode {
     const consequence =
       role === 'player'
         ? "You lose access to your history, and the forms you've sent stay with the team."
-        : "You lose access to its players and sessions, and what you've entered stays.";
+        : "You lose access to its players and sessions, and what you've entered stays. Players who haven't joined yet get new invite codes, which the team needs to share again.";
     const isConfirmed = await confirm({
       title: `Leave ${team.name}?`,
       message: `${consequence} To come back, you need a new invite.`,

@@ -6,7 +6,7 @@ mod registry;
 use std::sync::Arc;
 
 use serde::Serialize;
-use tokio::sync::{Notify, mpsc};
+use tokio::sync::{Notify, SetOnce, mpsc};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -42,6 +42,7 @@ pub enum LiveMessage {
 pub struct LiveHub {
     subscribers: mpsc::Sender<Subscriber>,
     pushes_queued: Arc<Notify>,
+    shutdown: Arc<SetOnce<()>>,
 }
 
 impl LiveHub {
@@ -49,7 +50,7 @@ impl LiveHub {
         let (subscribers, new_subscribers) = mpsc::channel(SUBSCRIPTION_QUEUE_CAPACITY);
         let pushes_queued = Arc::new(Notify::new());
         tokio::spawn(listener::run_listener(connector, new_subscribers, pushes_queued.clone()));
-        Self { subscribers, pushes_queued }
+        Self { subscribers, pushes_queued, shutdown: Arc::default() }
     }
 
     /// Returns the user's messages, starting with `Ready`. The channel closes when the hub refuses
@@ -69,5 +70,14 @@ impl LiveHub {
     /// Returns when any process has queued a push since the previous call.
     pub async fn wait_for_queued_pushes(&self) {
         self.pushes_queued.notified().await;
+    }
+
+    /// Tells every socket of this process to close, also those that open later.
+    pub fn begin_shutdown(&self) {
+        self.shutdown.set(()).ok();
+    }
+
+    pub async fn wait_for_shutdown(&self) {
+        self.shutdown.wait().await;
     }
 }

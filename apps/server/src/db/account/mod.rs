@@ -5,7 +5,7 @@ use serde_json::Value;
 use super::prelude::*;
 use super::schema::{memberships, players, teams, wellness_entries};
 
-use crate::domain::membership::{MembershipStatus, Role};
+use crate::domain::membership::Role;
 use crate::domain::user::FORMER_PLAYER_NAME;
 use crate::domain::wellness::EntrySource;
 
@@ -29,24 +29,53 @@ pub async fn owns_any_team(connection: &mut Connection, user_id: Uuid) -> QueryR
     diesel::select(diesel::dsl::exists(owned_teams)).get_result(connection).await
 }
 
-/// Lists the players that the user is or was, except those that another account has since joined as.
+/// Records that the user, and not staff, ended the membership.
+pub async fn mark_membership_left(
+    connection: &mut Connection,
+    membership_id: Uuid,
+) -> QueryResult<usize> {
+    diesel::update(memberships::table.find(membership_id))
+        .set(memberships::has_left.eq(true))
+        .execute(connection)
+        .await
+}
+
+#[derive(QueryableByName)]
+struct PlayerIdRow {
+    #[diesel(sql_type = sql_types::Uuid)]
+    player_id: Uuid,
+}
+
+/// Lists the players whose latest account is the user, in ascending order. An account that left
+/// without submitting an entry does not count, because it may have redeemed another person's code.
 pub async fn list_own_player_ids(
     connection: &mut Connection,
     user_id: Uuid,
 ) -> QueryResult<Vec<Uuid>> {
-    let others = diesel::alias!(memberships as others);
-    let other_accounts = others
-        .filter(others.field(memberships::player_id).eq(memberships::player_id))
-        .filter(others.field(memberships::status).eq(MembershipStatus::Active))
-        .filter(others.field(memberships::user_id).ne(user_id));
-    memberships::table
-        .filter(memberships::user_id.eq(user_id).and(memberships::role.eq(Role::Player)))
-        .filter(diesel::dsl::not(diesel::dsl::exists(other_accounts)))
-        .select(memberships::player_id.assume_not_null())
-        .distinct()
-        .order(memberships::player_id)
-        .load(connection)
-        .await
+    let rows: Vec<PlayerIdRow> = prepare_sql(
+        "SELECT player_id FROM (
+             SELECT DISTINCT ON (player_id) player_id, user_id
+             FROM memberships
+             WHERE (team_id, player_id) IN (
+                     SELECT team_id, player_id FROM memberships WHERE user_id = $1
+                 )
+                 AND user_id IS NOT NULL
+                 AND (NOT has_left OR EXISTS (
+                     SELECT FROM wellness_entries
+                     WHERE player_id = memberships.player_id AND entered_by = memberships.user_id
+                     UNION ALL
+                     SELECT FROM rpe_entries
+                     WHERE player_id = memberships.player_id AND entered_by = memberships.user_id
+                 ))
+             ORDER BY player_id, created_at DESC, id DESC
+         ) AS latest_accounts
+         WHERE user_id = $1
+         ORDER BY player_id",
+    )
+    .bind::<sql_types::Uuid, _>(user_id)
+    .load(connection)
+    .await?;
+    Ok(rows.into_iter().map(|row| row.player_id).collect())
 }
 
 /// Takes an archived player off the roster, and erases the details that identify them.

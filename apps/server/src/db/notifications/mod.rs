@@ -3,6 +3,7 @@
 pub mod deliveries;
 pub mod recipients;
 pub mod schedules;
+mod team_rows;
 
 use serde::Serialize;
 

@@ -4,6 +4,7 @@ use std::collections::HashMap;
 
 use itertools::Itertools;
 
+use super::team_rows::collect_decodable_rows;
 use crate::db::prelude::*;
 use crate::db::schema::{memberships, sessions, teams};
 use crate::db::sessions::Session;
@@ -17,11 +18,12 @@ pub async fn load_writable_teams(
     connection: &mut Connection,
     team_ids: &[Uuid],
 ) -> QueryResult<HashMap<Uuid, Team>> {
-    let teams = Team::query()
+    let rows = Team::query()
         .filter(teams::id.eq_any(team_ids).and(teams::archived_at.is_null()))
         .filter(diesel::dsl::not(is_over_team_limit(teams::id)))
-        .load(connection)
+        .load_stream(connection)
         .await?;
+    let teams: Vec<Team> = collect_decodable_rows(rows).await?;
     Ok(teams.into_iter().map(|team| (team.id, team)).collect())
 }
 
@@ -103,7 +105,31 @@ pub async fn load_session_players(
     Ok(players.into_iter().into_group_map_by(|player| player.group_id))
 }
 
-/// Leaves out deleted sessions.
+#[derive(QueryableByName)]
+struct UserIdRow {
+    #[diesel(sql_type = sql_types::Uuid)]
+    user_id: Uuid,
+}
+
+/// Lists the users of the active players that any of the sessions covers, expected or not.
+pub async fn list_covered_user_ids(
+    connection: &mut Connection,
+    session_ids: &[Uuid],
+) -> QueryResult<Vec<Uuid>> {
+    let rows: Vec<UserIdRow> = prepare_sql(
+        "SELECT user_id FROM memberships
+         WHERE status <> 'removed' AND user_id IS NOT NULL AND player_id = ANY (ARRAY(
+             SELECT DISTINCT player_id FROM session_players
+             WHERE session_id = ANY ($1) AND is_player_active
+         ))",
+    )
+    .bind::<sql_types::Array<sql_types::Uuid>, _>(session_ids)
+    .load(connection)
+    .await?;
+    Ok(rows.into_iter().map(|row| row.user_id).collect())
+}
+
+/// Omits deleted sessions.
 pub async fn list_sessions_by_ids(
     connection: &mut Connection,
     session_ids: &[Uuid],

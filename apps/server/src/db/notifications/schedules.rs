@@ -2,6 +2,7 @@
 
 use diesel::upsert::excluded;
 
+use super::team_rows::collect_decodable_rows;
 use crate::db::prelude::*;
 use crate::db::schema::{
     completion_checks, scheduled_session_reminders, team_notification_schedules, teams,
@@ -26,7 +27,7 @@ pub async fn list_due_teams(
     limit: i64,
 ) -> QueryResult<Vec<(Team, Option<Timestamp>)>> {
     use team_notification_schedules::{last_run_at, next_run_at, team_id, time_zone};
-    teams::table
+    let rows = teams::table
         .left_join(team_notification_schedules::table)
         .filter(
             team_id
@@ -37,8 +38,9 @@ pub async fn list_due_teams(
         )
         .select((Team::as_select(), last_run_at.nullable()))
         .limit(limit)
-        .load(connection)
-        .await
+        .load_stream(connection)
+        .await?;
+    collect_decodable_rows(rows).await
 }
 
 pub async fn upsert_team_schedules(

@@ -63,6 +63,11 @@ pub async fn lock_following_sessions(
         .await
 }
 
+/// Includes deleted sessions.
+pub async fn count_team_sessions(connection: &mut Connection, team_id: Uuid) -> QueryResult<i64> {
+    sessions::table.filter(sessions::team_id.eq(team_id)).count().get_result(connection).await
+}
+
 pub async fn insert_sessions(connection: &mut Connection, rows: &[Session]) -> QueryResult<usize> {
     diesel::insert_into(sessions::table).values(rows).execute(connection).await
 }

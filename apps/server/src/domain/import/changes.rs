@@ -6,6 +6,7 @@ use itertools::Itertools;
 use jiff::civil::Date;
 use uuid::Uuid;
 
+use super::MAX_DAILY_RPE_ENTRY_COUNT;
 use super::players::{PlayerMatch, get_exact_key};
 use super::problems::{Problem, ProblemCode, ProblemList};
 use super::records::{Record, RecordValues, RosterValues, RpeValues, WellnessValues};
@@ -199,10 +200,19 @@ fn plan_rpe(
         })
         .filter(|(_, source)| *source != EntrySource::Import)
         .into_group_map();
+    let mut imported_counts = (stored.rpe_entries.iter())
+        .filter(|(_, _, source)| *source == EntrySource::Import)
+        .counts_by(|(player_id, values, _)| (*player_id, values.date));
     for row in new_rows {
-        match unmatched_app_entries.get_mut(&(row.player_id, row.values.date)).and_then(Vec::pop) {
-            Some(_) => problems.push(row.create_problem(ProblemCode::ConflictingSession)),
-            None => changes.rpe.push(Change { player_id: row.player_id, values: *row.values }),
+        let key = (row.player_id, row.values.date);
+        let imported_count = imported_counts.entry(key).or_default();
+        if unmatched_app_entries.get_mut(&key).and_then(Vec::pop).is_some() {
+            problems.push(row.create_problem(ProblemCode::ConflictingSession));
+        } else if *imported_count >= MAX_DAILY_RPE_ENTRY_COUNT {
+            problems.push(row.create_problem(ProblemCode::TooManySessions));
+        } else {
+            *imported_count += 1;
+            changes.rpe.push(Change { player_id: row.player_id, values: *row.values });
         }
     }
 }

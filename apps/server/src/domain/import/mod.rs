@@ -28,6 +28,8 @@ pub const MAX_COLUMN_COUNT: usize = 200;
 /// Limits both a workbook's decompressed parts and the cells that are held in memory.
 pub const MAX_EXPANDED_BYTES: usize = 128 * 1024 * 1024;
 pub const MAX_NAME_COUNT: usize = 500;
+/// Per player and date. Entries made in the app do not count.
+pub const MAX_DAILY_RPE_ENTRY_COUNT: usize = 20;
 
 #[derive(Debug, Clone, Copy, PartialEq, Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]

@@ -27,6 +27,8 @@ pub enum ProblemCode {
     NotANumber,
     NotAWholeNumber,
     OutOfRange,
+    /// The player has the maximum number of imported RPE entries on this date.
+    TooManySessions,
     TooManyTags,
     /// This row and all later ones are unreadable.
     UnclosedQuote,

@@ -105,8 +105,8 @@ async fn create_session(
     Ok(Json(session))
 }
 
-/// The following occurrences take only the fields that changed. When an edit with a later capture
-/// time is stored, it stays and the answer is `entrySuperseded`.
+/// The following occurrences take only the fields that changed. An edit with a later capture time
+/// stays: such a following occurrence is skipped, and for this one the answer is `entrySuperseded`.
 #[utoipa::path(
     params(ScopeQuery, QueuedWriteHeaders),
     request_body = SessionRequest,
@@ -135,6 +135,7 @@ async fn update_session(
     Ok(Json(session))
 }
 
+/// An occurrence that was edited after the capture time stays, as in an update.
 #[utoipa::path(
     params(ScopeQuery, QueuedWriteHeaders),
     responses((status = 204, description = "The sessions are deleted; their RPE entries stay"))
@@ -148,7 +149,9 @@ async fn delete_session(
 ) -> AppResult<HttpResponse> {
     write
         .run_once(&mut *state.pool.get().await?, async |connection| {
-            let access = delete_sessions(connection, write.caller, *id, query.scope).await?;
+            let access =
+                delete_sessions(connection, write.caller, *id, query.scope, write.captured_at())
+                    .await?;
             Ok(WriteOutcome { team_id: access.team.id, response: () })
         })
         .await?;

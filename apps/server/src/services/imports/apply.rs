@@ -16,6 +16,7 @@ use crate::domain::import::records::{RosterValues, RpeValues, WellnessValues};
 use crate::domain::wellness_alert::WriteKind;
 use crate::error::{AppError, AppResult};
 use crate::services::access::{Caller, TeamAccess};
+use crate::services::limits::check_player_limit;
 use crate::services::load::propagate_load_changes;
 use crate::services::plans::require_player_capacity;
 use crate::services::players::{PlayerDetails, insert_invited_player};
@@ -36,6 +37,7 @@ pub async fn apply_plan(
 
     let new_players = plan.list_new_players();
     require_player_capacity(connection, team_id, new_players.len()).await?;
+    check_player_limit(connection, team_id, new_players.len()).await?;
     for (player_id, entry) in &new_players {
         let details = PlayerDetails {
             name: entry.name.clone(),

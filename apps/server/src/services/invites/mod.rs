@@ -7,7 +7,7 @@ use uuid::Uuid;
 use super::access::{
     Caller, Permission, TeamAccess, authorize_player, authorize_team, lock_and_authorize_team,
 };
-use super::players::lock_roster_player;
+use super::limits::check_membership_limit;
 use super::rate_limit::RateLimit;
 use crate::db;
 use crate::db::connection::Connection;
@@ -56,7 +56,7 @@ pub async fn reissue_player_invite(
     connection
         .transaction(async |connection| {
             authorize_player(connection, caller, player_id, Permission::Write(Role::Staff)).await?;
-            let player = lock_roster_player(connection, player_id).await?;
+            let player = db::players::lock_roster_player(connection, player_id).await?;
             let current =
                 db::memberships::find_current_player_membership(connection, player_id).await?;
             if current.as_ref().is_some_and(|current| current.status == MembershipStatus::Active) {
@@ -94,6 +94,22 @@ pub async fn renew_player_invites(
             publish_event(connection, team_id, Topic::Players, Audience::Staff).await
         })
         .await
+}
+
+/// Replaces every valid player code of the team. Call it when a staff membership ends: staff see
+/// these codes, and each opens a player's history to any account.
+pub async fn rotate_player_invites(
+    connection: &mut Connection,
+    team_id: Uuid,
+    now: Timestamp,
+) -> AppResult<()> {
+    let players = db::players::lock_team_players(connection, team_id).await?;
+    for invite in db::invites::lock_valid_player_invites(connection, team_id, now).await? {
+        if let Some(player) = players.iter().find(|player| Some(player.id) == invite.player_id) {
+            replace_player_invite(connection, player, invite.invited_email.as_deref(), now).await?;
+        }
+    }
+    publish_event(connection, team_id, Topic::Players, Audience::Staff).await
 }
 
 /// Changes the address of a locked player's pending invite. A code that may have reached the
@@ -145,9 +161,7 @@ pub async fn invite_staff_member(
             db::invites::delete_staff_invite(connection, team_id, email.as_str()).await?;
             let staff = db::memberships::list_staff_memberships(connection, team_id).await?;
             if staff.len() >= MAX_STAFF_COUNT {
-                let reason =
-                    format!("a team has at most {MAX_STAFF_COUNT} staff and staff invites");
-                return Err(AppError::invalid_input("email", reason));
+                return Err(Conflict::StaffLimitReached.into());
             }
             publish_event(connection, team_id, Topic::Memberships, Audience::Staff).await?;
             insert_invite(connection, team_id, None, Some(email.as_str()), caller.now).await
@@ -177,6 +191,7 @@ pub async fn redeem_invite(
             let Some(invite) = find_redeemable_invite(connection, caller, code).await? else {
                 return Ok(None);
             };
+            check_membership_limit(connection, caller.user_id).await?;
             db::invites::activate_membership(connection, invite.id, caller.user_id).await?;
             let audience = Audience::StaffAndPlayers(invite.player_id.into_iter().collect());
             publish_event(connection, invite.team_id, Topic::Memberships, audience).await?;

@@ -11,7 +11,7 @@ use super::content::{
 use super::{address_missing_players, get_group};
 use crate::db::connection::Connection;
 use crate::db::notifications::recipients::{
-    ExpectedPlayer, list_sessions_by_ids, load_session_players, load_writable_teams,
+    list_covered_user_ids, list_sessions_by_ids, load_session_players, load_writable_teams,
 };
 use crate::db::notifications::schedules::{
     ScheduledReminder, replace_session_reminders, take_due_reminders,
@@ -104,7 +104,8 @@ pub async fn notify_sessions_cancelled(
     notify_session_change(connection, team, sessions, build_cancellation_notice, now).await
 }
 
-/// Expires the earlier notifications of `sessions`, and sends one notice for all that lie ahead.
+/// Expires the earlier notifications of `sessions`, and sends one notice for all that have not
+/// ended. A player who is out gets it too, because they can return before the session.
 async fn notify_session_change(
     connection: &mut Connection,
     team: &Team,
@@ -118,16 +119,14 @@ async fn notify_session_change(
     let session_ids = sessions.iter().map(|session| session.id).collect_vec();
     expire_session_notifications(connection, &session_ids, now).await?;
 
-    let upcoming_sessions =
-        sessions.iter().filter(|session| now < session.ends_at).cloned().collect_vec();
+    let upcoming_sessions = sessions.iter().filter(|session| now < session.ends_at).collect_vec();
     let Some((first_session, following_sessions)) = upcoming_sessions.split_first() else {
         return Ok(());
     };
-    let players_by_session = load_session_players(connection, &upcoming_sessions).await?;
-    let players = players_by_session.values().flatten();
+    let upcoming_ids = upcoming_sessions.iter().map(|session| session.id).collect_vec();
     let notice = NewNotification {
         content: build_notice(team, first_session, following_sessions.len()),
-        user_ids: players.filter_map(ExpectedPlayer::get_recipient_id).unique().collect(),
+        user_ids: list_covered_user_ids(connection, &upcoming_ids).await?,
     };
     record_notifications(connection, &[notice], now).await?;
     Ok(())

@@ -90,3 +90,26 @@ async fn import_evaluates_only_todays_ratio() {
     assert_eq!(pluck_field(&alerts, "date"), json!(["2027-01-15"]));
     assert_eq!(alerts[0]["value"], 2.0);
 }
+
+#[actix_web::test]
+async fn row_past_20_imported_entries_of_a_date_is_a_problem() {
+    let team = spawn_app().await.create_team().await;
+    team.import_file("rpe", create_file(&"Maya,2027-01-04,5,60\n".repeat(19))).await;
+
+    let rows = "Maya,2027-01-04,6,60\nMaya,2027-01-04,7,60\nMaya,2027-01-05,7,60";
+    let preview = team.preview_file("rpe", create_file(rows)).await;
+
+    assert_eq!(pluck_field(&preview["problems"], "code"), json!(["tooManySessions"]));
+    assert_eq!(get_counts(&preview["summary"]), [2, 0, 0, 1]);
+}
+
+#[actix_web::test]
+async fn imported_entries_at_their_limit_leave_room_for_the_players_own() {
+    let team = spawn_app().await.create_team().await;
+    let player = team.add_joined_player("Maya").await;
+    team.import_file("rpe", create_file(&"Maya,2027-01-15,1,1\n".repeat(20))).await;
+
+    log_session(&team, &player).await;
+
+    assert_eq!(get_load(&player, "2027-01-15").await, 650);
+}

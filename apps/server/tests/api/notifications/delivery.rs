@@ -110,3 +110,20 @@ async fn invalid_device_fields_are_refused() {
         user.post("/device-tokens", body).await.assert_invalid_field(field);
     }
 }
+
+#[actix_web::test]
+async fn team_with_unknown_time_zone_blocks_no_reminder_of_another_team() {
+    let app = spawn_app().await;
+    let (undecodable_team, team) = (app.create_team().await, app.create_team().await);
+    undecodable_team.add_player("Bea").await.submit_wellness(NORMAL_ITEMS).await;
+    undecodable_team.schedule_pressing(json!({})).await;
+    team.add_player_with_device("Maya").await;
+    team.schedule_pressing(json!({})).await;
+    let sql =
+        format!("UPDATE teams SET time_zone = 'Mars/Olympus' WHERE id = '{}'", undecodable_team.id);
+    app.database.execute_sql(&sql).await;
+
+    app.run_jobs_at("2027-01-15T16:30:00Z").await;
+
+    assert_eq!(app.list_push_titles("Maya", "").await, ["U18: Pressing", WELLNESS_REMINDER_TITLE]);
+}

@@ -233,3 +233,36 @@ async fn player_who_is_out_gets_no_session_or_rpe_reminder() {
     assert_eq!([reminder_counts, rpe_counts], [[0], [0]]);
     assert_eq!(team.app.list_push_titles("Bea", RPE_TITLE).await, [RPE_TITLE]);
 }
+
+#[actix_web::test]
+async fn player_who_is_out_is_told_of_a_move() {
+    let (team, maya, session_path) = arrange_session().await;
+    team.set_status(&maya, "out").await;
+
+    let body = build_session_body(json!({ "startsAt": "2027-01-15T19:00:00Z" }));
+    team.owner.put(&session_path, body).await.expect_success();
+
+    assert_eq!(maya.client.list_inbox("sessionMoved").await.len(), 1);
+}
+
+#[actix_web::test]
+async fn player_who_is_out_is_told_of_a_cancellation() {
+    let (team, maya, session_path) = arrange_session().await;
+    team.set_status(&maya, "out").await;
+
+    team.owner.delete(&session_path).await.expect_success();
+
+    assert_eq!(maya.client.list_inbox("sessionCancelled").await.len(), 1);
+}
+
+#[actix_web::test]
+async fn unassigned_player_is_not_told_of_a_cancellation() {
+    let (team, maya, _) = arrange_session().await;
+    let bea = team.add_player("Bea").await;
+    let session_path =
+        team.schedule_pressing(json!({ "allPlayers": false, "playerIds": [bea.id] })).await;
+
+    team.owner.delete(&session_path).await.expect_success();
+
+    assert_eq!(maya.client.list_inbox("sessionCancelled").await.len(), 0);
+}

@@ -47,3 +47,17 @@ async fn two_processes_start_together_on_empty_database() {
         assert_eq!(Client::new(&process.wait_for_url().await).get("/ready").await.status, 200);
     }
 }
+
+#[actix_web::test]
+async fn startup_error_omits_the_rejected_secret() {
+    for (name, value) in [
+        ("AUTH_SECRET", "hunter2"),
+        ("SMTP_URL", "smtps://user:hunter2@localhost:no-port"),
+        ("SMTP_URL", "imap://user:hunter2@localhost"),
+        ("DATABASE_URL", "postgres://user:hunter2@localhost:no-port/squadwell"),
+    ] {
+        let output = read_startup_error((name, value)).await;
+
+        assert!(output.contains(name) && !output.contains("hunter2"), "{output}");
+    }
+}

@@ -1,3 +1,4 @@
+use awc::ws::CloseCode;
 use diesel_async::{RunQueryDsl, SimpleAsyncConnection};
 
 use super::*;
@@ -25,5 +26,16 @@ async fn sigterm_lets_running_request_finish() {
     let (response, ()) = futures_util::join!(user.get("/me"), stop_server_then_unlock);
 
     assert_eq!(response.status, 200);
+    assert!(process.wait_for_exit().await.success());
+}
+
+#[actix_web::test]
+async fn sigterm_closes_sockets_with_the_restart_code() {
+    let (app, mut process, base_url) = spawn_binary(&[]).await;
+    let mut socket = connect_client(&app.create_user().await, &base_url).open_socket().await;
+
+    process.send_sigterm();
+
+    assert_eq!(socket.receive_close_code().await, Some(CloseCode::Restart));
     assert!(process.wait_for_exit().await.success());
 }

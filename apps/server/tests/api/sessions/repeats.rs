@@ -165,3 +165,44 @@ async fn move_that_takes_following_occurrence_past_2200_is_refused() {
 
     response.assert_invalid_field("startsAt");
 }
+
+/// Gives the third occurrence a new title. Returns a client whose writes were captured before that.
+async fn edit_third_occurrence_while_offline(team: &TestTeam) -> Client {
+    team.app.advance_minutes(10);
+    team.get_upcoming_session(2).await.edit(json!({ "title": "Later" })).await;
+    team.owner.with_header("X-Queue-Age-Ms", 60_000)
+}
+
+#[actix_web::test]
+async fn edit_of_following_occurrences_skips_one_with_a_later_edit() {
+    let team = create_team_with_series().await;
+    let offline_client = edit_third_occurrence_while_offline(&team).await;
+
+    let session = team.get_upcoming_session(0).await;
+    let fields = json!({ "title": "Earlier" });
+    session.put_fields(&offline_client, "thisAndFollowing", fields).await.expect_success();
+
+    let expected = json!(["Earlier", "Earlier", "Later", "Earlier"]);
+    assert_eq!(team.list_upcoming_values("title").await, expected);
+}
+
+#[actix_web::test]
+async fn deletion_of_following_occurrences_skips_one_with_a_later_edit() {
+    let team = create_team_with_series().await;
+    let offline_client = edit_third_occurrence_while_offline(&team).await;
+
+    let path = format!("{}?scope=thisAndFollowing", team.get_upcoming_session(0).await.path);
+    offline_client.delete(&path).await.expect_success();
+
+    assert_eq!(team.list_upcoming_values("title").await, json!(["Later"]));
+}
+
+#[actix_web::test]
+async fn deletion_captured_before_an_edit_of_its_session_is_superseded() {
+    let team = create_team_with_series().await;
+    let offline_client = edit_third_occurrence_while_offline(&team).await;
+
+    let response = offline_client.delete(&team.get_upcoming_session(2).await.path).await;
+
+    response.assert_error(409, "entrySuperseded");
+}

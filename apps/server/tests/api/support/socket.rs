@@ -2,7 +2,7 @@ use std::pin::Pin;
 use std::time::Duration;
 
 use awc::error::WsProtocolError;
-use awc::ws::{Frame, Message};
+use awc::ws::{CloseCode, Frame, Message};
 use futures_util::{Sink, SinkExt, Stream, StreamExt};
 use serde_json::{Value, json};
 
@@ -29,6 +29,16 @@ impl Socket {
     pub async fn receive_message(&mut self) -> Value {
         let message = tokio::time::timeout(RECEIVE_TIMEOUT, self.wait_for_message()).await;
         message.unwrap().unwrap_or(json!("closed"))
+    }
+
+    /// Skips other frames. Returns `None` when the connection ends without a close code.
+    pub async fn receive_close_code(&mut self) -> Option<CloseCode> {
+        loop {
+            let frame = tokio::time::timeout(RECEIVE_TIMEOUT, self.stream.next()).await.unwrap();
+            if let Frame::Close(reason) = frame?.ok()? {
+                return Some(reason?.code);
+            }
+        }
     }
 
     /// Returns the next message other than a heartbeat, or `None` when the socket closes.

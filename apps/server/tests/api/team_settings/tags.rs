@@ -40,3 +40,16 @@ async fn deleted_tag_is_taken_off_its_players() {
     let roster = team.owner.get(&team.format_path("roster")).await.expect_success();
     assert_eq!(pluck_field(&roster["players"], "tagIds"), json!([[]]));
 }
+
+#[actix_web::test]
+async fn team_has_at_most_50_tags() {
+    let team = spawn_app().await.create_team().await;
+    for index in 0..50 {
+        create_tag(&team, &format!("Tag {index}")).await;
+    }
+
+    let body = json!({ "id": Uuid::new_v4(), "label": "Rehab", "color": "#3CC8F0" });
+    let response = team.owner.post(&team.format_path("tags"), body).await;
+
+    response.assert_error(409, "tagLimitReached");
+}
