@@ -12,7 +12,7 @@ use crate::routes::http::request_context::track_request;
 use crate::routes::http::request_limiter::{RequestLimiter, limit_request_rate};
 use crate::state::AppState;
 
-/// The app gives up on a request after 15 s.
+/// Equals the app's request timeout.
 const SHUTDOWN_TIMEOUT_SECONDS: u64 = 15;
 
 /// Builds the API with its middleware.

@@ -7,7 +7,7 @@ use sql_types::{Array, Bool, Nullable, SmallInt, Text, Timestamptz};
 
 use super::prelude::*;
 use super::prepared_sql::PreparedSql;
-use super::schema::{players, rpe_entries, wellness_entries};
+use super::schema::{rpe_entries, wellness_entries};
 use super::teams::Team;
 use super::wellness_entries::WellnessEntry;
 use crate::domain::import::changes::{Change, StoredPlayer, StoredWellness};
@@ -20,15 +20,6 @@ pub struct ImportOrigin<'a> {
     pub team: &'a Team,
     pub user_id: Uuid,
     pub now: Timestamp,
-}
-
-pub async fn set_player_position(
-    connection: &mut Connection,
-    player_id: Uuid,
-    position: &str,
-) -> QueryResult<usize> {
-    let player = players::table.find(player_id);
-    diesel::update(player).set(players::position.eq(position)).execute(connection).await
 }
 
 #[derive(QueryableByName)]
@@ -86,7 +77,7 @@ pub async fn load_stored_wellness(
     Ok(entries.collect())
 }
 
-/// Leaves out absences.
+/// Omits absences.
 pub async fn load_stored_rpe(
     connection: &mut Connection,
     team_id: Uuid,
@@ -112,7 +103,7 @@ pub async fn load_stored_rpe(
 }
 
 /// Replaces only imported entries. The capture time is the start of the date, so that an entry
-/// which still waits in a player's outbox wins. Comments count as read.
+/// that is still in a player's outbox replaces it. Comments count as read.
 pub async fn upsert_wellness_entries(
     connection: &mut Connection,
     origin: ImportOrigin<'_>,

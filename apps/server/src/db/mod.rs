@@ -12,6 +12,7 @@ pub mod events;
 pub mod idempotency_records;
 pub mod imports;
 pub mod invites;
+pub mod listener;
 pub mod load;
 pub mod locks;
 pub mod media;
@@ -47,4 +48,11 @@ pub mod prelude {
 
     pub use super::connection::Connection;
     pub use super::prepared_sql::prepare_sql;
+
+    /// A row of a `prepare_sql` query that selects only `id`.
+    #[derive(QueryableByName)]
+    pub struct IdRow {
+        #[diesel(sql_type = sql_types::Uuid)]
+        pub id: Uuid,
+    }
 }

@@ -77,6 +77,15 @@ pub async fn update_player_details(
         .await
 }
 
+pub async fn set_player_position(
+    connection: &mut Connection,
+    player_id: Uuid,
+    position: &str,
+) -> QueryResult<usize> {
+    let player = players::table.find(player_id);
+    diesel::update(player).set(players::position.eq(position)).execute(connection).await
+}
+
 pub async fn archive_player(
     connection: &mut Connection,
     player_id: Uuid,

@@ -1,5 +1,5 @@
 use super::prelude::*;
-use super::schema::{purchases, subscriptions, teams};
+use super::schema::{purchases, subscriptions};
 use crate::domain::plan::{Plan, SubscriptionStatus};
 
 /// A user without a row is on the Free plan.
@@ -50,17 +50,6 @@ pub async fn find_subscription(
 extern "SQL" {
     /// Whether the team is read-only because its owner's older teams fill their plan.
     fn is_over_team_limit(team_id: sql_types::Uuid) -> sql_types::Bool;
-}
-
-pub async fn list_unarchived_team_ids(
-    connection: &mut Connection,
-    owner_id: Uuid,
-) -> QueryResult<Vec<Uuid>> {
-    teams::table
-        .filter(teams::owner_id.eq(owner_id).and(teams::archived_at.is_null()))
-        .select(teams::id)
-        .load(connection)
-        .await
 }
 
 /// Binds an unclaimed purchase to `user_id`. Returns the id of the user that it is bound to.

@@ -114,3 +114,14 @@ pub async fn delete_team(connection: &mut Connection, team_id: Uuid) -> QueryRes
         .await?;
     diesel::delete(teams::table.find(team_id)).execute(connection).await
 }
+
+pub async fn list_unarchived_team_ids(
+    connection: &mut Connection,
+    owner_id: Uuid,
+) -> QueryResult<Vec<Uuid>> {
+    teams::table
+        .filter(teams::owner_id.eq(owner_id).and(teams::archived_at.is_null()))
+        .select(teams::id)
+        .load(connection)
+        .await
+}

@@ -6,7 +6,7 @@ use image::codecs::jpeg::JpegEncoder;
 use image::{DynamicImage, ImageDecoder, ImageError, ImageFormat, ImageReader, Limits};
 
 pub const MAX_IMAGE_BYTES: usize = 300 * 1024;
-pub const MAX_IMAGE_DIMENSION: u32 = 1024;
+const MAX_IMAGE_DIMENSION: u32 = 1024;
 const JPEG_QUALITY: u8 = 80;
 
 #[derive(Debug, thiserror::Error)]

@@ -68,7 +68,7 @@ pub enum PlanLimit {
     Export,
     /// A write to a team beyond `max_team_count`, after a downgrade.
     ReadOnlyTeam,
-    /// A transfer to a user whose own plan has no room for the team.
+    /// A transfer to a user who has the `max_team_count` of their own plan.
     NewOwnerTeams,
 }
 

@@ -41,7 +41,7 @@ pub enum SessionType {
     Recovery,
 }
 
-/// How long before the start the reminder goes out: 15, 30, 60 or 120.
+/// How long before the start the reminder is sent: 15, 30, 60 or 120.
 #[derive(Debug, Clone, Copy, PartialEq, Deserialize, ToSchema)]
 #[serde(try_from = "i64")]
 pub struct ReminderMinutes(i16);

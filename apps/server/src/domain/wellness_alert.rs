@@ -35,7 +35,9 @@ pub fn choose_alert_action(
     let items = trigger.items;
     let meets_condition = match kind {
         AlertKind::LowWellness => items.is_low(trigger.threshold),
-        AlertKind::EarlyWarning => trigger.baseline.is_some_and(|b| items.is_early_warning(&b)),
+        AlertKind::EarlyWarning => {
+            trigger.baseline.is_some_and(|baseline| items.is_early_warning(&baseline))
+        }
         AlertKind::HighLoad => return None,
     };
     let previous_items = match write_kind {

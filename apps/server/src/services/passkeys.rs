@@ -145,7 +145,7 @@ pub async fn finish_sign_in(
         .await
 }
 
-/// Fails when the user has no room for another passkey.
+/// Fails when the user has `MAX_PASSKEY_COUNT` passkeys.
 async fn list_passkeys_below_limit(
     connection: &mut Connection,
     user_id: Uuid,

@@ -21,7 +21,7 @@ pub async fn require_team_capacity(
 ) -> AppResult<()> {
     db::locks::acquire_transaction_lock(connection, &format!("team owner {owner_id}")).await?;
     let limits = get_effective_plan(connection, owner_id).await?.get_limits();
-    let team_ids = db::subscriptions::list_unarchived_team_ids(connection, owner_id).await?;
+    let team_ids = db::teams::list_unarchived_team_ids(connection, owner_id).await?;
     let other_team_count = team_ids.iter().filter(|id| **id != team_id).count();
     if other_team_count >= usize::from(limits.max_team_count) {
         return Err(AppError::PlanLimitReached(PlanLimit::Teams));

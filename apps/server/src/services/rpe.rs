@@ -35,7 +35,7 @@ pub struct RpeResult {
     pub access: TeamAccess,
     pub session: Session,
     pub saved_entries: Vec<RpeEntry>,
-    /// Whether a change was left out because an entry with a later capture time is stored.
+    /// Whether a change was skipped because an entry with a later capture time is stored.
     pub has_superseded_change: bool,
 }
 

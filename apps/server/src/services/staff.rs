@@ -117,8 +117,10 @@ pub async fn transfer_ownership(
             let access = lock_and_authorize_team(connection, caller, team_id, permission).await?;
             let new_owner_id = db::memberships::find_membership(connection, membership_id)
                 .await?
-                .filter(|m| m.team_id == team_id && m.role == Role::Staff)
-                .filter(|m| m.status == MembershipStatus::Active)
+                .filter(|membership| {
+                    membership.team_id == team_id && membership.role == Role::Staff
+                })
+                .filter(|membership| membership.status == MembershipStatus::Active)
                 .and_then(|membership| membership.user_id)
                 .ok_or_else(|| {
                     AppError::invalid_input("membershipId", "must be active staff of this team")

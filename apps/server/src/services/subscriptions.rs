@@ -94,7 +94,7 @@ pub async fn advance_statuses(connection: &mut Connection, now: Timestamp) -> Ap
 
 /// A plan decides which of the owner's teams are read-only, so all their members reload.
 async fn publish_plan_change(connection: &mut Connection, owner_id: Uuid) -> AppResult<()> {
-    for team_id in db::subscriptions::list_unarchived_team_ids(connection, owner_id).await? {
+    for team_id in db::teams::list_unarchived_team_ids(connection, owner_id).await? {
         publish_event(connection, team_id, Topic::Team, Audience::WholeTeam).await?;
     }
     Ok(())

@@ -17,7 +17,8 @@ use super::LiveMessage;
 use super::registry::{Registry, Subscriber};
 use crate::db::connection::{Connection, Connector};
 use crate::db::events::TEAM_EVENT_CHANNEL;
-use crate::db::user_events::{UserAccess, UserEvent, listen_for_events, load_user_access};
+use crate::db::listener::{UserAccess, listen_for_events, load_user_access};
+use crate::db::user_events::UserEvent;
 
 const RECONNECT_DELAY: Duration = Duration::from_secs(1);
 /// A connection that died without a TCP reset is only noticed by a query.

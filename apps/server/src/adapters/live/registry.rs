@@ -7,7 +7,7 @@ use uuid::Uuid;
 
 use super::LiveMessage;
 use crate::db::events::{Audience, TeamEvent};
-use crate::db::user_events::{TeamRole, UserAccess};
+use crate::db::listener::{TeamRole, UserAccess};
 
 const MAX_SOCKETS_PER_USER: usize = 10;
 

@@ -6,7 +6,6 @@ use rust_xlsxwriter::{
 };
 
 use super::formats::{ACCENT_COLOR, INTEGER};
-use super::summary_sheet::SHEET_NAME;
 
 const HEIGHT_PIXELS: u32 = 320;
 const GRIDLINE_COLOR: &str = "#D5DDE6";
@@ -16,6 +15,7 @@ const TYPE_LOAD_COLORS: [&str; 5] = [ACCENT_COLOR, "#D6559B", "#3CC8F0", "#3FB58
 /// The rows of a table whose first column holds dates.
 #[derive(Clone, Copy)]
 pub struct ChartSource {
+    pub sheet_name: &'static str,
     pub header_row: RowNum,
     pub last_row: RowNum,
 }
@@ -58,10 +58,10 @@ fn create_chart(chart_type: ChartType, title: &str, width_pixels: u32) -> Chart 
 }
 
 fn add_series(chart: &mut Chart, source: ChartSource, column: ColNum) -> &mut ChartSeries {
-    let ChartSource { header_row, last_row } = source;
+    let ChartSource { sheet_name, header_row, last_row } = source;
     chart
         .add_series()
-        .set_name((SHEET_NAME, header_row, column))
-        .set_categories((SHEET_NAME, header_row + 1, 0, last_row, 0))
-        .set_values((SHEET_NAME, header_row + 1, column, last_row, column))
+        .set_name((sheet_name, header_row, column))
+        .set_categories((sheet_name, header_row + 1, 0, last_row, 0))
+        .set_values((sheet_name, header_row + 1, column, last_row, column))
 }

@@ -2,9 +2,9 @@ use rust_xlsxwriter::{Format, FormatAlign};
 
 pub const ACCENT_COLOR: &str = "#036C8F";
 pub const MUTED_COLOR: &str = "#54616F";
-pub const LOW_WELLNESS_COLOR: &str = "#C02630";
+const LOW_WELLNESS_COLOR: &str = "#C02630";
 
-pub const DATE: &str = "yyyy-mm-dd";
+const DATE: &str = "yyyy-mm-dd";
 pub const INTEGER: &str = "#,##0";
 pub const DECIMAL: &str = "0.0";
 pub const SIGNED_DECIMAL: &str = "+0.0;-0.0;0.0";

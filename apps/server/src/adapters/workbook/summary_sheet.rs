@@ -18,7 +18,7 @@ use crate::domain::report::figures::Figures;
 use crate::domain::report::period::{Period, ReportRange};
 use crate::domain::report::{ReportRow, ReportSeries};
 
-pub const SHEET_NAME: &str = "Summary";
+const SHEET_NAME: &str = "Summary";
 const CHART_ROW: RowNum = 3;
 const LOAD_CHART_COLUMN: ColNum = 6;
 const PLAYER_HEADER_ROW: RowNum = 20;
@@ -74,7 +74,7 @@ pub fn write_summary_sheet(
         write_bucket_table(sheet, header_row, label, &data.list_buckets(), &team.buckets)?;
     highlight_values(sheet, team_row, last_row, content.low_wellness_threshold)?;
 
-    let source = ChartSource { header_row, last_row };
+    let source = ChartSource { sheet_name: SHEET_NAME, header_row, last_row };
     sheet.insert_chart(CHART_ROW, 0, &create_wellness_chart(source, SCORE_COLUMN))?;
     sheet.insert_chart(
         CHART_ROW,

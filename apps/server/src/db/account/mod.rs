@@ -40,20 +40,14 @@ pub async fn mark_membership_left(
         .await
 }
 
-#[derive(QueryableByName)]
-struct PlayerIdRow {
-    #[diesel(sql_type = sql_types::Uuid)]
-    player_id: Uuid,
-}
-
 /// Lists the players whose latest account is the user, in ascending order. An account that left
 /// without submitting an entry does not count, because it may have redeemed another person's code.
 pub async fn list_own_player_ids(
     connection: &mut Connection,
     user_id: Uuid,
 ) -> QueryResult<Vec<Uuid>> {
-    let rows: Vec<PlayerIdRow> = prepare_sql(
-        "SELECT player_id FROM (
+    let rows: Vec<IdRow> = prepare_sql(
+        "SELECT player_id AS id FROM (
              SELECT DISTINCT ON (player_id) player_id, user_id
              FROM memberships
              WHERE (team_id, player_id) IN (
@@ -75,7 +69,7 @@ pub async fn list_own_player_ids(
     .bind::<sql_types::Uuid, _>(user_id)
     .load(connection)
     .await?;
-    Ok(rows.into_iter().map(|row| row.player_id).collect())
+    Ok(rows.into_iter().map(|row| row.id).collect())
 }
 
 /// Takes an archived player off the roster, and erases the details that identify them.

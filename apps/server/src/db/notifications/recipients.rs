@@ -105,19 +105,13 @@ pub async fn load_session_players(
     Ok(players.into_iter().into_group_map_by(|player| player.group_id))
 }
 
-#[derive(QueryableByName)]
-struct UserIdRow {
-    #[diesel(sql_type = sql_types::Uuid)]
-    user_id: Uuid,
-}
-
 /// Lists the users of the active players that any of the sessions covers, expected or not.
 pub async fn list_covered_user_ids(
     connection: &mut Connection,
     session_ids: &[Uuid],
 ) -> QueryResult<Vec<Uuid>> {
-    let rows: Vec<UserIdRow> = prepare_sql(
-        "SELECT user_id FROM memberships
+    let rows: Vec<IdRow> = prepare_sql(
+        "SELECT user_id AS id FROM memberships
          WHERE status <> 'removed' AND user_id IS NOT NULL AND player_id = ANY (ARRAY(
              SELECT DISTINCT player_id FROM session_players
              WHERE session_id = ANY ($1) AND is_player_active
@@ -126,7 +120,7 @@ pub async fn list_covered_user_ids(
     .bind::<sql_types::Array<sql_types::Uuid>, _>(session_ids)
     .load(connection)
     .await?;
-    Ok(rows.into_iter().map(|row| row.user_id).collect())
+    Ok(rows.into_iter().map(|row| row.id).collect())
 }
 
 /// Omits deleted sessions.

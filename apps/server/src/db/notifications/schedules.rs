@@ -110,7 +110,7 @@ pub struct CompletionCheck {
     pub session_id: Option<Uuid>,
 }
 
-/// Has a job check, after the commit, whether every expected form is in.
+/// Queues a check, which a job runs after the commit, of whether all forms are submitted.
 pub async fn queue_completion_check(
     connection: &mut Connection,
     team_id: Uuid,

@@ -120,21 +120,15 @@ pub async fn replace_assignments(
     .await
 }
 
-#[derive(QueryableByName)]
-struct PlayerId {
-    #[diesel(sql_type = sql_types::Uuid)]
-    player_id: Uuid,
-}
-
 /// Lists the players that the session covers; none once it is deleted.
 pub async fn list_covered_player_ids(
     connection: &mut Connection,
     session_id: Uuid,
 ) -> QueryResult<Vec<Uuid>> {
-    let rows: Vec<PlayerId> =
-        prepare_sql("SELECT player_id FROM session_players WHERE session_id = $1")
+    let rows: Vec<IdRow> =
+        prepare_sql("SELECT player_id AS id FROM session_players WHERE session_id = $1")
             .bind::<sql_types::Uuid, _>(session_id)
             .load(connection)
             .await?;
-    Ok(rows.into_iter().map(|row| row.player_id).collect())
+    Ok(rows.into_iter().map(|row| row.id).collect())
 }

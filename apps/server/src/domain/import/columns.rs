@@ -4,64 +4,15 @@ use std::cmp::Reverse;
 use std::collections::BTreeMap;
 
 use itertools::Itertools;
-use serde::{Deserialize, Serialize};
-use utoipa::ToSchema;
 
 use super::ImportKind;
+use super::fields::{ImportField as Field, NAME_FIELDS};
 use super::header_names::{HeaderMatch, match_header, split_header};
 use super::table::{HEADER_SEARCH_ROW_COUNT, Row};
 
 const MAX_HEADER_BYTES: usize = 500;
 /// One alias, or two keywords: "Gary Player" alone is a name and not a header.
 const MIN_HEADER_SCORE: usize = 2;
-
-#[derive(
-    Debug, Clone, Copy, PartialEq, Eq, PartialOrd, Ord, Hash, Serialize, Deserialize, ToSchema,
-)]
-#[serde(rename_all = "camelCase")]
-pub enum ImportField {
-    FirstName,
-    LastName,
-    Name,
-    Position,
-    Email,
-    Tags,
-    Date,
-    Sleep,
-    Pain,
-    Fatigue,
-    Stress,
-    Mood,
-    Comment,
-    Rpe,
-    Minutes,
-}
-
-use ImportField as Field;
-
-pub const ITEM_FIELDS: [Field; 5] =
-    [Field::Sleep, Field::Pain, Field::Fatigue, Field::Stress, Field::Mood];
-const NAME_FIELDS: [Field; 3] = [Field::Name, Field::FirstName, Field::LastName];
-
-impl ImportKind {
-    /// Apart from the name, which every kind requires.
-    fn list_required_fields(self) -> Vec<Field> {
-        match self {
-            Self::Roster => Vec::new(),
-            Self::Wellness => [[Field::Date].as_slice(), &ITEM_FIELDS].concat(),
-            Self::Rpe => vec![Field::Date, Field::Rpe, Field::Minutes],
-        }
-    }
-
-    pub fn list_fields(self) -> Vec<Field> {
-        let optional_fields: &[Field] = match self {
-            Self::Roster => &[Field::Position, Field::Email, Field::Tags],
-            Self::Wellness => &[Field::Comment],
-            Self::Rpe => &[],
-        };
-        [NAME_FIELDS.as_slice(), &self.list_required_fields(), optional_fields].concat()
-    }
-}
 
 /// The column index of each field.
 #[derive(Debug, Default)]

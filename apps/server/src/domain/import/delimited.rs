@@ -63,7 +63,7 @@ fn read_rows(text: &str, delimiter: u8) -> Result<Table, ImportFileError> {
     Ok(table)
 }
 
-/// Lines without any delimiter (a title, a list of names) are left out of the sample.
+/// Lines without any delimiter (a title, a list of names) are omitted from the sample.
 fn sniff_delimiter(text: &str) -> u8 {
     let sample =
         text.lines().filter(|line| line.bytes().any(|byte| DELIMITERS.contains(&byte))).join("\n");

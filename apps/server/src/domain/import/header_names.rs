@@ -1,6 +1,6 @@
 //! The header texts that identify each field.
 
-use super::columns::ImportField;
+use super::fields::ImportField;
 use super::text::split_folded_words;
 
 /// Each list is separated by spaces.

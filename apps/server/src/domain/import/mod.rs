@@ -5,6 +5,7 @@ pub mod changes;
 pub mod columns;
 pub mod dates;
 mod delimited;
+pub mod fields;
 mod header_names;
 mod numbers;
 pub mod options;

@@ -4,8 +4,8 @@ use serde::Deserialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::columns::ImportField;
 use super::dates::DateOrder;
+use super::fields::ImportField;
 use super::scales::ItemScale;
 
 #[derive(Debug, Default, Deserialize, ToSchema)]

@@ -6,9 +6,10 @@ use jiff::tz::TimeZone;
 use serde::Serialize;
 use utoipa::ToSchema;
 
-use super::columns::{ITEM_FIELDS, ImportField, Layout, detect_layout, has_same_cells};
+use super::columns::{Layout, detect_layout, has_same_cells};
 use super::dates::{DateOrderChoice, detect_date_order};
 use super::delimited::read_delimited_text;
+use super::fields::{ITEM_FIELDS, ImportField};
 use super::numbers::parse_rating;
 use super::options::ImportOptions;
 use super::problems::{Problem, ProblemCode, ProblemList, create_excerpt};

@@ -1,7 +1,7 @@
 use serde::Serialize;
 use utoipa::ToSchema;
 
-use super::columns::ImportField;
+use super::fields::ImportField;
 
 const MAX_LISTED_PROBLEM_COUNT: usize = 200;
 const MAX_EXCERPT_LENGTH: usize = 60;

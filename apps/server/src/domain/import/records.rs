@@ -7,8 +7,9 @@ use jiff::civil::{Date, DateTime};
 use jiff::tz::TimeZone;
 
 use super::ImportKind;
-use super::columns::{ITEM_FIELDS, ImportField as Field, Layout};
+use super::columns::Layout;
 use super::dates::{DateOrder, parse_date_time};
+use super::fields::{ITEM_FIELDS, ImportField as Field};
 use super::header_names::is_hours_header;
 use super::numbers::{parse_minutes, parse_rating};
 use super::problems::{Problem, ProblemCode, ProblemList, create_excerpt};

@@ -14,7 +14,7 @@ pub const ACUTE_DAY_COUNT: i16 = 7;
 pub const CHRONIC_DAY_COUNT: i16 = 28;
 const CHRONIC_WEEK_COUNT: f64 = 4.0;
 /// The days of history that a ratio requires.
-pub const MIN_HISTORY_DAY_COUNT: i32 = 21;
+const MIN_HISTORY_DAY_COUNT: i32 = 21;
 pub const HIGH_LOAD_RATIO: f64 = 1.5;
 const UNDERLOAD_RATIO: f64 = 0.8;
 

@@ -1,4 +1,4 @@
-//! The notifications that go out at a fixed time in a team's zone.
+//! The notifications that are sent at a fixed time in a team's zone.
 
 use jiff::Timestamp;
 use jiff::civil::{Date, Weekday};

@@ -1,6 +1,6 @@
 use crate::domain::import::ImportKind;
-use crate::domain::import::columns::ImportField;
 use crate::domain::import::dates::DateOrderChoice;
+use crate::domain::import::fields::ImportField;
 use crate::domain::import::parse::{Column, ScaleReading, Sheets};
 use crate::domain::import::players::{KnownPlayer, MatchStatus, PlayerMatch};
 use crate::domain::import::problems::Problem;

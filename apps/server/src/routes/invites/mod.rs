@@ -112,7 +112,7 @@ async fn list_player_invites(
     let pending = rows
         .into_iter()
         .filter(|(_, current)| {
-            current.as_ref().is_none_or(|m| m.status != MembershipStatus::Active)
+            current.as_ref().is_none_or(|membership| membership.status != MembershipStatus::Active)
         })
         .sorted_by_cached_key(|(player, _)| player.name.to_lowercase())
         .map(|(player, invite)| {

@@ -31,7 +31,7 @@ struct SessionRequest {
     planned_minutes: Minutes,
     planned_rpe: Option<Rpe>,
     all_players: bool,
-    /// Ignored with `allPlayers`. Archived players are left out.
+    /// Ignored with `allPlayers`. Archived players are omitted.
     #[serde(default)]
     player_ids: Vec<Uuid>,
     reminder_minutes: Option<ReminderMinutes>,

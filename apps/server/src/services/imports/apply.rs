@@ -88,7 +88,7 @@ async fn add_player_details(
 ) -> AppResult<()> {
     let Change { player_id, values } = change;
     if let Some(position) = &values.position {
-        db::imports::set_player_position(connection, *player_id, position.as_str()).await?;
+        db::players::set_player_position(connection, *player_id, position.as_str()).await?;
     }
     if let Some(email) = &values.email {
         db::invites::set_invited_email(connection, *player_id, Some(email.as_str())).await?;

@@ -1,4 +1,4 @@
-//! Tells staff that all forms are in, or how many are missing.
+//! Notifies staff that all forms are submitted, or how many are missing.
 
 use std::collections::HashMap;
 

@@ -2,7 +2,7 @@ use serde_json::json;
 
 use super::{format_records, parse_bytes, parse_with_options};
 use crate::domain::import::ImportKind::{self, Roster, Rpe, Wellness};
-use crate::domain::import::columns::ImportField;
+use crate::domain::import::fields::ImportField;
 
 /// The field of each column, or `-`.
 fn detect_fields(kind: ImportKind, header: &str) -> String {
