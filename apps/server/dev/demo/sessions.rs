@@ -17,6 +17,7 @@ use squadwell_server::domain::session::{SessionType, WeeklyRepeat, resolve_local
 use squadwell_server::services::access::Caller;
 use squadwell_server::services::rpe::{RpeChange, RpeSubmission, save_rpe_entries};
 use squadwell_server::services::sessions::{SessionDetails, create_sessions};
+use uuid::Uuid;
 
 use super::roster::{DemoPlayer, PLAYERS, Today};
 use super::{HISTORY_DAY_COUNT, derive_id};
@@ -98,7 +99,7 @@ const HEAVY_WEEK: [(i64, i64); 5] = [(7, 90), (8, 90), (8, 60), (7, 90), (6, 90)
 /// For the hours before today's session has ended.
 const HEAVY_WEEK_OF_FOUR_SESSIONS: [(i64, i64); 4] = [(8, 95), (9, 80), (8, 100), (8, 90)];
 
-/// Creates the schedule on the first start, and submits the forms of the sessions that have ended.
+/// Creates a schedule when no session is upcoming, and submits the forms of those that have ended.
 pub async fn seed_sessions(
     connection: &mut Connection,
     team: &Team,
@@ -108,10 +109,8 @@ pub async fn seed_sessions(
     let schedule = Schedule { team_id: team.id, player_id: None, now };
     connection
         .transaction(async |connection| {
-            if schedule.list_past(connection, None, 1).await?.is_empty() {
-                for weekly_session in &WEEKLY_SESSIONS {
-                    create_series(connection, team, weekly_session, first_date).await?;
-                }
+            if schedule.list_upcoming(connection, None, 1).await?.is_empty() {
+                extend_schedule(connection, team, schedule, first_date).await?;
             }
             let since = team.time_zone.get_day_start(first_date)?;
             let rows = schedule.list_starting_in(connection, since..now).await?;
@@ -132,13 +131,35 @@ pub async fn seed_sessions(
 }
 
 fn find_weekly_session(session: &Session) -> Option<&'static WeeklySession> {
-    WEEKLY_SESSIONS.iter().find(|weekly| session.series_id == Some(derive_id(weekly.title)))
+    WEEKLY_SESSIONS
+        .iter()
+        .find(|weekly| session.series_id.is_some() && session.title == weekly.title)
+}
+
+/// Starts each series after the team's latest session, and not before `earliest_date`.
+async fn extend_schedule(
+    connection: &mut Connection,
+    team: &Team,
+    schedule: Schedule,
+    earliest_date: Date,
+) -> anyhow::Result<()> {
+    let latest_session = schedule.list_past(connection, None, 1).await?.pop();
+    let first_date = latest_session
+        .map_or(Date::MIN, |row| add_days(team.time_zone.get_local_date(row.session.starts_at), 1))
+        .max(earliest_date);
+    let session_count = db::sessions::count_team_sessions(connection, team.id).await?;
+    for weekly in &WEEKLY_SESSIONS {
+        let series_id = derive_id(&format!("{} {session_count}", weekly.title));
+        create_series(connection, team, weekly, series_id, first_date).await?;
+    }
+    Ok(())
 }
 
 async fn create_series(
     connection: &mut Connection,
     team: &Team,
     weekly: &WeeklySession,
+    series_id: Uuid,
     first_date: Date,
 ) -> anyhow::Result<()> {
     let date = add_days(first_date, -1).nth_weekday(1, weekly.weekday)?;
@@ -161,8 +182,7 @@ async fn create_series(
         until: add_days(first_date, SCHEDULED_DAY_COUNT),
     };
     let coach = Caller { user_id: team.owner_id, now: team.created_at };
-    create_sessions(connection, coach, (team.id, derive_id(weekly.title)), details, Some(repeat))
-        .await?;
+    create_sessions(connection, coach, (team.id, series_id), details, Some(repeat)).await?;
     Ok(())
 }
 
