@@ -9,7 +9,7 @@ import { BottomSheet, ListRow, SectionLabel, Text, Touchable } from '../../ui';
 import { PendingSyncBadge } from '../outbox/PendingSyncBadge';
 import { PlayerAvatar } from '../photos/PlayerAvatar';
 import { useIsTeamWritable } from '../teams/useIsTeamWritable';
-import { useLocalWellnessEntries } from '../wellness/useLocalWellnessEntries';
+import { useLocalWellnessEntries } from '../wellness/wellnessOverlay';
 
 type Props = { dashboard: Schemas['Dashboard']; updatedAt: number };
 

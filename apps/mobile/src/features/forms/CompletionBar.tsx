@@ -4,7 +4,7 @@ import type { Schemas } from '../../api/types';
 import { formatCompletion } from '../../lib/format';
 import { ProgressBar } from '../../ui';
 
-type Props = { label: string; completion: Schemas['Completion'] };
+type Props = { label: string; completion: Omit<Schemas['Completion'], 'percent'> };
 
 export function CompletionBar({ label, completion: { completed, expected } }: Props): ReactNode {
   return (

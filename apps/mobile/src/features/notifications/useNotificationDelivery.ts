@@ -17,7 +17,7 @@ import { useInboxQuery, useRemindersQuery } from './notificationQueries';
 import { toggleStore } from './toggleStore';
 import { usePushPermission } from './usePushPermission';
 
-/** Keeps the device's notifications in step with the server while the app runs. */
+/** Synchronizes the device's notifications with the server while the app runs. */
 export function useNotificationDelivery(): void {
   const services = useServices();
   const userId = useAuth().credentials?.userId ?? '';

@@ -7,25 +7,19 @@ import { useTheme } from '../../theme';
 import { Divider, Stack, Text } from '../../ui';
 import { type ChartSeries, LineChart } from '../../ui/charts';
 import { WELLNESS_ITEMS, type WellnessItem } from '../wellness/wellnessItems';
-import { ITEM_TICKS, SCORE_TICKS } from '../wellnessHistory/chartTicks';
+import { ITEM_TICKS, listScoreTicks } from '../wellnessHistory/chartTicks';
 import { WellnessItemTrend } from '../wellnessHistory/WellnessItemTrend';
 import { ReportCard, type SeriesProps } from './ReportCard';
 import { formatNumberOrDash, getBucketUnit, listBucketLabels, summarizeSeries } from './reportText';
 
-/** The score axis always reaches down to here, so that small changes stay small. */
-const MAX_AXIS_START = 40;
+/** The score axis always includes this score, so that small changes stay small. */
+const MID_SCORE = 50;
 
 function listMeans(
   { buckets }: Schemas['ReportSeries'],
   key: keyof Schemas['Baseline'],
 ): (number | null)[] {
   return buckets.map(({ wellness }) => wellness?.[key] ?? null);
-}
-
-function listScoreTicks(chartSeries: readonly ChartSeries[], threshold: number): number[] {
-  const values = chartSeries.flatMap((series) => series.values).filter((value) => value !== null);
-  const lowest = Math.min(MAX_AXIS_START, threshold, ...values);
-  return SCORE_TICKS.slice(SCORE_TICKS.findLastIndex((tick) => tick <= lowest));
 }
 
 /** The mean score above the five items. Selecting an item charts it instead. */
@@ -57,6 +51,7 @@ export function WellnessReportCard({ period, series, team }: SeriesProps): React
     const trendValues = values.map((_, index) => clamp(intercept + slope * index, 0, 100));
     chartSeries.push({ ...reference, name: 'Trend', values: trendValues });
   }
+  const chartValues = chartSeries.flatMap((line) => line.values);
 
   return (
     <ReportCard
@@ -67,7 +62,7 @@ export function WellnessReportCard({ period, series, team }: SeriesProps): React
       <LineChart
         labels={listBucketLabels(period)}
         series={chartSeries}
-        ticks={item ? ITEM_TICKS : listScoreTicks(chartSeries, threshold)}
+        ticks={item ? ITEM_TICKS : listScoreTicks([MID_SCORE, threshold, ...chartValues])}
         threshold={item ? undefined : { value: threshold, tone: 'lowWellness' }}
         fractionDigitCount={fractionDigitCount}
         summary={summarizeSeries(name, period, values, fractionDigitCount)}

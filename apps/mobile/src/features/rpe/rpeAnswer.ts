@@ -6,6 +6,9 @@ export type RpeAnswer = Effort | 'absent';
 
 export const MAX_RPE = 10;
 
+/** The range of planned and of actual minutes. */
+export const MINUTES_RANGE = { min: 1, max: 300, step: 5 } as const;
+
 /** The CR-10 labels (Foster 2001), by RPE. 6, 8 and 9 have none. */
 export const RPE_LABELS: Partial<Record<number, string>> = {
   0: 'Rest',

@@ -7,9 +7,10 @@ import { PrivacyNote } from '../forms/PrivacyNote';
 import { useQueuedSave } from '../outbox/useQueuedSave';
 import {
   calculateLoad,
-  type Effort,
   formatLoad,
   getAnswer,
+  MINUTES_RANGE,
+  type Effort,
   type RpeAnswer,
 } from '../rpe/rpeAnswer';
 import { RpeScale } from '../rpe/RpeScale';
@@ -17,7 +18,6 @@ import { createRpePayload, rpeWrite } from '../rpe/rpeWrite';
 import type { LocalSession } from '../sessions/sessionOverlay';
 import { hasStarted, isRpeFormOpen } from '../sessions/sessionPhase';
 import { formatSessionDateTime } from '../sessions/sessionText';
-import { MINUTES_RANGE } from '../sessions/sessionTypes';
 import { ReadOnlyBanner } from '../teams/ReadOnlyBanner';
 import { useIsTeamWritable } from '../teams/useIsTeamWritable';
 import { useRejectedRpe } from './useRejectedRpe';

@@ -21,7 +21,7 @@ export function RpeSpreadCard({ efforts, missingCount }: Props): ReactNode {
     <Card>
       <CompletionBar
         label="Answered"
-        completion={{ completed, expected: completed + missingCount, percent: null }}
+        completion={{ completed, expected: completed + missingCount }}
       />
       {completed > 0 && (
         <>

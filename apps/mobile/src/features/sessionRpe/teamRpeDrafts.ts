@@ -1,6 +1,5 @@
-import { getAnswer, MAX_RPE, type RpeAnswer } from '../rpe/rpeAnswer';
+import { getAnswer, MAX_RPE, MINUTES_RANGE, type RpeAnswer } from '../rpe/rpeAnswer';
 import type { LocalRpeEntry } from '../rpe/rpeOverlay';
-import { MINUTES_RANGE } from '../sessions/sessionTypes';
 
 /** One row of the team form, as typed. Empty `minutes` means the form's default. */
 export interface RpeDraft {

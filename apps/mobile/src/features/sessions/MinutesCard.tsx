@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { spacing } from '../../theme';
 import { Card, Stepper } from '../../ui';
-import { MINUTES_RANGE } from './sessionTypes';
+import { MINUTES_RANGE } from '../rpe/rpeAnswer';
 
 type Props = { label: string; value: number; onChange: (minutes: number) => void };
 

@@ -31,7 +31,7 @@ import { useLocalSessions } from './useLocalSessions';
 
 type Props = { selectedDate: CalendarDate; onSelect: (date: CalendarDate) => void };
 
-/** Loads the months of the selected week and of its two neighbours, so that dots never lag. */
+/** Loads the months of the selected week and of its two neighbours, so that paging needs no request. */
 function useCalendarSessions(selectedDate: CalendarDate) {
   const { timeZone } = useCurrentTeam();
   const weekStart = getWeekStart(selectedDate);

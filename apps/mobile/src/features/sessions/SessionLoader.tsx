@@ -17,10 +17,11 @@ export function SessionLoader({ sessionId, children, keepsContent = false }: Pro
   const navigation = useNavigation();
   const state = useSessionDetail(sessionId);
 
-  if (state.data && (keepsContent || !state.isGone)) return children(state.data, state.refetch);
+  if (state.data && (keepsContent || !state.isUnavailable))
+    return children(state.data, state.refetch);
   return (
     <Screen>
-      {state.isGone ? (
+      {state.isUnavailable ? (
         <EmptyState
           icon="calendar-clear-outline"
           tone="neutral"

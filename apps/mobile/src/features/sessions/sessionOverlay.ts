@@ -34,10 +34,10 @@ export function applySessionWrites(
 ): LocalSession[] {
   const sessionsById = new Map(sessions.map((session) => [session.id, session]));
   for (const { payload, status } of writes) {
-    const store = (session: LocalSession) =>
+    const storeSession = (session: LocalSession) =>
       sessionsById.set(session.id, { ...session, isPending: status === 'pending' });
     if (payload.action === 'create') {
-      listOccurrences(payload).forEach(store);
+      listOccurrences(payload).forEach(storeSession);
       continue;
     }
     const { session: original, scope } = payload;
@@ -48,8 +48,8 @@ export function applySessionWrites(
     if (payload.action === 'delete') {
       [original, ...followingSessions].forEach(({ id }) => sessionsById.delete(id));
     } else {
-      followingSessions.forEach((session) => store(applyChangedFields(session, payload)));
-      store(
+      followingSessions.forEach((session) => storeSession(applyChangedFields(session, payload)));
+      storeSession(
         applyFields(
           { ...NO_RESULTS, ...original, ...sessionsById.get(original.id) },
           payload.fields,

@@ -9,6 +9,3 @@ export const SESSION_TYPES: Record<SessionType, { label: string; icon: IconName 
   gym: { label: 'Gym', icon: 'barbell-outline' },
   recovery: { label: 'Recovery', icon: 'water-outline' },
 };
-
-/** The range of planned and of actual minutes. */
-export const MINUTES_RANGE = { min: 1, max: 300, step: 5 } as const;

@@ -23,7 +23,7 @@ export interface LocalSessionDetail {
 
 type SessionDetailState = QueryState<LocalSessionDetail> & {
   /** The session was deleted, or is no longer assigned to the player. */
-  isGone: boolean;
+  isUnavailable: boolean;
 };
 
 /** Returns a session from the server, any cached list or the outbox, whichever is newest. */
@@ -40,10 +40,10 @@ export function useSessionDetail(sessionId: string): SessionDetailState {
 
   // The server does not know a session that is still in the outbox, and is asked again after it.
   const isNotFound = error instanceof ApiError && error.code === 'notFound' && !query.isFetching;
-  const isGone = session ? isNotFound && !session.isPending : isNotFound || !!storedSession;
+  const isUnavailable = session ? isNotFound && !session.isPending : isNotFound || !!storedSession;
 
   return {
-    isGone,
+    isUnavailable,
     isError: query.isError && !isNotFound,
     fetchStatus: query.fetchStatus,
     refetch: query.refetch,

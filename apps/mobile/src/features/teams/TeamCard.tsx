@@ -3,9 +3,10 @@ import type { ReactElement } from 'react';
 import type { Schemas } from '../../api/types';
 import { useOptionalMembership } from '../../auth/currentTeam';
 import { getCalendarDate } from '../../lib/dates';
-import { formatCompletion, formatCount } from '../../lib/format';
+import { formatCount } from '../../lib/format';
 import { useNow } from '../../sync/useNow';
-import { Badge, Card, Icon, ProgressBar, Stack, Text } from '../../ui';
+import { Badge, Card, Icon, Stack, Text } from '../../ui';
+import { CompletionBar } from '../forms/CompletionBar';
 import { TeamLogo } from '../photos/TeamLogo';
 import { ROLE_LABELS } from './roleLabels';
 import { useOpenTeam } from './useOpenTeam';
@@ -39,11 +40,7 @@ export function TeamCard({ membership, summary }: TeamCardProps): ReactElement {
         <Icon name="chevron-forward" size={18} />
       </Stack>
       {summary?.date === today && summary.playerCount > 0 && (
-        <ProgressBar
-          label="Wellness today"
-          valueText={formatCompletion(summary.wellnessCompletion.completed, summary.playerCount)}
-          progress={summary.wellnessCompletion.completed / summary.playerCount}
-        />
+        <CompletionBar label="Wellness today" completion={summary.wellnessCompletion} />
       )}
       {(attentionCount > 0 || isReadOnly) && (
         <Stack direction="row" gap="sm" wrap>

@@ -28,7 +28,7 @@ export function describeLoadChange(load: number, previousLoad: number | undefine
   return `AU per player, ${change}`;
 }
 
-/** Lists why the player's week deserves a look. It is empty for an unremarkable week. */
+/** Lists the player's alerts, score drop and lack of forms. It is empty when none applies. */
 export function listWatchReasons({
   alertCount,
   scoreChange,

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import type { Schemas } from '../../api/types';
 import { Badge, BadgeRow } from '../../ui';
+import type { LocalWellnessEntry } from './wellnessOverlay';
 
-type Props = { entry: Partial<Pick<Schemas['WellnessEntry'], 'readAt' | 'source'>> };
+type Props = { entry: LocalWellnessEntry };
 
 /** Absent from an entry that staff entered or imported, which counts as read from the start. */
 export function ReadByStaffBadge({ entry: { readAt, source } }: Props): ReactNode {

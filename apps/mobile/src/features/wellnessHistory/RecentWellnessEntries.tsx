@@ -2,9 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
 import { RowGroup, SectionLabel } from '../../ui';
-import { useHistoryEntries, type WellnessTrendProps } from './historyEntries';
+import { usePlayerWellnessEntries } from '../wellness/wellnessOverlay';
 import { WellnessEntryRow } from './WellnessEntryRow';
 import { WellnessEntrySheet } from './WellnessEntrySheet';
+import type { WellnessTrendProps } from './wellnessTrendProps';
 
 const RECENT_ENTRY_COUNT = 5;
 
@@ -14,7 +15,7 @@ export function RecentWellnessEntries({
   updatedAt,
 }: WellnessTrendProps): ReactNode {
   const navigation = useNavigation();
-  const entries = useHistoryEntries(playerId, trend.entries, updatedAt);
+  const entries = usePlayerWellnessEntries(playerId, trend.entries, updatedAt);
   const [openDate, setOpenDate] = useState<string | null>(null);
   const openEntry = entries.find(({ date }) => date === openDate);
 

@@ -7,24 +7,19 @@ import { useTheme } from '../../theme';
 import { Card, Divider, EmptyState, LastSyncedLabel, Stack, Text } from '../../ui';
 import { LineChart } from '../../ui/charts';
 import { WELLNESS_ITEMS, type WellnessItem } from '../wellness/wellnessItems';
-import { ITEM_TICKS, SCORE_TICKS } from './chartTicks';
-import { useHistoryEntries, type WellnessTrendProps } from './historyEntries';
+import { usePlayerWellnessEntries } from '../wellness/wellnessOverlay';
+import { ITEM_TICKS, listScoreTicks } from './chartTicks';
 import { WellnessItemTrend } from './WellnessItemTrend';
 import { summarizeValues } from './wellnessText';
+import type { WellnessTrendProps } from './wellnessTrendProps';
 
 const ITEM_TREND_DAY_COUNT = 7;
-
-/** Starts at the last tick below every one of `scores`, so that the line fills the chart. */
-function listScoreTicks(scores: number[]): number[] {
-  const firstIndex = SCORE_TICKS.findLastIndex((tick) => tick < Math.min(...scores));
-  return SCORE_TICKS.slice(Math.max(firstIndex, 0));
-}
 
 /** The score over 28 days, above the five items. Selecting an item charts it instead. */
 export function WellnessChartCard({ playerId, trend, updatedAt }: WellnessTrendProps): ReactNode {
   const { colors } = useTheme();
   const today = useToday();
-  const entries = useHistoryEntries(playerId, trend.entries, updatedAt);
+  const entries = usePlayerWellnessEntries(playerId, trend.entries, updatedAt);
   const [selectedItem, setSelectedItem] = useState<WellnessItem | null>(null);
 
   const [latestEntry] = entries;
@@ -69,11 +64,7 @@ export function WellnessChartCard({ playerId, trend, updatedAt }: WellnessTrendP
       <LineChart
         labels={dates.map((date) => (date === today ? 'Today' : formatDate(date, 'short')))}
         series={[{ name, values, getColor: getMarkerColor }]}
-        ticks={
-          selectedItem
-            ? ITEM_TICKS
-            : listScoreTicks([trend.threshold, ...entries.map(({ score }) => score)])
-        }
+        ticks={selectedItem ? ITEM_TICKS : listScoreTicks([trend.threshold, ...values])}
         threshold={selectedItem ? undefined : { value: trend.threshold, tone: 'lowWellness' }}
         summary={summarizeValues(name, values)}
       />

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
 import { CardList, EmptyState } from '../../ui';
-import { useHistoryEntries } from './historyEntries';
+import { usePlayerWellnessEntries } from '../wellness/wellnessOverlay';
 import type { useWellnessEntriesQuery } from './wellnessEntryQueries';
 import { WellnessEntryRow } from './WellnessEntryRow';
 import { WellnessEntrySheet } from './WellnessEntrySheet';
@@ -9,7 +9,7 @@ import { WellnessEntrySheet } from './WellnessEntrySheet';
 type Props = { playerId: string; query: ReturnType<typeof useWellnessEntriesQuery> };
 
 export function WellnessEntryList({ playerId, query }: Props): ReactNode {
-  const entries = useHistoryEntries(playerId, query.data ?? [], query.dataUpdatedAt);
+  const entries = usePlayerWellnessEntries(playerId, query.data, query.dataUpdatedAt);
   const [openDate, setOpenDate] = useState<string | null>(null);
   const openEntry = entries.find(({ date }) => date === openDate);
 

@@ -5,10 +5,11 @@ import { capitalize } from '../../lib/text';
 import { useToday } from '../../sync/useNow';
 import { BadgeRow, ListRow, Text } from '../../ui';
 import { PendingSyncBadge } from '../outbox/PendingSyncBadge';
-import { getEntryTone, type HistoryEntry } from './historyEntries';
+import type { LocalWellnessEntry } from '../wellness/wellnessOverlay';
+import { getEntryTone } from './entryTone';
 import { describeWorstAnswers } from './wellnessText';
 
-type Props = { entry: HistoryEntry; onPress: () => void };
+type Props = { entry: LocalWellnessEntry; onPress: () => void };
 
 export function WellnessEntryRow({ entry, onPress }: Props): ReactNode {
   const today = useToday();

@@ -6,13 +6,14 @@ import { Badge, BottomSheet, FigureRow, ScoreRing, Stack, Text } from '../../ui'
 import { PainRegionCard } from '../bodyMap/PainRegionCard';
 import { PendingSyncBadge } from '../outbox/PendingSyncBadge';
 import { ReadByStaffBadge } from '../wellness/ReadByStaffBadge';
+import type { LocalWellnessEntry } from '../wellness/wellnessOverlay';
 import { CommentCard } from './CommentCard';
-import { getEntryTone, type HistoryEntry } from './historyEntries';
+import { getEntryTone } from './entryTone';
 import { WellnessAnswerRows } from './WellnessAnswerRows';
 
-type Props = { entry: HistoryEntry; onClose: () => void };
+type Props = { entry: LocalWellnessEntry; onClose: () => void };
 
-function describeSource({ source, capturedAt }: HistoryEntry, timeZone: string): string {
+function describeSource({ source, capturedAt }: LocalWellnessEntry, timeZone: string): string {
   if (source === 'import') return 'Imported from a file';
   if (capturedAt === undefined) return 'Saved on this phone';
   const time = formatTime(capturedAt, timeZone);
