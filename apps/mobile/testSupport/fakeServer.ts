@@ -4,7 +4,7 @@ import type { Schemas } from '../src/api/types';
 type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
 
 /** An operation of `openapi.json`, such as `GET /players/{id}/home`. */
-type Route = {
+export type Route = {
   [Path in keyof paths]: {
     [M in Method]: paths[Path][M] extends undefined ? never : `${Uppercase<M>} ${Path}`;
   }[Method];

@@ -1,7 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
-import { server } from './fakeServer';
+import { server, type Route } from './fakeServer';
 import { FakeWebSocket } from './FakeWebSocket';
 import { TEAM_ID } from './fixtures';
 
@@ -25,6 +25,28 @@ export async function answerWellnessItems(answers: Record<string, number>): Prom
   for (const [label, value] of Object.entries(answers)) {
     fireEvent.press(await screen.findByTestId(`${label} ${value}`));
   }
+}
+
+/** Answers the open wellness form, by default as on an ordinary day, and submits it. */
+export async function submitWellness(
+  answers = { Sleep: 4, Pain: 4, Fatigue: 4, Stress: 4, Mood: 4 },
+): Promise<void> {
+  await answerWellnessItems(answers);
+  await pressButton('Submit');
+}
+
+/** Signs out from Settings. Nothing must be unsent, which changes the dialog. */
+export async function signOut(): Promise<void> {
+  await openTab('Settings');
+  await pressButton(/Sign out$/);
+  fireEvent.press(within(screen.getByLabelText('Sign out?')).getByText('Sign out'));
+  await screen.findByText('I coach');
+}
+
+/** Resolves to the bodies of the requests to `route`, once there is one. */
+export async function waitForRequestBodies(route: Route): Promise<unknown[]> {
+  await waitFor(() => expect(server.getRequests(route)).not.toEqual([]));
+  return server.getRequestBodies(route);
 }
 
 /** Connects or disconnects the device. */

@@ -1,9 +1,9 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { createErrorResponse, server } from '../../../testSupport/fakeServer';
 import { buildMembership, buildUser } from '../../../testSupport/fixtures';
-import { advanceTime, fillField, openTab, pressButton } from '../../../testSupport/interactions';
+import { advanceTime, fillField, pressButton, signOut } from '../../../testSupport/interactions';
 import { renderApp, renderSignedOutApp } from '../../../testSupport/renderApp';
 import { navigationRef } from '../AppNavigation';
 
@@ -86,9 +86,8 @@ test('a link that has opened does not open again when a team is chosen', async (
 test('sign-out discards a pending link', async () => {
   await renderApp({ membership: null });
   await openLink('squadwell://history');
-  await openTab('Settings');
-  await pressButton(/Sign out$/);
-  fireEvent.press(within(screen.getByLabelText('Sign out?')).getByText('Sign out'));
+
+  await signOut();
   serveRole('player');
 
   await signIn();

@@ -83,6 +83,6 @@ test('a retry sends the same player id', async () => {
   await pressButton(SUBMIT_LABEL);
   await pressButton(SUBMIT_LABEL);
 
-  const [firstBody, secondBody] = server.getRequestBodies(ADD_ROUTE);
-  expect(secondBody).toEqual(firstBody);
+  const bodies = server.getRequestBodies(ADD_ROUTE);
+  expect(bodies).toEqual([bodies[0], bodies[0]]);
 });

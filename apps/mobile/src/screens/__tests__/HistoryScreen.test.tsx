@@ -1,18 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { server } from '../../../testSupport/fakeServer';
-import { buildMembership, buildPlayerHome } from '../../../testSupport/fixtures';
-import {
-  answerWellnessItems,
-  openTab,
-  pressButton,
-  setOnline,
-} from '../../../testSupport/interactions';
-import { renderApp } from '../../../testSupport/renderApp';
+import { openTab, pressButton, setOnline, submitWellness } from '../../../testSupport/interactions';
+import { renderPlayerHome } from '../../../testSupport/renderApp';
 
 beforeEach(async () => {
-  server.on('GET /players/{id}/home', buildPlayerHome());
-  await renderApp({ membership: buildMembership('player') });
+  await renderPlayerHome();
 });
 
 test('a player without entries sees the empty state', async () => {
@@ -24,8 +16,7 @@ test('a player without entries sees the empty state', async () => {
 test('an entry submitted offline is listed as pending', async () => {
   await pressButton('Submit wellness');
   setOnline(false);
-  await answerWellnessItems({ Sleep: 4, Pain: 3, Fatigue: 2, Stress: 3, Mood: 4 });
-  await pressButton(/^Submit/);
+  await submitWellness({ Sleep: 4, Pain: 3, Fatigue: 2, Stress: 3, Mood: 4 });
 
   await openTab('History');
 

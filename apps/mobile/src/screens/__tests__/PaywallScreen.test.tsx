@@ -1,8 +1,13 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createErrorResponse, server } from '../../../testSupport/fakeServer';
 import { buildMembership } from '../../../testSupport/fixtures';
-import { fillField, pressButton, setOnline } from '../../../testSupport/interactions';
+import {
+  fillField,
+  pressButton,
+  setOnline,
+  waitForRequestBodies,
+} from '../../../testSupport/interactions';
 import { buildPlanDetails, buildSubscription } from '../../../testSupport/planFixtures';
 import { navigateTo, renderApp } from '../../../testSupport/renderApp';
 import { type Billing, type BillingStatus, operatorBilling } from '../../platform/billing';
@@ -224,8 +229,6 @@ describe('purchase and restore', () => {
 
     await renderApp({ services: { billing } });
 
-    await waitFor(() =>
-      expect(server.getRequestBodies(RECEIPT_ROUTE)).toEqual([{ receipt: 'receipt-1' }]),
-    );
+    expect(await waitForRequestBodies(RECEIPT_ROUTE)).toEqual([{ receipt: 'receipt-1' }]);
   });
 });

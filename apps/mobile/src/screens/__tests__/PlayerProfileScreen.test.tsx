@@ -1,5 +1,5 @@
 import { focusManager } from '@tanstack/react-query';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { server } from '../../../testSupport/fakeServer';
 import {
@@ -15,9 +15,10 @@ import {
   fillField,
   pressButton,
   setOnline,
+  waitForRequestBodies,
 } from '../../../testSupport/interactions';
 import { buildInvite } from '../../../testSupport/inviteFixtures';
-import { navigateTo, renderApp } from '../../../testSupport/renderApp';
+import { navigateTo, renderPlayerProfile } from '../../../testSupport/renderApp';
 import { buildPlayer, buildPlayerProfile, STARTERS_TAG } from '../../../testSupport/staffFixtures';
 
 const wellness = buildWellnessTrend({
@@ -30,11 +31,7 @@ const wellness = buildWellnessTrend({
 const unreadComments = [{ date: '2027-01-20', comment: 'Can we talk?' }];
 
 async function openProfile(player = buildPlayer()) {
-  server.on('GET /players/{id}/profile', buildPlayerProfile({ player, wellness, unreadComments }));
-  server.on('POST /players/{id}/seen', null);
-  await renderApp();
-  navigateTo('PlayerProfile', { playerId: PLAYER_ID });
-  await screen.findByRole('heading', { name: 'Maya Okafor' });
+  await renderPlayerProfile(buildPlayerProfile({ player, wellness, unreadComments }));
 }
 
 test('the chart has a text summary', async () => {
@@ -73,11 +70,9 @@ test('an unread comment that is older than the trend is shown', async () => {
 test('opening the profile reports the comments that it shows', async () => {
   await openProfile();
 
-  await waitFor(() =>
-    expect(server.getRequestBodies('POST /players/{id}/seen')).toEqual([
-      { asOf: NOW, shownComments: unreadComments },
-    ]),
-  );
+  expect(await waitForRequestBodies('POST /players/{id}/seen')).toEqual([
+    { asOf: NOW, shownComments: unreadComments },
+  ]);
 });
 
 describe('a comment that arrives while the app is in the background', () => {
@@ -168,4 +163,15 @@ test("staff can disconnect a player's account after confirming", async () => {
   await pressButton('Disconnect');
 
   expect(await screen.findByText('Account disconnected')).toBeOnTheScreen();
+});
+
+test('a player is removed after a confirmation', async () => {
+  server.on('DELETE /players/{id}', null);
+  await renderPlayerProfile();
+
+  await pressButton('Player options');
+  await pressButton('Remove from team');
+  await pressButton('Remove');
+
+  expect(await screen.findByText('Maya Okafor removed')).toBeOnTheScreen();
 });

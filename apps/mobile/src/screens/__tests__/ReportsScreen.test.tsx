@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createErrorResponse, server } from '../../../testSupport/fakeServer';
+import { createErrorResponse, server, type Route } from '../../../testSupport/fakeServer';
 import { advanceTime, openTab, pressButton } from '../../../testSupport/interactions';
 import { buildLoadTrend } from '../../../testSupport/loadFixtures';
 import { buildSubscription } from '../../../testSupport/planFixtures';
@@ -24,7 +24,7 @@ async function openReports(report = buildTeamReport()) {
   return services;
 }
 
-function getLastQuery(route: Parameters<typeof server.getRequests>[0]) {
+function getLastQuery(route: Route) {
   return Object.fromEntries(server.getRequests(route).at(-1)?.url.searchParams ?? []);
 }
 
@@ -35,19 +35,29 @@ function listTableNames() {
 }
 
 describe('the report', () => {
-  test('completion rounds down, and is a dash when nothing is expected', async () => {
+  test('completion rounds down', async () => {
     await openReports();
 
     expect(screen.getByRole('progressbar', { name: 'Wellness' })).toHaveTextContent(
       /199\/200 · 99%/,
     );
+  });
+
+  test('completion is a dash when nothing is expected', async () => {
+    await openReports();
+
     expect(screen.getByRole('progressbar', { name: 'RPE' })).toHaveTextContent('RPE–');
+  });
+
+  test('the arrow steps back one period', async () => {
+    await openReports();
+    await pressButton('Earlier period');
+    expect(getLastQuery('GET /teams/{id}/report')).toEqual({ range: 'week', offset: '1' });
   });
 
   test('a new range starts at its current period', async () => {
     await openReports();
     await pressButton('Earlier period');
-    expect(getLastQuery('GET /teams/{id}/report')).toEqual({ range: 'week', offset: '1' });
 
     fireEvent.press(screen.getByRole('radio', { name: 'Season' }));
     await advanceTime(0);
@@ -152,7 +162,7 @@ describe('the export', () => {
     return services.fileSharing;
   }
 
-  test('the workbook goes to the share sheet, without comments', async () => {
+  test('the workbook goes to the share sheet', async () => {
     const { shareFile } = await startExport();
 
     await waitFor(() =>
@@ -162,6 +172,11 @@ describe('the export', () => {
         bytes: Uint8Array.from([80, 75]),
       }),
     );
+  });
+
+  test('comments are left out by default', async () => {
+    await startExport();
+
     expect(getLastQuery(EXPORT_ROUTE).includeComments).toBe('false');
   });
 

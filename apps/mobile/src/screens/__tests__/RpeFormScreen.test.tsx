@@ -1,23 +1,23 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createErrorResponse, server } from '../../../testSupport/fakeServer';
-import { buildMembership, buildPlayerHome, PLAYER_ID } from '../../../testSupport/fixtures';
+import { buildPlayerHome, PLAYER_ID } from '../../../testSupport/fixtures';
 import {
   advanceTime,
   fillField,
   openTab,
   pressButton,
   setOnline,
+  waitForRequestBodies,
 } from '../../../testSupport/interactions';
-import { navigateTo, renderApp } from '../../../testSupport/renderApp';
+import { navigateTo, renderPlayerHome } from '../../../testSupport/renderApp';
 import { buildRpeEntry, buildSession, SESSION_ID } from '../../../testSupport/sessionFixtures';
 
 const WRITE_ROUTE = 'POST /sessions/{id}/rpe';
 
 async function openHome(session = buildSession()) {
-  server.on('GET /players/{id}/home', buildPlayerHome({ sessions: [session] }));
   server.on(WRITE_ROUTE, buildRpeEntry());
-  await renderApp({ membership: buildMembership('player') });
+  await renderPlayerHome(buildPlayerHome({ sessions: [session] }));
   await screen.findByText('Coming up');
 }
 
@@ -26,17 +26,15 @@ async function rateVeryHard() {
   fireEvent.press(await screen.findByRole('radio', { name: '7, Very hard' }));
 }
 
-async function expectRequestBody(body: object) {
-  await waitFor(() => expect(server.getRequestBodies(WRITE_ROUTE)).toEqual([body]));
-}
-
 test('three taps send the RPE with the planned minutes', async () => {
   await openHome();
   await rateVeryHard();
 
   await pressButton('Submit · 630 AU');
 
-  await expectRequestBody({ playerId: PLAYER_ID, rpe: 7, minutes: 90 });
+  expect(await waitForRequestBodies(WRITE_ROUTE)).toEqual([
+    { playerId: PLAYER_ID, rpe: 7, minutes: 90 },
+  ]);
 });
 
 test('the load follows the actual minutes', async () => {
@@ -62,7 +60,7 @@ test('a player can say that they did not take part', async () => {
 
   await pressButton("I didn't take part");
 
-  await expectRequestBody({ playerId: PLAYER_ID, absent: true });
+  expect(await waitForRequestBodies(WRITE_ROUTE)).toEqual([{ playerId: PLAYER_ID, absent: true }]);
 });
 
 test('the form starts from the stored entry', async () => {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { server } from '../../../testSupport/fakeServer';
 import { buildMembership, TODAY } from '../../../testSupport/fixtures';
-import { answerWellnessItems, pressButton, setOnline } from '../../../testSupport/interactions';
+import { pressButton, setOnline, submitWellness } from '../../../testSupport/interactions';
 import { renderApp } from '../../../testSupport/renderApp';
 import { buildAlert, buildDashboard, MAYA } from '../../../testSupport/staffFixtures';
 
@@ -61,8 +61,7 @@ test('a form entered offline for a missing player is marked as pending', async (
   setOnline(false);
 
   await pressButton(/^Maya Okafor$/);
-  await answerWellnessItems({ Sleep: 4, Pain: 4, Fatigue: 4, Stress: 4, Mood: 4 });
-  await pressButton(/^Submit/);
+  await submitWellness();
 
   expect(
     await screen.findByRole('button', { name: 'Maya Okafor, pending sync' }),

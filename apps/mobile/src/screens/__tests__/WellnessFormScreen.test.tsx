@@ -15,8 +15,9 @@ import {
   fillField,
   pressButton,
   setOnline,
+  submitWellness,
 } from '../../../testSupport/interactions';
-import { navigateTo, renderApp } from '../../../testSupport/renderApp';
+import { navigateTo, renderApp, renderPlayerHome } from '../../../testSupport/renderApp';
 import * as textModule from '../../ui/Text';
 
 const HOME_ROUTE = 'GET /players/{id}/home';
@@ -38,11 +39,6 @@ async function openNewForm() {
   await pressButton('Submit wellness');
 }
 
-async function submitAnswers() {
-  await answerWellnessItems(ANSWERS);
-  await pressButton('Submit');
-}
-
 test('the form cannot be submitted until all five items are set', async () => {
   await openNewForm();
 
@@ -54,7 +50,7 @@ test('the form cannot be submitted until all five items are set', async () => {
 test("submitting sends the answers for today's date", async () => {
   await openNewForm();
 
-  await submitAnswers();
+  await submitWellness(ANSWERS);
 
   await waitFor(() => expect(server.getRequests(WRITE_ROUTE)).toHaveLength(1));
   const [request] = server.getRequests(WRITE_ROUTE);
@@ -86,8 +82,7 @@ test('a slider change renders only that slider and the submit bar', async () => 
 
 test('edit mode shows the stored values', async () => {
   const entries = [buildWellnessEntry({ pain: 2, comment: 'Sore calf' })];
-  server.on(HOME_ROUTE, buildPlayerHome({ wellness: buildWellnessTrend({ entries }) }));
-  await renderApp({ membership: buildMembership('player') });
+  await renderPlayerHome(buildPlayerHome({ wellness: buildWellnessTrend({ entries }) }));
 
   await pressButton("Edit today's wellness");
 
@@ -99,7 +94,7 @@ test('a comment of 280 emoji is accepted', async () => {
   await openNewForm();
   await fillField('Comment', '😀'.repeat(280));
 
-  await submitAnswers();
+  await submitWellness(ANSWERS);
 
   await waitFor(() => expect(server.getRequests(WRITE_ROUTE)).toHaveLength(1));
   expect(server.getRequestBodies(WRITE_ROUTE)[0]).toMatchObject({ comment: '😀'.repeat(280) });
@@ -109,7 +104,7 @@ test('a comment of 281 emoji is refused and kept', async () => {
   await openNewForm();
   await fillField('Comment', '😀'.repeat(281));
 
-  await submitAnswers();
+  await submitWellness(ANSWERS);
 
   expect(await screen.findByText('Use 280 characters or fewer.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Comment')).toHaveDisplayValue('😀'.repeat(281));
@@ -140,7 +135,7 @@ test('an entry made offline shows its score as pending sync', async () => {
   await openNewForm();
   setOnline(false);
 
-  await submitAnswers();
+  await submitWellness(ANSWERS);
 
   expect(await screen.findByText('Pending sync')).toBeOnTheScreen();
   expect(screen.getByLabelText('wellness: 55 out of 100')).toBeOnTheScreen();
@@ -150,7 +145,7 @@ test('a synced entry stays on screen while the refetch fails', async () => {
   await openNewForm();
   server.on(HOME_ROUTE, createErrorResponse(500, 'internal'));
 
-  await submitAnswers();
+  await submitWellness(ANSWERS);
   await advanceTime(10_000);
 
   expect(screen.getByLabelText('wellness: 55 out of 100')).toBeOnTheScreen();
@@ -162,7 +157,7 @@ test('the form stays open when the device cannot store the entry', async () => {
   await advanceTime(5_000);
   jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('disk full'));
 
-  await submitAnswers();
+  await submitWellness(ANSWERS);
 
   expect(await screen.findByText(/Couldn't save this on your phone/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Fatigue')).toHaveAccessibilityValue({ now: 2 });
@@ -172,7 +167,7 @@ test("staff enter the form on a player's behalf", async () => {
   await renderApp({ membership: buildMembership('staff') });
   navigateTo('WellnessForm', { playerId: 'player-7', playerName: 'Tomás Reyes' });
 
-  await submitAnswers();
+  await submitWellness(ANSWERS);
 
   expect(await screen.findByText('Wellness entered for Tomás Reyes')).toBeOnTheScreen();
   expect(server.getRequests(WRITE_ROUTE)[0]?.url.pathname).toBe(

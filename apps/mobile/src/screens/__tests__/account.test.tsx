@@ -2,23 +2,15 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createErrorResponse, server } from '../../../testSupport/fakeServer';
-import { createFakeServices } from '../../../testSupport/fakeServices';
+import { buildMembership, buildTeam, buildUser, PLAYER_ID } from '../../../testSupport/fixtures';
 import {
-  buildMembership,
-  buildPlayerHome,
-  buildTeam,
-  buildUser,
-  PLAYER_ID,
-} from '../../../testSupport/fixtures';
-import {
-  answerWellnessItems,
   fillField,
   openTab,
   pressButton,
   setOnline,
+  submitWellness,
 } from '../../../testSupport/interactions';
-import { navigateTo, renderApp, restartApp } from '../../../testSupport/renderApp';
-import { saveCredentials } from '../../auth/credentials';
+import { navigateTo, renderApp, renderPlayerHome } from '../../../testSupport/renderApp';
 
 async function confirmDeletion() {
   navigateTo('DeleteAccount');
@@ -53,13 +45,9 @@ test('a failed rename keeps the typed name', async () => {
 });
 
 test('a new coach gives their name with their first team', async () => {
-  await renderApp({ membership: null });
-  server.on('GET /me', { user: buildUser({ displayName: 'alex' }), memberships: [] });
   server.on('PUT /me', buildUser());
   server.on('POST /teams', buildTeam());
-  const services = createFakeServices();
-  await saveCredentials(services.secureStorage, { token: 'token-2', userId: 'user-2' });
-  restartApp(services);
+  await renderApp({ membership: null, user: buildUser({ displayName: 'alex' }) });
   await pressButton('New team');
 
   await fillField('Team name', 'U18');
@@ -126,12 +114,10 @@ test('a refused deletion keeps the user signed in', async () => {
 test('deletion erases unsent entries from the phone', async () => {
   const listOutboxKeys = async () =>
     (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('outbox/'));
-  server.on('GET /players/{id}/home', buildPlayerHome());
   server.on('DELETE /me', null);
-  await renderApp({ membership: buildMembership('player') });
+  await renderPlayerHome();
   navigateTo('WellnessForm', { playerId: PLAYER_ID });
-  await answerWellnessItems({ Sleep: 4, Pain: 4, Fatigue: 4, Stress: 4, Mood: 4 });
-  await pressButton(/^Submit/);
+  await submitWellness();
   expect(await listOutboxKeys()).toHaveLength(1);
 
   await confirmDeletion();

@@ -2,7 +2,12 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { server } from '../../../testSupport/fakeServer';
 import { buildMembership, NOW } from '../../../testSupport/fixtures';
-import { fillField, pressButton, setOnline } from '../../../testSupport/interactions';
+import {
+  fillField,
+  pressButton,
+  setOnline,
+  waitForRequestBodies,
+} from '../../../testSupport/interactions';
 import { navigateTo, renderApp } from '../../../testSupport/renderApp';
 import {
   buildAlert,
@@ -52,9 +57,7 @@ test('a note is sent without its surrounding spaces', async () => {
   await writeNote(' Bike only today ');
   await pressButton('Save note');
 
-  await waitFor(() =>
-    expect(server.getRequestBodies(WRITE_ROUTE)).toMatchObject([{ text: 'Bike only today' }]),
-  );
+  expect(await waitForRequestBodies(WRITE_ROUTE)).toMatchObject([{ text: 'Bike only today' }]);
 });
 
 test('a note that is written offline shows as pending sync', async () => {

@@ -1,8 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createErrorResponse, server } from '../../../testSupport/fakeServer';
 import { buildWellnessEntry } from '../../../testSupport/fixtures';
-import { pressButton } from '../../../testSupport/interactions';
+import { pressButton, waitForRequestBodies } from '../../../testSupport/interactions';
 import { navigateTo, renderApp } from '../../../testSupport/renderApp';
 import { buildAlert, buildAlertDetail } from '../../../testSupport/staffFixtures';
 
@@ -17,21 +17,17 @@ async function openAlert(detail = buildAlertDetail({ generatedAt: '2027-03-11T08
 test('opening an alert marks it as seen, as of the response on screen', async () => {
   await openAlert();
 
-  await waitFor(() =>
-    expect(server.getRequestBodies('POST /alerts/{id}/seen')).toEqual([
-      { asOf: '2027-03-11T08:29:59Z', shownComments: [] },
-    ]),
-  );
+  expect(await waitForRequestBodies('POST /alerts/{id}/seen')).toEqual([
+    { asOf: '2027-03-11T08:29:59Z', shownComments: [] },
+  ]);
 });
 
 test("opening an alert reports its entry's comment as shown", async () => {
   await openAlert(buildAlertDetail({ entry: buildWellnessEntry({ comment: 'Sore knee' }) }));
 
-  await waitFor(() =>
-    expect(server.getRequestBodies('POST /alerts/{id}/seen')).toMatchObject([
-      { shownComments: [{ date: '2027-03-11', comment: 'Sore knee' }] },
-    ]),
-  );
+  expect(await waitForRequestBodies('POST /alerts/{id}/seen')).toMatchObject([
+    { shownComments: [{ date: '2027-03-11', comment: 'Sore knee' }] },
+  ]);
 });
 
 test('resolving an alert confirms it', async () => {

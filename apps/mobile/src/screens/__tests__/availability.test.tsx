@@ -3,7 +3,12 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { server } from '../../../testSupport/fakeServer';
 import { buildMembership, buildPlayerHome, NOW, PLAYER_ID } from '../../../testSupport/fixtures';
 import { fillField, openTab, pressButton, setOnline } from '../../../testSupport/interactions';
-import { navigateTo, renderApp } from '../../../testSupport/renderApp';
+import {
+  navigateTo,
+  renderApp,
+  renderPlayerHome,
+  renderPlayerProfile,
+} from '../../../testSupport/renderApp';
 import {
   buildParticipant,
   buildSession,
@@ -14,13 +19,7 @@ import { buildPlayerProfile } from '../../../testSupport/staffFixtures';
 
 const OUT = { status: 'out', note: 'Knee', expectedReturnDate: '2027-03-18', since: NOW } as const;
 
-async function openProfile(profile = buildPlayerProfile()) {
-  server.on('GET /players/{id}/profile', profile);
-  server.on('POST /players/{id}/seen', null);
-  server.on('PUT /players/{id}/availability', null);
-  await renderApp();
-  navigateTo('PlayerProfile', { playerId: PLAYER_ID });
-}
+beforeEach(() => server.on('PUT /players/{id}/availability', null));
 
 async function fillOutForm() {
   await pressButton(/Available/);
@@ -30,7 +29,7 @@ async function fillOutForm() {
 }
 
 test('staff mark a player as out with a note and a return date', async () => {
-  await openProfile();
+  await renderPlayerProfile();
   await fillOutForm();
 
   await pressButton('Save availability');
@@ -41,7 +40,7 @@ test('staff mark a player as out with a note and a return date', async () => {
 });
 
 test('a failed save keeps the note', async () => {
-  await openProfile();
+  await renderPlayerProfile();
   await fillOutForm();
   setOnline(false);
 
@@ -54,7 +53,7 @@ test('a failed save keeps the note', async () => {
 test('a return date that has passed reads as overdue', async () => {
   const availability = { ...OUT, expectedReturnDate: '2027-03-09' };
 
-  await openProfile(buildPlayerProfile({ availability }));
+  await renderPlayerProfile(buildPlayerProfile({ availability }));
 
   expect(await screen.findByText('Was due back Tue, Mar 9')).toBeOnTheScreen();
 });
@@ -75,9 +74,8 @@ test('a player who is out is not listed as missing', async () => {
 test('Player home asks a player who is out for no RPE', async () => {
   const sessions = [buildSession({ isExcused: true })];
   const availability = { status: 'out', expectedReturnDate: null } as const;
-  server.on('GET /players/{id}/home', buildPlayerHome({ availability, sessions }));
 
-  await renderApp({ membership: buildMembership('player') });
+  await renderPlayerHome(buildPlayerHome({ availability, sessions }));
 
   expect(await screen.findByText("You're marked as out")).toBeOnTheScreen();
   expect(screen.queryByText('How hard was it?')).toBeNull();
@@ -97,7 +95,7 @@ test('the session list asks a player who is out for no rating', async () => {
 });
 
 test('a hidden note that is too long does not block the status Available', async () => {
-  await openProfile(buildPlayerProfile({ availability: OUT }));
+  await renderPlayerProfile(buildPlayerProfile({ availability: OUT }));
   navigateTo('Availability', { playerId: PLAYER_ID });
   await fillField('Staff note', 'a'.repeat(281));
   fireEvent.press(screen.getByRole('radio', { name: /Trains and plays as usual/ }));

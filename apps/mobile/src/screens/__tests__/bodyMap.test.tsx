@@ -1,8 +1,7 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { server } from '../../../testSupport/fakeServer';
 import {
-  buildMembership,
   buildPlayerHome,
   buildWellnessEntry,
   buildWellnessTrend,
@@ -12,17 +11,16 @@ import {
   openTab,
   pressButton,
   setOnline,
+  waitForRequestBodies,
 } from '../../../testSupport/interactions';
-import { renderApp, restartApp } from '../../../testSupport/renderApp';
+import { renderPlayerHome, restartApp } from '../../../testSupport/renderApp';
 
-const HOME_ROUTE = 'GET /players/{id}/home';
 const WRITE_ROUTE = 'PUT /players/{id}/wellness/{date}';
 const ROW_NAME = /^Where does it hurt/;
 
 async function openForm(pain: number) {
-  server.on(HOME_ROUTE, buildPlayerHome());
   server.on(WRITE_ROUTE, buildWellnessEntry());
-  const services = await renderApp({ membership: buildMembership('player') });
+  const services = await renderPlayerHome();
   await pressButton('Submit wellness');
   await answerWellnessItems({ Sleep: 3, Pain: pain, Fatigue: 3, Stress: 4, Mood: 3 });
   return services;
@@ -34,12 +32,6 @@ async function tapFrontRegions(...names: string[]) {
     fireEvent.press(within(screen.getByLabelText('Front')).getByRole('checkbox', { name }));
   }
   await pressButton('Done');
-}
-
-async function expectSentRegions(painRegions: string[]) {
-  await waitFor(() =>
-    expect(server.getRequestBodies(WRITE_ROUTE)).toMatchObject([{ painRegions }]),
-  );
 }
 
 test('pain 4 offers no body map', async () => {
@@ -54,7 +46,9 @@ test('the tapped regions are sent with the entry', async () => {
   await tapFrontRegions('Left knee', 'Neck');
   await pressButton('Submit');
 
-  await expectSentRegions(['neck', 'leftKnee']);
+  expect(await waitForRequestBodies(WRITE_ROUTE)).toMatchObject([
+    { painRegions: ['neck', 'leftKnee'] },
+  ]);
 });
 
 test('a second tap clears a region', async () => {
@@ -74,7 +68,9 @@ test('the list selects the same regions', async () => {
   await pressButton('Done');
   await pressButton('Submit');
 
-  await expectSentRegions(['rightHamstring']);
+  expect(await waitForRequestBodies(WRITE_ROUTE)).toMatchObject([
+    { painRegions: ['rightHamstring'] },
+  ]);
 });
 
 test('regions are not sent after pain is changed to 4', async () => {
@@ -84,7 +80,7 @@ test('regions are not sent after pain is changed to 4', async () => {
   await answerWellnessItems({ Pain: 4 });
   await pressButton('Submit');
 
-  await expectSentRegions([]);
+  expect(await waitForRequestBodies(WRITE_ROUTE)).toMatchObject([{ painRegions: [] }]);
 });
 
 test('regions that were entered offline are sent after a restart', async () => {
@@ -97,15 +93,14 @@ test('regions that were entered offline are sent after a restart', async () => {
   restartApp(services);
   setOnline(true);
 
-  await expectSentRegions(['leftKnee']);
+  expect(await waitForRequestBodies(WRITE_ROUTE)).toMatchObject([{ painRegions: ['leftKnee'] }]);
 });
 
 describe('with a stored entry that staff have read', () => {
   beforeEach(async () => {
     const readAt = '2027-03-11T08:00:00Z';
     const entries = [buildWellnessEntry({ pain: 2, painRegions: ['leftKnee'], readAt })];
-    server.on(HOME_ROUTE, buildPlayerHome({ wellness: buildWellnessTrend({ entries }) }));
-    await renderApp({ membership: buildMembership('player') });
+    await renderPlayerHome(buildPlayerHome({ wellness: buildWellnessTrend({ entries }) }));
   });
 
   test('Player home says so', async () => {

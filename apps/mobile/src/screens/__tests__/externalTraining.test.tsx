@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { server } from '../../../testSupport/fakeServer';
-import { buildMembership, buildPlayerHome, TODAY } from '../../../testSupport/fixtures';
+import { buildPlayerHome, TODAY } from '../../../testSupport/fixtures';
 import { openTab, pressButton, setOnline } from '../../../testSupport/interactions';
 import { buildLoadTrend } from '../../../testSupport/loadFixtures';
-import { renderApp } from '../../../testSupport/renderApp';
+import { renderPlayerHome } from '../../../testSupport/renderApp';
 import { buildRpeEntry } from '../../../testSupport/sessionFixtures';
 
 const PUT_ROUTE = 'PUT /players/{id}/external-training/{entryId}';
@@ -16,9 +16,8 @@ const schoolEntry = buildRpeEntry({
 
 async function openPlayerHome(entries = [schoolEntry]) {
   const load = buildLoadTrend({}, { entries });
-  server.on('GET /players/{id}/home', buildPlayerHome({ load }));
   server.on(PUT_ROUTE, schoolEntry);
-  await renderApp({ membership: buildMembership('player') });
+  await renderPlayerHome(buildPlayerHome({ load }));
   await screen.findByText('Log training elsewhere');
 }
 

@@ -1,38 +1,30 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
 import { createFakePhotoFiles } from '../../../testSupport/accountFakes';
 import { createErrorResponse, server } from '../../../testSupport/fakeServer';
-import {
-  buildMembership,
-  buildPlayerHome,
-  buildWellnessEntry,
-  PLAYER_ID,
-} from '../../../testSupport/fixtures';
+import { buildWellnessEntry, PLAYER_ID } from '../../../testSupport/fixtures';
 import {
   advanceTime,
-  answerWellnessItems,
-  openTab,
   pressButton,
   setOnline,
+  signOut,
+  submitWellness,
 } from '../../../testSupport/interactions';
-import { navigateTo, renderApp, restartApp } from '../../../testSupport/renderApp';
+import {
+  navigateTo,
+  renderApp,
+  renderPlayerHome,
+  renderPlayerProfile,
+  restartApp,
+} from '../../../testSupport/renderApp';
 import { buildPlayer, buildPlayerProfile } from '../../../testSupport/staffFixtures';
 import type { Services } from '../../platform/services';
 
 const PHOTO_URL = '/media/photo-1';
 
-function serveProfile(photoUrl: string | null) {
-  server.on('GET /players/{id}/profile', buildPlayerProfile({ player: buildPlayer({ photoUrl }) }));
-}
-
-async function openProfile(photoUrl: string | null, services: Partial<Services> = {}) {
-  serveProfile(photoUrl);
-  server.on('POST /players/{id}/seen', null);
-  const renderedServices = await renderApp({ services });
-  navigateTo('PlayerProfile', { playerId: PLAYER_ID });
-  await screen.findByRole('heading', { name: 'Maya Okafor' });
-  return renderedServices;
+function openProfile(photoUrl: string | null, services?: Partial<Services>) {
+  return renderPlayerProfile(buildPlayerProfile({ player: buildPlayer({ photoUrl }) }), services);
 }
 
 async function choosePhoto() {
@@ -58,7 +50,8 @@ test('an uploaded photo replaces its local copy', async () => {
   const fileNames = new Set<string>();
   await openProfile(null, { photoFiles: createFakePhotoFiles(fileNames) });
   server.on('POST /media', () => {
-    serveProfile(PHOTO_URL);
+    const player = buildPlayer({ photoUrl: PHOTO_URL });
+    server.on('GET /players/{id}/profile', buildPlayerProfile({ player }));
     return { url: PHOTO_URL };
   });
 
@@ -95,16 +88,14 @@ test('a photo taken offline is uploaded after a restart', async () => {
 });
 
 test('a failing upload does not delay a wellness entry', async () => {
-  server.on('GET /players/{id}/home', buildPlayerHome());
   server.on('POST /media', createErrorResponse(503, 'mediaUnavailable'));
   server.on('PUT /players/{id}/wellness/{date}', buildWellnessEntry());
-  await renderApp({ membership: buildMembership('player') });
+  await renderPlayerHome();
   navigateTo('Profile');
   await choosePhoto();
 
   navigateTo('WellnessForm', { playerId: PLAYER_ID });
-  await answerWellnessItems({ Sleep: 4, Pain: 4, Fatigue: 4, Stress: 4, Mood: 4 });
-  await pressButton(/^Submit/);
+  await submitWellness();
 
   await waitFor(() =>
     expect(server.getRequests('PUT /players/{id}/wellness/{date}')).toHaveLength(1),
@@ -148,10 +139,8 @@ test('removing a photo deletes it on the server', async () => {
 test('sign-out clears the image cache', async () => {
   const clearDiskCache = jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
   await renderApp();
-  await openTab('Settings');
-  await pressButton(/Sign out$/);
 
-  fireEvent.press(within(screen.getByLabelText('Sign out?')).getByText('Sign out'));
+  await signOut();
 
   await waitFor(() => expect(clearDiskCache).toHaveBeenCalledTimes(1));
 });

@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { server } from '../../../testSupport/fakeServer';
-import { PLAYER_ID, TODAY } from '../../../testSupport/fixtures';
+import { TODAY } from '../../../testSupport/fixtures';
 import { advanceTime, fillField, pressButton, setOnline } from '../../../testSupport/interactions';
 import { buildLoadTrend } from '../../../testSupport/loadFixtures';
-import { navigateTo, renderApp } from '../../../testSupport/renderApp';
+import { navigateTo, renderApp, renderPlayerProfile } from '../../../testSupport/renderApp';
 import { buildSession, serveSessionDetail, SESSION_ID } from '../../../testSupport/sessionFixtures';
 import { buildPlayerProfile, MAYA } from '../../../testSupport/staffFixtures';
 
@@ -78,11 +78,7 @@ test('offline, the editor says that there is no projection', async () => {
 test('the profile compares planned and actual load', async () => {
   const week = { from: '2027-03-05', to: TODAY, sessionCount: 2 };
   const planWeeks = [{ ...week, plannedLoad: 1000, actualLoad: 1200 }];
-  server.on('GET /players/{id}/profile', buildPlayerProfile({ planWeeks }));
-  server.on('POST /players/{id}/seen', null);
-  await renderApp();
-
-  navigateTo('PlayerProfile', { playerId: PLAYER_ID });
+  await renderPlayerProfile(buildPlayerProfile({ planWeeks }));
 
   expect(await screen.findByText('+20% vs plan')).toBeOnTheScreen();
 });

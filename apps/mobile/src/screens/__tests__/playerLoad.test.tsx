@@ -1,17 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { server } from '../../../testSupport/fakeServer';
-import { PLAYER_ID } from '../../../testSupport/fixtures';
 import { buildLoadTrend } from '../../../testSupport/loadFixtures';
-import { navigateTo, renderApp } from '../../../testSupport/renderApp';
+import { renderApp, renderPlayerProfile } from '../../../testSupport/renderApp';
 import { buildDashboard, buildPlayerProfile } from '../../../testSupport/staffFixtures';
 
 async function openProfile(...trendArguments: Parameters<typeof buildLoadTrend>) {
   const load = buildLoadTrend(...trendArguments);
-  server.on('GET /players/{id}/profile', buildPlayerProfile({ load }));
-  await renderApp();
-  navigateTo('PlayerProfile', { playerId: PLAYER_ID });
-  await screen.findByRole('heading', { name: 'Maya Okafor' });
+  await renderPlayerProfile(buildPlayerProfile({ load }));
 }
 
 test('the profile shows a high ratio in words', async () => {

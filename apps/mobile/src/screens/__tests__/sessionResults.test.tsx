@@ -1,7 +1,12 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createErrorResponse, server } from '../../../testSupport/fakeServer';
-import { fillField, pressButton, setOnline } from '../../../testSupport/interactions';
+import {
+  fillField,
+  pressButton,
+  setOnline,
+  waitForRequestBodies,
+} from '../../../testSupport/interactions';
 import { navigateTo, renderApp } from '../../../testSupport/renderApp';
 import {
   buildParticipant,
@@ -33,10 +38,6 @@ async function openTeamForm() {
   await pressButton('Enter RPE and absence');
 }
 
-async function expectRequestBody(body: object) {
-  await waitFor(() => expect(server.getRequestBodies(BATCH_ROUTE)).toEqual([body]));
-}
-
 test('an absent player is not a missing form', async () => {
   await openDetail();
 
@@ -44,11 +45,16 @@ test('an absent player is not a missing form', async () => {
   expect(screen.getByText('Missing · 2')).toBeOnTheScreen();
 });
 
-test('the detail shows the spread of RPE and the mean load', async () => {
+test('the detail shows the spread of RPE', async () => {
   await openDetail();
 
   expect(await screen.findByLabelText('1 player at RPE 4, 1 player at RPE 7')).toBeOnTheScreen();
-  expect(screen.getByText('375 AU')).toBeOnTheScreen();
+});
+
+test('the mean load leaves out absent and missing players', async () => {
+  await openDetail();
+
+  expect(await screen.findByText('375 AU')).toBeOnTheScreen();
 });
 
 test('a session that does not exist says so', async () => {
@@ -67,13 +73,15 @@ test('the team form sends only the changed rows', async () => {
 
   await pressButton('Save 2 players');
 
-  await expectRequestBody({
-    entries: [
-      { playerId: 'Dara', rpe: 8, minutes: 25 },
-      { playerId: 'Elif', absent: true },
-    ],
-    deletedPlayerIds: [],
-  });
+  expect(await waitForRequestBodies(BATCH_ROUTE)).toEqual([
+    {
+      entries: [
+        { playerId: 'Dara', rpe: 8, minutes: 25 },
+        { playerId: 'Elif', absent: true },
+      ],
+      deletedPlayerIds: [],
+    },
+  ]);
 });
 
 test('an invalid RPE shows its error beside the row', async () => {
@@ -93,7 +101,9 @@ test('clearing a row deletes its entry after confirmation', async () => {
   await pressButton('Save 1 player');
   await pressButton('Delete');
 
-  await expectRequestBody({ entries: [], deletedPlayerIds: ['Bea'] });
+  expect(await waitForRequestBodies(BATCH_ROUTE)).toEqual([
+    { entries: [], deletedPlayerIds: ['Bea'] },
+  ]);
 });
 
 test('RPE entered offline counts at once in the detail', async () => {

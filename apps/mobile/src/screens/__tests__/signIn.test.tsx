@@ -2,9 +2,9 @@ import { StackActions } from '@react-navigation/native';
 import { act, screen } from '@testing-library/react-native';
 
 import { createErrorResponse, server } from '../../../testSupport/fakeServer';
-import { buildMembership, buildPlayerHome, buildUser } from '../../../testSupport/fixtures';
+import { buildUser } from '../../../testSupport/fixtures';
 import { fillField, pressButton } from '../../../testSupport/interactions';
-import { navigateTo, renderApp, renderSignedOutApp } from '../../../testSupport/renderApp';
+import { navigateTo, renderPlayerHome, renderSignedOutApp } from '../../../testSupport/renderApp';
 import { navigationRef } from '../../navigation/AppNavigation';
 
 beforeEach(() => {
@@ -98,8 +98,7 @@ test('an abandoned invite is not offered to the next user who signs in', async (
 });
 
 test('a rejected token returns to Welcome with an explanation', async () => {
-  server.on('GET /players/{id}/home', buildPlayerHome());
-  await renderApp({ membership: buildMembership('player') });
+  await renderPlayerHome();
   server.on('GET /teams', createErrorResponse(401, 'unauthenticated'));
 
   navigateTo('TeamList');

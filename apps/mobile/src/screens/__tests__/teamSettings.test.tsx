@@ -1,14 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createErrorResponse, server } from '../../../testSupport/fakeServer';
-import { buildMembership, buildUser, PLAYER_ID, TODAY } from '../../../testSupport/fixtures';
+import { buildMembership, buildUser, TODAY } from '../../../testSupport/fixtures';
 import { fillField, openTab, pressButton, setOnline } from '../../../testSupport/interactions';
 import { navigateTo, renderApp } from '../../../testSupport/renderApp';
-import {
-  buildPlayerProfile,
-  buildRosterPlayer,
-  STARTERS_TAG,
-} from '../../../testSupport/staffFixtures';
+import { buildRosterPlayer, STARTERS_TAG } from '../../../testSupport/staffFixtures';
 import type { Schemas } from '../../api/types';
 
 const ARCHIVED_MEMBERSHIP = buildMembership('owner', { readOnlyReason: 'archived' });
@@ -189,18 +185,5 @@ describe('archiving, deletion and leaving', () => {
 
     await screen.findByRole('button', { name: 'Leave team' });
     expect(screen.queryByText('Low-wellness threshold')).toBeNull();
-  });
-
-  test('a player is removed after a confirmation', async () => {
-    server.on('GET /players/{id}/profile', buildPlayerProfile());
-    server.on('DELETE /players/{id}', null);
-    await renderApp();
-    navigateTo('PlayerProfile', { playerId: PLAYER_ID });
-
-    await pressButton('Player options');
-    await pressButton('Remove from team');
-    await pressButton('Remove');
-
-    expect(await screen.findByText('Maya Okafor removed')).toBeOnTheScreen();
   });
 });

@@ -2,11 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createErrorResponse, server } from '../../../testSupport/fakeServer';
-import {
-  buildMembership,
-  buildPlayerHome,
-  buildWellnessEntry,
-} from '../../../testSupport/fixtures';
+import { buildWellnessEntry } from '../../../testSupport/fixtures';
 import {
   advanceTime,
   answerWellnessItems,
@@ -15,13 +11,12 @@ import {
   pressButton,
   setOnline,
 } from '../../../testSupport/interactions';
-import { renderApp } from '../../../testSupport/renderApp';
+import { renderPlayerHome } from '../../../testSupport/renderApp';
 
 const WRITE_ROUTE = 'PUT /players/{id}/wellness/{date}';
 
 async function submitEntry() {
-  server.on('GET /players/{id}/home', buildPlayerHome());
-  await renderApp({ membership: buildMembership('player') });
+  await renderPlayerHome();
   await pressButton('Submit wellness');
   await answerWellnessItems({ Sleep: 4, Pain: 3, Fatigue: 2, Stress: 3, Mood: 4 });
   await fillField('Comment', 'Sore calf');

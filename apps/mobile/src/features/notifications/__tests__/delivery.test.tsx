@@ -2,13 +2,13 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { FakePush } from '../../../../testSupport/FakePush';
 import { server } from '../../../../testSupport/fakeServer';
-import { buildMembership, buildPlayerHome } from '../../../../testSupport/fixtures';
+import { buildPlayerHome } from '../../../../testSupport/fixtures';
 import {
   advanceTime,
-  answerWellnessItems,
-  openTab,
   pressButton,
   setOnline,
+  signOut,
+  submitWellness,
 } from '../../../../testSupport/interactions';
 import {
   buildInboxItem,
@@ -17,7 +17,12 @@ import {
   WARNING,
   WELLNESS_REMINDER,
 } from '../../../../testSupport/notificationFixtures';
-import { navigateTo, renderApp, restartApp } from '../../../../testSupport/renderApp';
+import {
+  navigateTo,
+  renderApp,
+  renderPlayerHome,
+  restartApp,
+} from '../../../../testSupport/renderApp';
 import { serverClockStore } from '../../../api/serverClock';
 import { checkInbox } from '../delivery';
 import { toggleStore } from '../toggleStore';
@@ -36,8 +41,7 @@ async function renderCoach(push = new FakePush()) {
 
 async function renderPlayer(push = new FakePush()) {
   serveNotifications([], [REMINDER]);
-  server.on('GET /players/{id}/home', buildPlayerHome());
-  const services = await renderApp({ membership: buildMembership('player'), services: { push } });
+  const services = await renderPlayerHome(buildPlayerHome(), { push });
   await advanceTime(0);
   return { push, services };
 }
@@ -160,8 +164,7 @@ describe('a reminder', () => {
     const { push } = await renderPlayer();
     setOnline(false);
     await pressButton(/Submit wellness/);
-    await answerWellnessItems({ Sleep: 4, Pain: 4, Fatigue: 4, Stress: 4, Mood: 4 });
-    await pressButton('Submit');
+    await submitWellness();
 
     await advanceTime(THIRTY_MINUTES_MS);
     setOnline(true);
@@ -172,11 +175,7 @@ describe('a reminder', () => {
 
   test('is withdrawn at sign-out', async () => {
     const { push } = await renderPlayer();
-    await openTab('Settings');
-
-    await pressButton('Sign out');
-    fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1) ?? screen.root);
-    await screen.findByText('I coach');
+    await signOut();
 
     expect([...push.schedules.keys()]).toEqual([]);
   });
