@@ -65,7 +65,7 @@ pub async fn list_notes_of_date(
 
 /// Lists each player's newest note on an unresolved alert.
 pub async fn list_latest_notes(
-    connection: &mut Connection,
+    mut connection: &Connection,
     team_id: Uuid,
 ) -> QueryResult<Vec<AuthoredNote>> {
     prepare_sql(
@@ -77,6 +77,6 @@ pub async fn list_latest_notes(
          ORDER BY alerts.player_id, alert_notes.created_at DESC, alert_notes.id DESC",
     )
     .bind::<sql_types::Uuid, _>(team_id)
-    .load(connection)
+    .load(&mut connection)
     .await
 }

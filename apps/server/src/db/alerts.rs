@@ -74,7 +74,7 @@ pub async fn get_alert(connection: &mut Connection, alert_id: Uuid) -> QueryResu
 }
 
 pub async fn list_alerts_of_date(
-    connection: &mut Connection,
+    mut connection: &Connection,
     player_id: Uuid,
     kinds: &[AlertKind],
     date: Date,
@@ -82,13 +82,13 @@ pub async fn list_alerts_of_date(
     Alert::query()
         .filter(alerts::player_id.eq(player_id).and(alerts::kind.eq_any(kinds)))
         .filter(alerts::date.eq(date))
-        .load(connection)
+        .load(&mut connection)
         .await
 }
 
 /// Lists each player's newest unresolved alert of each kind.
 pub async fn list_current_team_alerts(
-    connection: &mut Connection,
+    mut connection: &Connection,
     team_id: Uuid,
 ) -> QueryResult<Vec<Alert>> {
     prepare_sql(
@@ -97,13 +97,13 @@ pub async fn list_current_team_alerts(
          ORDER BY player_id DESC, kind DESC, date DESC",
     )
     .bind::<sql_types::Uuid, _>(team_id)
-    .load(connection)
+    .load(&mut connection)
     .await
 }
 
 /// Newest first.
 pub async fn list_unresolved_player_alerts(
-    connection: &mut Connection,
+    mut connection: &Connection,
     team_id: Uuid,
     player_id: Uuid,
 ) -> QueryResult<Vec<Alert>> {
@@ -111,7 +111,7 @@ pub async fn list_unresolved_player_alerts(
         .filter(alerts::team_id.eq(team_id).and(alerts::player_id.eq(player_id)))
         .filter(alerts::resolved_at.is_null())
         .order(alerts::date.desc())
-        .load(connection)
+        .load(&mut connection)
         .await
 }
 

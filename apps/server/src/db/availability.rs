@@ -27,7 +27,7 @@ fn index_by_player(periods: Vec<AvailabilityPeriod>) -> PeriodsByPlayer {
 }
 
 pub async fn find_current_period(
-    connection: &mut Connection,
+    mut connection: &Connection,
     team_id: Uuid,
     player_id: Uuid,
 ) -> QueryResult<Option<AvailabilityPeriod>> {
@@ -35,19 +35,19 @@ pub async fn find_current_period(
         .filter(availability_periods::team_id.eq(team_id))
         .filter(availability_periods::player_id.eq(player_id))
         .filter(availability_periods::ends_at.is_null())
-        .get_result(connection)
+        .get_result(&mut connection)
         .await
         .optional()
 }
 
 pub async fn load_current_periods(
-    connection: &mut Connection,
+    mut connection: &Connection,
     team_id: Uuid,
 ) -> QueryResult<PeriodsByPlayer> {
     AvailabilityPeriod::query()
         .filter(availability_periods::team_id.eq(team_id))
         .filter(availability_periods::ends_at.is_null())
-        .load(connection)
+        .load(&mut connection)
         .await
         .map(index_by_player)
 }

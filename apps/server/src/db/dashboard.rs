@@ -13,7 +13,7 @@ pub struct PlayerDay {
 
 /// Lists all of the team's players by name, archived ones included, with their score on `date`.
 pub async fn list_player_days(
-    connection: &mut Connection,
+    mut connection: &Connection,
     team_id: Uuid,
     date: Date,
 ) -> QueryResult<Vec<PlayerDay>> {
@@ -31,7 +31,7 @@ pub async fn list_player_days(
     )
     .bind::<sql_types::Uuid, _>(team_id)
     .bind::<sql_types::Date, _>(date)
-    .load(connection)
+    .load(&mut connection)
     .await
 }
 

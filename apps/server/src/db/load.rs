@@ -22,7 +22,7 @@ struct DailyLoad {
 
 /// Returns the history that the metrics from `first_date` to `last_date` require.
 pub async fn get_load_history(
-    connection: &mut Connection,
+    mut connection: &Connection,
     player_id: Uuid,
     first_date: Date,
     last_date: Date,
@@ -41,7 +41,7 @@ pub async fn get_load_history(
     .bind::<sql_types::Uuid, _>(player_id)
     .bind::<sql_types::Date, _>(get_chronic_start(first_date))
     .bind::<sql_types::Date, _>(last_date)
-    .load(connection)
+    .load(&mut connection)
     .await?;
     let first_entry_date = rows.first().map(|row| row.first_entry_date);
     Ok(LoadHistory::new(first_entry_date, rows.iter().map(|row| (row.date, row.load))))

@@ -104,13 +104,13 @@ pub async fn list_active_memberships(
 
 /// Returns the player's active membership or pending invite.
 pub async fn find_current_player_membership(
-    connection: &mut Connection,
+    mut connection: &Connection,
     player_id: Uuid,
 ) -> QueryResult<Option<Membership>> {
     // The literal status lets the cached plan use the partial index.
     prepare_sql("SELECT * FROM memberships WHERE player_id = $1 AND status <> 'removed'")
         .bind::<sql_types::Uuid, _>(player_id)
-        .get_result(connection)
+        .get_result(&mut connection)
         .await
         .optional()
 }

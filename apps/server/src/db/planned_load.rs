@@ -56,7 +56,7 @@ pub async fn list_outstanding_forms(
 
 /// Lists the player's loads from `first_date` to `last_date` whose session has a planned RPE.
 pub async fn list_logged_plans(
-    connection: &mut Connection,
+    mut connection: &Connection,
     player_id: Uuid,
     first_date: Date,
     last_date: Date,
@@ -72,7 +72,7 @@ pub async fn list_logged_plans(
             sessions::planned_minutes,
             rpe_entries::load.assume_not_null(),
         ))
-        .load(connection)
+        .load(&mut connection)
         .await?;
     let plans = rows.into_iter().map(|(date, rpe, minutes, actual_load)| LoggedPlan {
         date,

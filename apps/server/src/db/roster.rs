@@ -19,7 +19,7 @@ pub struct RosterRow {
 
 /// Lists the team's active and archived players by name, with up to `entry_limit` entries each.
 pub async fn list_roster_rows(
-    connection: &mut Connection,
+    mut connection: &Connection,
     team_id: Uuid,
     entry_limit: i16,
 ) -> QueryResult<Vec<RosterRow>> {
@@ -46,6 +46,6 @@ pub async fn list_roster_rows(
     )
     .bind::<sql_types::Uuid, _>(team_id)
     .bind::<sql_types::SmallInt, _>(entry_limit)
-    .load(connection)
+    .load(&mut connection)
     .await
 }

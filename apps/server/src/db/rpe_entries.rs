@@ -59,14 +59,14 @@ pub async fn list_session_entries(
 }
 
 pub async fn list_player_entries_of_sessions(
-    connection: &mut Connection,
+    mut connection: &Connection,
     player_id: Uuid,
     session_ids: &[Uuid],
 ) -> QueryResult<Vec<RpeEntry>> {
     RpeEntry::query()
         .filter(rpe_entries::session_id.eq_any(session_ids))
         .filter(rpe_entries::player_id.eq(player_id))
-        .load(connection)
+        .load(&mut connection)
         .await
 }
 
@@ -85,7 +85,7 @@ pub async fn move_session_entries(
 
 /// Lists the entries from `first_date` to `last_date` inclusive, oldest first.
 pub async fn list_entries_between(
-    connection: &mut Connection,
+    mut connection: &Connection,
     player_id: Uuid,
     first_date: Date,
     last_date: Date,
@@ -97,7 +97,7 @@ pub async fn list_entries_between(
     .bind::<sql_types::Uuid, _>(player_id)
     .bind::<sql_types::Date, _>(first_date)
     .bind::<sql_types::Date, _>(last_date)
-    .load(connection)
+    .load(&mut connection)
     .await
 }
 

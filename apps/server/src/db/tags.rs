@@ -14,19 +14,19 @@ pub async fn insert_tag(connection: &mut Connection, tag: &Tag) -> QueryResult<u
     diesel::insert_into(tags::table).values(tag).execute(connection).await
 }
 
-pub async fn list_team_tags(connection: &mut Connection, team_id: Uuid) -> QueryResult<Vec<Tag>> {
-    Tag::query().filter(tags::team_id.eq(team_id)).order(tags::label).load(connection).await
+pub async fn list_team_tags(mut connection: &Connection, team_id: Uuid) -> QueryResult<Vec<Tag>> {
+    Tag::query().filter(tags::team_id.eq(team_id)).order(tags::label).load(&mut connection).await
 }
 
 pub async fn list_player_tags(
-    connection: &mut Connection,
+    mut connection: &Connection,
     player_id: Uuid,
 ) -> QueryResult<Vec<Tag>> {
     Tag::query()
         .inner_join(player_tags::table)
         .filter(player_tags::player_id.eq(player_id))
         .order(tags::label)
-        .load(connection)
+        .load(&mut connection)
         .await
 }
 

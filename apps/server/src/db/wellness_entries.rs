@@ -89,7 +89,7 @@ pub async fn update_entry(
 
 /// Lists the entries from `first_date` to `last_date` inclusive, oldest first.
 pub async fn list_entries_between(
-    connection: &mut Connection,
+    mut connection: &Connection,
     player_id: Uuid,
     first_date: Date,
     last_date: Date,
@@ -98,7 +98,7 @@ pub async fn list_entries_between(
         .filter(wellness_entries::player_id.eq(player_id))
         .filter(wellness_entries::date.between(first_date, last_date))
         .order(wellness_entries::date)
-        .load(connection)
+        .load(&mut connection)
         .await
 }
 
@@ -155,7 +155,7 @@ pub async fn mark_entries_read(
 
 /// Lists the player's comments that no staff member has read, newest first.
 pub async fn list_unread_player_comments(
-    connection: &mut Connection,
+    mut connection: &Connection,
     team_id: Uuid,
     player_id: Uuid,
     limit: i64,
@@ -167,7 +167,7 @@ pub async fn list_unread_player_comments(
         .order(wellness_entries::date.desc())
         .select((wellness_entries::date, wellness_entries::comment.assume_not_null()))
         .limit(limit)
-        .load(connection)
+        .load(&mut connection)
         .await?;
     Ok(rows.into_iter().map(|(date, comment)| DatedComment { date, comment }).collect())
 }
@@ -191,7 +191,7 @@ pub async fn erase_pain_regions(
 
 /// Lists each player's newest entry whose comment no staff member has read.
 pub async fn list_latest_unread_comments(
-    connection: &mut Connection,
+    mut connection: &Connection,
     team_id: Uuid,
 ) -> QueryResult<Vec<WellnessEntry>> {
     prepare_sql(
@@ -200,7 +200,7 @@ pub async fn list_latest_unread_comments(
          ORDER BY player_id DESC, date DESC",
     )
     .bind::<sql_types::Uuid, _>(team_id)
-    .load(connection)
+    .load(&mut connection)
     .await
 }
 

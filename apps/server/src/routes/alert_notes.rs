@@ -1,5 +1,7 @@
 use std::collections::HashMap;
 
+use diesel::QueryResult;
+
 use actix_web::delete;
 
 use super::http::queued_write::QueuedWriteHeaders;
@@ -42,9 +44,9 @@ impl From<AuthoredNote> for AlertNoteResponse {
 
 /// Returns each player's newest note on an unresolved alert, by player id.
 pub async fn load_latest_notes(
-    connection: &mut Connection,
+    connection: &Connection,
     team_id: Uuid,
-) -> AppResult<HashMap<Uuid, AlertNoteResponse>> {
+) -> QueryResult<HashMap<Uuid, AlertNoteResponse>> {
     let notes = db::alert_notes::list_latest_notes(connection, team_id).await?;
     Ok(notes.into_iter().map(|note| (note.player_id, note.into())).collect())
 }

@@ -84,16 +84,16 @@ async fn get_dashboard(
     let connection = &mut *state.pool.get().await?;
     let access = authorize_team(connection, caller, *id, Permission::Read(Role::Staff)).await?;
 
-    let player_days = db::dashboard::list_player_days(connection, *id, access.today).await?;
-    let alerts = db::alerts::list_current_team_alerts(connection, *id).await?;
-    let latest_notes = load_latest_notes(connection, *id).await?;
-    let commented_entries =
-        db::wellness_entries::list_latest_unread_comments(connection, *id).await?;
-    let rpe_completion =
-        db::sessions::schedule::count_open_forms(connection, *id, caller.now).await?;
-    let periods = db::availability::load_current_periods(connection, *id).await?;
     let schedule = get_caller_schedule(&access, caller.now);
-    let session_rows = schedule.list_upcoming(connection, None, UPCOMING_SESSION_COUNT).await?;
+    let (player_days, alerts, notes, commented_entries, rpe_completion, periods, session_rows) = try_join!(
+        db::dashboard::list_player_days(connection, *id, access.today),
+        db::alerts::list_current_team_alerts(connection, *id),
+        load_latest_notes(connection, *id),
+        db::wellness_entries::list_latest_unread_comments(connection, *id),
+        db::sessions::schedule::count_open_forms(connection, *id, caller.now),
+        db::availability::load_current_periods(connection, *id),
+        schedule.list_upcoming(connection, None, UPCOMING_SESSION_COUNT),
+    )?;
 
     let active_days: Vec<_> = player_days.iter().filter(|day| day.player.is_active()).collect();
     let entry_count = active_days.iter().filter(|day| day.score.is_some()).count();
@@ -108,7 +108,7 @@ async fn get_dashboard(
         rpe_completion,
         upcoming_sessions: SessionResponse::load_all(connection, schedule, session_rows).await?,
         average_score: calculate_mean(player_days.iter().filter_map(|day| day.score)),
-        attention: group_alerts_by_player(alerts, latest_notes, &player_days),
+        attention: group_alerts_by_player(alerts, notes, &player_days),
         unread_comments: list_unread_comments(commented_entries, &player_days),
         restricted_players: list_restricted_players(
             active_days.iter().map(|day| &day.player),

@@ -3,6 +3,7 @@ use utoipa::IntoParams;
 use super::prelude::*;
 use super::rpe::RpeEntryResponse;
 use crate::db::connection::Connection;
+use crate::db::sessions::schedule::count_player_forms;
 use crate::domain::calendar::{BoundedDate, list_dates};
 use crate::domain::completion::Completion;
 use crate::domain::load::{LoadMetrics, get_chronic_start};
@@ -31,23 +32,18 @@ pub struct LoadTrend {
 
 impl LoadTrend {
     pub async fn load(
-        connection: &mut Connection,
+        connection: &Connection,
         access: &TeamAccess,
         player_id: Uuid,
         now: Timestamp,
     ) -> AppResult<Self> {
         let (from, to) = (get_chronic_start(access.today), access.today);
         let since = access.team.time_zone.get_day_start(from)?;
-        let history = db::load::get_load_history(connection, player_id, to, to).await?;
-        let forms = db::sessions::schedule::count_player_forms(
-            connection,
-            (access.team.id, player_id),
-            since,
-            now,
-        )
-        .await?;
-        let entries =
-            db::rpe_entries::list_entries_between(connection, player_id, from, to).await?;
+        let (history, forms, entries) = try_join!(
+            db::load::get_load_history(connection, player_id, to, to),
+            count_player_forms(connection, (access.team.id, player_id), since, now),
+            db::rpe_entries::list_entries_between(connection, player_id, from, to),
+        )?;
         Ok(Self {
             from,
             to,

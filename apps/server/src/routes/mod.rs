@@ -75,6 +75,7 @@ pub fn configure_routes(config: &mut ServiceConfig) {
 mod prelude {
     pub use actix_web::web::{Data, Json, Path};
     pub use actix_web::{HttpResponse, get, post, put};
+    pub use futures_util::try_join;
     pub use jiff::Timestamp;
     pub use jiff::civil::Date;
     pub use serde::{Deserialize, Serialize};

@@ -1,3 +1,5 @@
+use futures_util::TryFutureExt;
+
 use super::availability::OwnAvailability;
 use super::load::LoadTrend;
 use super::players::PlayerSummary;
@@ -48,7 +50,12 @@ async fn get_player_home(
         authorize_player(connection, caller, *id, Permission::Read(Role::Player)).await?;
     let schedule =
         Schedule { team_id: player.team_id, player_id: Some(player.id), now: caller.now };
-    let period = db::availability::find_current_period(connection, player.team_id, *id).await?;
+    let (period, wellness, load, sessions) = try_join!(
+        db::availability::find_current_period(connection, player.team_id, *id).err_into(),
+        WellnessTrend::load(connection, &access, player.id),
+        LoadTrend::load(connection, &access, player.id, caller.now),
+        SessionResponse::load_current(connection, schedule, CURRENT_SESSION_COUNT),
+    )?;
     Ok(Json(PlayerHome {
         generated_at: caller.now,
         date: access.today,
@@ -56,9 +63,8 @@ async fn get_player_home(
         player: (&player).into(),
         active: player.is_active(),
         availability: period.map(Into::into),
-        wellness: WellnessTrend::load(connection, &access, player.id).await?,
-        load: LoadTrend::load(connection, &access, player.id, caller.now).await?,
-        sessions: SessionResponse::load_current(connection, schedule, CURRENT_SESSION_COUNT)
-            .await?,
+        wellness,
+        load,
+        sessions,
     }))
 }

@@ -7,6 +7,7 @@ use super::load::LoadTrend;
 use super::players::PlayerResponse;
 use super::prelude::*;
 use super::wellness::WellnessTrend;
+use crate::db::wellness_entries::list_unread_player_comments;
 use crate::domain::load::get_chronic_start;
 use crate::domain::load::plan::{PlanWeek, summarize_plan_weeks};
 use crate::domain::wellness::DatedComment;
@@ -50,31 +51,32 @@ async fn get_player_profile(
     let connection = &mut *state.pool.get().await?;
     let (access, player) =
         authorize_player(connection, caller, *id, Permission::Read(Role::Staff)).await?;
-    let alerts = db::alerts::list_unresolved_player_alerts(connection, player.team_id, player.id)
-        .await?
+    let (team_id, first_date) = (player.team_id, get_chronic_start(access.today));
+    let (alerts, mut notes, unread_comments, period, plans) = try_join!(
+        db::alerts::list_unresolved_player_alerts(connection, team_id, *id),
+        load_latest_notes(connection, team_id),
+        list_unread_player_comments(connection, team_id, *id, MAX_UNREAD_COMMENT_COUNT),
+        db::availability::find_current_period(connection, team_id, *id),
+        db::planned_load::list_logged_plans(connection, *id, first_date, access.today),
+    )?;
+    let (wellness, load) = try_join!(
+        WellnessTrend::load(connection, &access, *id),
+        LoadTrend::load(connection, &access, *id, caller.now),
+    )?;
+    let alerts = alerts
         .into_iter()
         .unique_by(|alert| alert.kind)
         .sorted_by_key(|alert| alert.kind)
         .map(|alert| AlertResponse::new(alert, &player))
         .collect();
-    let period = db::availability::find_current_period(connection, player.team_id, *id).await?;
-    let first_date = get_chronic_start(access.today);
-    let plans =
-        db::planned_load::list_logged_plans(connection, *id, first_date, access.today).await?;
     Ok(Json(PlayerProfile {
         generated_at: caller.now,
         date: access.today,
         alerts,
-        latest_note: load_latest_notes(connection, player.team_id).await?.remove(&player.id),
-        unread_comments: db::wellness_entries::list_unread_player_comments(
-            connection,
-            player.team_id,
-            player.id,
-            MAX_UNREAD_COMMENT_COUNT,
-        )
-        .await?,
-        wellness: WellnessTrend::load(connection, &access, player.id).await?,
-        load: LoadTrend::load(connection, &access, player.id, caller.now).await?,
+        latest_note: notes.remove(&player.id),
+        unread_comments,
+        wellness,
+        load,
         plan_weeks: summarize_plan_weeks(&plans, access.today),
         availability: period.map(Into::into),
         player: PlayerResponse::load(&state, connection, player).await?,

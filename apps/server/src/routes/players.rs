@@ -65,12 +65,13 @@ pub struct PlayerResponse {
 impl PlayerResponse {
     pub async fn load(
         state: &AppState,
-        connection: &mut Connection,
+        connection: &Connection,
         player: Player,
     ) -> AppResult<Self> {
-        let tags = db::tags::list_player_tags(connection, player.id).await?;
-        let membership =
-            db::memberships::find_current_player_membership(connection, player.id).await?;
+        let (tags, membership) = try_join!(
+            db::tags::list_player_tags(connection, player.id),
+            db::memberships::find_current_player_membership(connection, player.id),
+        )?;
         let has_account = membership.as_ref().is_some_and(|m| m.status == MembershipStatus::Active);
         let invite = membership.filter(|m| m.status == MembershipStatus::Invited);
         Ok(Self {

@@ -91,15 +91,14 @@ async fn get_roster(
     let connection = &mut *state.pool.get().await?;
     let access = authorize_team(connection, caller, *id, Permission::Read(Role::Staff)).await?;
 
-    let rows = db::roster::list_roster_rows(connection, *id, RECENT_DAY_COUNT).await?;
-    let tags = db::tags::list_team_tags(connection, *id).await?;
-    let mut periods = db::availability::load_current_periods(connection, *id).await?;
-    let mut alert_kinds_by_player = db::alerts::list_current_team_alerts(connection, *id)
-        .await?
-        .into_iter()
-        .map(|alert| (alert.player_id, alert.kind))
-        .sorted()
-        .into_group_map();
+    let (rows, tags, mut periods, alerts) = try_join!(
+        db::roster::list_roster_rows(connection, *id, RECENT_DAY_COUNT),
+        db::tags::list_team_tags(connection, *id),
+        db::availability::load_current_periods(connection, *id),
+        db::alerts::list_current_team_alerts(connection, *id),
+    )?;
+    let mut alert_kinds_by_player =
+        alerts.into_iter().map(|alert| (alert.player_id, alert.kind)).sorted().into_group_map();
 
     let players = rows.into_iter().map(|row| {
         let alert_kinds = alert_kinds_by_player.remove(&row.player.id).unwrap_or_default();

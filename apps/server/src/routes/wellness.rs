@@ -81,7 +81,7 @@ pub struct WellnessTrend {
 
 impl WellnessTrend {
     pub async fn load(
-        connection: &mut Connection,
+        connection: &Connection,
         access: &TeamAccess,
         player_id: Uuid,
     ) -> AppResult<Self> {

@@ -43,7 +43,7 @@ pub struct WellnessWindow {
 }
 
 pub async fn load_wellness_window(
-    connection: &mut Connection,
+    connection: &Connection,
     player_id: Uuid,
     date: Date,
 ) -> AppResult<WellnessWindow> {

@@ -98,7 +98,7 @@ impl Schedule {
     /// Lists the sessions that have not ended, earliest first.
     pub async fn list_upcoming(
         self,
-        connection: &mut Connection,
+        mut connection: &Connection,
         after: Option<SortKey>,
         limit: i64,
     ) -> QueryResult<Vec<ScheduledSession>> {
@@ -110,7 +110,7 @@ impl Schedule {
         .bind::<sql_types::Timestamptz, _>(starts_at)
         .bind::<sql_types::Uuid, _>(id)
         .bind::<sql_types::BigInt, _>(limit)
-        .load(connection)
+        .load(&mut connection)
         .await
     }
 
@@ -136,7 +136,7 @@ impl Schedule {
     /// Lists the sessions whose RPE form is open or has yet to open, earliest first.
     pub async fn list_current(
         self,
-        connection: &mut Connection,
+        mut connection: &Connection,
         limit: i64,
     ) -> QueryResult<Vec<ScheduledSession>> {
         self.prepare_query(select_sessions!(
@@ -145,7 +145,7 @@ impl Schedule {
         ))
         .bind::<sql_types::Timestamptz, _>(self.now - MAX_RPE_FORM_DURATION)
         .bind::<sql_types::BigInt, _>(limit)
-        .load(connection)
+        .load(&mut connection)
         .await
     }
 
@@ -167,7 +167,7 @@ impl Schedule {
 
 /// Counts the RPE forms of active players that are open at `now`.
 pub async fn count_open_forms(
-    connection: &mut Connection,
+    mut connection: &Connection,
     team_id: Uuid,
     now: Timestamp,
 ) -> QueryResult<Completion> {
@@ -180,14 +180,14 @@ pub async fn count_open_forms(
     .bind::<sql_types::Uuid, _>(team_id)
     .bind::<sql_types::Timestamptz, _>(now - MAX_RPE_FORM_DURATION)
     .bind::<sql_types::Timestamptz, _>(now)
-    .get_result(connection)
+    .get_result(&mut connection)
     .await?;
     Ok(counts.to_completion())
 }
 
 /// Counts a player's RPE forms of the sessions that started at or after `since` and have ended.
 pub async fn count_player_forms(
-    connection: &mut Connection,
+    mut connection: &Connection,
     (team_id, player_id): (Uuid, Uuid),
     since: Timestamp,
     now: Timestamp,
@@ -201,7 +201,7 @@ pub async fn count_player_forms(
     .bind::<sql_types::Uuid, _>(player_id)
     .bind::<sql_types::Timestamptz, _>(since)
     .bind::<sql_types::Timestamptz, _>(now)
-    .get_result(connection)
+    .get_result(&mut connection)
     .await?;
     Ok(counts.to_completion())
 }

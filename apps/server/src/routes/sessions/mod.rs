@@ -96,7 +96,7 @@ impl SessionResponse {
 
     /// Converts `rows`, with the entries of the schedule's player.
     pub async fn load_all(
-        connection: &mut Connection,
+        connection: &Connection,
         schedule: Schedule,
         rows: Vec<ScheduledSession>,
     ) -> AppResult<Vec<Self>> {
@@ -115,7 +115,7 @@ impl SessionResponse {
 
     /// Loads the first `limit` sessions whose RPE form is open or has yet to open.
     pub async fn load_current(
-        connection: &mut Connection,
+        connection: &Connection,
         schedule: Schedule,
         limit: i64,
     ) -> AppResult<Vec<Self>> {
