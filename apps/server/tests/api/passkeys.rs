@@ -1,65 +1,15 @@
-use webauthn_authenticator_rs::softpasskey::SoftPasskey;
-use webauthn_authenticator_rs::{AuthenticatorBackend, WebauthnAuthenticator};
-
 use crate::support::app::PUBLIC_URL;
+use crate::support::authenticator::{ASSERT_PATH, Authenticator, REGISTER_PATH, request_challenge};
 use crate::support::client::Response;
 use crate::support::*;
 
-const REGISTER_PATH: &str = "/auth/passkey/register";
-const ASSERT_PATH: &str = "/auth/passkey/assert";
 /// The origin of the Android build whose certificate fingerprint is AB:AB:...
 const ANDROID_ORIGIN: &str = "android:apk-key-hash:q6urq6urq6urq6urq6urq6urq6urq6urq6urq6urq6s";
 
-/// A software authenticator with one credential. It cannot store discoverable credentials, so
-/// this type remembers the credential id in its place.
-pub struct Authenticator {
-    soft_passkey: SoftPasskey,
-    credential_id: Value,
-}
-
-impl Authenticator {
-    pub fn new() -> Self {
-        Self { soft_passkey: SoftPasskey::new(true), credential_id: Value::Null }
-    }
-
-    /// Returns the body for `REGISTER_PATH`.
-    pub async fn create_registration(&mut self, user: &Client) -> Value {
-        let mut challenge = request_challenge(user, REGISTER_PATH).await;
-        challenge["options"]["authenticatorSelection"]["requireResidentKey"] = json!(false);
-        let options = serde_json::from_value(json!({ "publicKey": challenge["options"] })).unwrap();
-        let credential =
-            self.soft_passkey.do_registration(PUBLIC_URL.parse().unwrap(), options).unwrap();
-        self.credential_id = json!(credential.id);
-        json!({ "challengeId": challenge["challengeId"], "credential": credential, "name": "iPhone" })
-    }
-
-    /// Returns the body for `ASSERT_PATH`.
-    pub async fn create_assertion(&mut self, app: &TestApp, origin: &str) -> Value {
-        let mut challenge = request_challenge(&app.create_anonymous_client(), ASSERT_PATH).await;
-        challenge["options"]["allowCredentials"] =
-            json!([{ "type": "public-key", "id": self.credential_id }]);
-        let options = serde_json::from_value(challenge["options"].take()).unwrap();
-        let credential =
-            self.soft_passkey.perform_auth(origin.parse().unwrap(), options, 1000).unwrap();
-        json!({ "challengeId": challenge["challengeId"], "credential": credential })
-    }
-}
-
 impl Client {
-    pub async fn register_passkey(&self) -> Authenticator {
-        let mut authenticator = Authenticator::new();
-        let registration = authenticator.create_registration(self).await;
-        self.post(REGISTER_PATH, registration).await.expect_success();
-        authenticator
-    }
-
     async fn list_passkeys(&self) -> Value {
         self.get("/me/passkeys").await.expect_success()["items"].take()
     }
-}
-
-async fn request_challenge(client: &Client, path: &str) -> Value {
-    client.post(&format!("{path}/challenge"), json!({})).await.expect_success()
 }
 
 async fn post_assertion(app: &TestApp, assertion: Value) -> Response {

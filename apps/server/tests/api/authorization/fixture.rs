@@ -1,7 +1,7 @@
 use std::collections::HashMap;
 
-use crate::passkeys::Authenticator;
 use crate::support::app::PUBLIC_URL;
+use crate::support::authenticator::Authenticator;
 use crate::support::*;
 
 pub const NEW_USER_EMAIL: &str = "new@example.test";

@@ -1,4 +1,5 @@
 pub mod app;
+pub mod authenticator;
 pub mod client;
 pub mod database;
 #[path = "../../../dev/fakes/mailer.rs"]

@@ -35,8 +35,13 @@ impl SmtpServer {
         self.messages.recv().await.unwrap()
     }
 
+    /// Skips other messages.
     pub async fn receive_sign_in_code(&mut self) -> String {
-        self.receive_message().await.split_once("code is ").unwrap().1[..6].to_owned()
+        loop {
+            if let Some((_, text)) = self.receive_message().await.split_once("Squadwell code is ") {
+                return text[..6].to_owned();
+            }
+        }
     }
 }
 
