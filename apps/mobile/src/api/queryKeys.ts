@@ -10,14 +10,14 @@ export const teamListKey: QueryKey = ['teamList'];
 export const notificationsKey: QueryKey = ['notifications'];
 
 /**
- * Returns the key of data that belongs to a team. Every such key starts with `teamKey(teamId)`,
+ * Returns the key of data that belongs to a team. Every such key starts with `getTeamKey(teamId)`,
  * so that one prefix invalidates or removes all of the team's queries.
  */
-export function teamKey(teamId: string, ...segments: readonly unknown[]): QueryKey {
+export function getTeamKey(teamId: string, ...segments: readonly unknown[]): QueryKey {
   return ['teams', teamId, ...segments];
 }
 
-/** Returns the `teamId` of a key from `teamKey`, and undefined for any other key. */
+/** Returns the `teamId` of a key from `getTeamKey`, and undefined for any other key. */
 export function getKeyTeamId([scope, teamId]: QueryKey): string | undefined {
   return scope === 'teams' && typeof teamId === 'string' ? teamId : undefined;
 }

@@ -1,7 +1,7 @@
 import { focusManager, onlineManager, type QueryKey, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { meKey, notificationsKey, teamKey, teamListKey } from '../api/queryKeys';
+import { getTeamKey, meKey, notificationsKey, teamListKey } from '../api/queryKeys';
 import type { Schemas } from '../api/types';
 import { useAuth } from '../auth/AuthProvider';
 import { useServices } from '../platform/services';
@@ -46,7 +46,7 @@ function listChangedKeys(message: Schemas['LiveMessage']): QueryKey[] {
     case 'ready':
       return [ALL_QUERIES_KEY];
     case 'teamChanged': {
-      const keys = [teamKey(message.teamId), teamListKey, notificationsKey];
+      const keys = [getTeamKey(message.teamId), teamListKey, notificationsKey];
       return message.topic === 'team' || message.topic === 'memberships' ? [...keys, meKey] : keys;
     }
     case 'membershipsChanged':

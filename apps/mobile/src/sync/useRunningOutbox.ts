@@ -8,7 +8,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 
 import { useApi } from '../api/ApiContext';
-import { teamKey, teamListKey } from '../api/queryKeys';
+import { getTeamKey, teamListKey } from '../api/queryKeys';
 import { useSignOutListener } from '../auth/AuthProvider';
 import { Outbox } from './Outbox';
 import { createOutboxStorage } from './outboxStorage';
@@ -57,7 +57,7 @@ export function useRunningOutbox(storageId: string, kinds: readonly WriteKind[])
 
 async function refetchTeam(queryClient: QueryClient, teamId: string): Promise<void> {
   // A response that was requested before the write must not count as newer than it.
-  await queryClient.cancelQueries({ queryKey: teamKey(teamId) });
-  void queryClient.invalidateQueries({ queryKey: teamKey(teamId) });
+  await queryClient.cancelQueries({ queryKey: getTeamKey(teamId) });
+  void queryClient.invalidateQueries({ queryKey: getTeamKey(teamId) });
   void queryClient.invalidateQueries({ queryKey: teamListKey });
 }

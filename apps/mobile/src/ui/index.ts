@@ -6,6 +6,7 @@ export * from './Banner';
 export * from './BottomSheet';
 export * from './Button';
 export * from './Card';
+export * from './CardHeader';
 export * from './CardList';
 export * from './Chip';
 export { useConfirm } from './ConfirmProvider';

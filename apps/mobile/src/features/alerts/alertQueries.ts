@@ -10,7 +10,7 @@ import {
 import { useApi } from '../../api/ApiContext';
 import { unwrap } from '../../api/client';
 import { PAGING_OPTIONS, selectPageItems } from '../../api/paging';
-import { teamKey } from '../../api/queryKeys';
+import { getTeamKey } from '../../api/queryKeys';
 import type { Schemas } from '../../api/types';
 import { useCurrentTeamId } from '../../auth/currentTeam';
 import { useInvalidateTeam } from '../teams/useInvalidateTeam';
@@ -20,7 +20,7 @@ export function useAlertHistoryQuery(): UseInfiniteQueryResult<Schemas['Alert'][
   const api = useApi();
   const id = useCurrentTeamId();
   return useInfiniteQuery({
-    queryKey: teamKey(id, 'alerts', 'history'),
+    queryKey: getTeamKey(id, 'alerts', 'history'),
     queryFn: ({ pageParam: cursor, signal }) =>
       unwrap(
         api.GET('/teams/{id}/alerts', { params: { path: { id }, query: { cursor } }, signal }),
@@ -33,7 +33,7 @@ export function useAlertHistoryQuery(): UseInfiniteQueryResult<Schemas['Alert'][
 export function useAlertQuery(id: string): UseQueryResult<Schemas['AlertDetail']> {
   const api = useApi();
   return useQuery({
-    queryKey: teamKey(useCurrentTeamId(), 'alerts', id),
+    queryKey: getTeamKey(useCurrentTeamId(), 'alerts', id),
     queryFn: ({ signal }) => unwrap(api.GET('/alerts/{id}', { params: { path: { id } }, signal })),
     // A same-day edit can reopen the alert, so each visit checks the cached copy.
     staleTime: 0,

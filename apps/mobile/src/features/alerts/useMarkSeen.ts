@@ -3,7 +3,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useApi } from '../../api/ApiContext';
-import { teamKey } from '../../api/queryKeys';
+import { getTeamKey } from '../../api/queryKeys';
 import type { Schemas } from '../../api/types';
 import { useCurrentTeamId } from '../../auth/currentTeam';
 import { useIsAppInForeground } from '../../sync/deviceState';
@@ -32,8 +32,8 @@ export function useMarkSeen(
     mutationFn: (body: Schemas['SeenRequest']) =>
       api.POST(route, { params: { path: { id } }, body }),
     onSuccess: () => {
-      void queryClient.invalidateQueries({ queryKey: teamKey(teamId, 'dashboard') });
-      void queryClient.invalidateQueries({ queryKey: teamKey(teamId, 'alerts', 'history') });
+      void queryClient.invalidateQueries({ queryKey: getTeamKey(teamId, 'dashboard') });
+      void queryClient.invalidateQueries({ queryKey: getTeamKey(teamId, 'alerts', 'history') });
     },
   });
 

@@ -1,20 +1,28 @@
+import { getErrorMessage } from '../../api/errorMessages';
 import { useConfirm, useSnackbar } from '../../ui';
 import type { ConfirmOptions } from '../../ui/ConfirmDialog';
-import { useErrorSnackbar } from './useErrorSnackbar';
 
-type ConfirmedAction = ConfirmOptions & { action: () => Promise<unknown>; successMessage?: string };
+type ConfirmedAction = ConfirmOptions & {
+  action: () => Promise<unknown>;
+  successMessage?: string;
+  describeError?: (error: unknown) => string;
+};
 
 /** Returns a function that runs `action` once the user confirms, and shows the outcome. */
 export function useConfirmedAction(): (options: ConfirmedAction) => void {
   const confirm = useConfirm();
   const showSnackbar = useSnackbar();
-  const showError = useErrorSnackbar();
 
-  async function confirmAndRun({ action, successMessage, ...options }: ConfirmedAction) {
+  async function confirmAndRun({
+    action,
+    successMessage,
+    describeError = getErrorMessage,
+    ...options
+  }: ConfirmedAction) {
     if (!(await confirm(options))) return;
-    await action();
-    if (successMessage !== undefined) showSnackbar({ message: successMessage });
+    const message = await action().then(() => successMessage, describeError);
+    if (message !== undefined) showSnackbar({ message });
   }
 
-  return (options) => void confirmAndRun(options).catch(showError);
+  return (options) => void confirmAndRun(options);
 }

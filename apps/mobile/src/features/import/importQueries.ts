@@ -36,7 +36,7 @@ export function useImportPreviewQuery(
   const api = useApi();
   const id = useCurrentTeamId();
   return useQuery({
-    // Not under `teamKey`: each live event of the team would upload the file again.
+    // Not under `getTeamKey`: each live event of the team would upload the file again.
     queryKey: ['importPreview', id, request.kind, request.upload.id, request.options],
     queryFn: ({ signal }) =>
       unwrap(api.POST('/teams/{id}/imports/preview', { ...buildRequestInit(id, request), signal })),

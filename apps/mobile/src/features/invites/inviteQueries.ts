@@ -7,7 +7,7 @@ import {
 
 import { useApi } from '../../api/ApiContext';
 import { unwrap } from '../../api/client';
-import { teamKey } from '../../api/queryKeys';
+import { getTeamKey } from '../../api/queryKeys';
 import type { Schemas } from '../../api/types';
 import { useCurrentTeamId } from '../../auth/currentTeam';
 import { useInvalidateTeam } from '../teams/useInvalidateTeam';
@@ -17,7 +17,7 @@ export function usePlayerInvitesQuery(): UseQueryResult<Schemas['PlayerInvites']
   const api = useApi();
   const id = useCurrentTeamId();
   return useQuery({
-    queryKey: teamKey(id, 'players', 'invites'),
+    queryKey: getTeamKey(id, 'players', 'invites'),
     queryFn: ({ signal }) =>
       unwrap(api.GET('/teams/{id}/invites', { params: { path: { id } }, signal })),
   });

@@ -5,7 +5,7 @@ import { listDates } from '../../lib/dates';
 import { formatDate, formatRelativeDate } from '../../lib/format';
 import { useToday } from '../../sync/useNow';
 import { applyOpacity, useTheme } from '../../theme';
-import { Badge, BadgeRow, Card, Divider, LastSyncedLabel, Stack, Text } from '../../ui';
+import { Badge, BadgeRow, Card, CardHeader, Divider, LastSyncedLabel, Stack, Text } from '../../ui';
 import { BarChart } from '../../ui/charts';
 import { PendingSyncBadge } from '../outbox/PendingSyncBadge';
 import { formatLoad } from '../rpe/rpeAnswer';
@@ -38,19 +38,12 @@ export function LoadCard({ trend, entries, updatedAt }: Props): ReactNode {
 
   return (
     <Card>
-      <Stack direction="row" justify="space-between" align="baseline" gap="xs" wrap>
-        <Text variant="label" role="heading">
-          Daily load · AU
-        </Text>
-        {ratio !== null && zone && (
-          <Text color="textMuted">
-            <Text variant="heading" color={status === 'high' ? 'highLoad' : 'text'}>
-              {formatRatio(ratio)}
-            </Text>{' '}
-            acute:chronic
-          </Text>
-        )}
-      </Stack>
+      <CardHeader
+        title="Daily load · AU"
+        value={ratio === null ? undefined : formatRatio(ratio)}
+        valueColor={status === 'high' ? 'highLoad' : 'text'}
+        valueCaption="acute:chronic"
+      />
       <DailyLoadChart trend={trend} entries={entries} />
       {ratio !== null && <RatioGauge ratio={ratio} />}
       <Stack gap="xs">

@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { meKey, teamKey } from '../../api/queryKeys';
+import { getTeamKey, meKey } from '../../api/queryKeys';
 import { useSignOutListener } from '../../auth/AuthProvider';
 import { useLostTeamListener } from '../../auth/useLostTeamListener';
 import { useSnackbar } from '../../ui';
@@ -42,7 +42,7 @@ function useSettledWriteCleanup(): void {
         message: `${outbox.describeWrite(write).title} wasn't saved. ${write.reason}`,
       });
     }
-    const refetches = [meKey, teamKey(write.teamId)].map((queryKey) =>
+    const refetches = [meKey, getTeamKey(write.teamId)].map((queryKey) =>
       queryClient.invalidateQueries({ queryKey }),
     );
     void Promise.all(refetches).then(() => discardWrite(write));

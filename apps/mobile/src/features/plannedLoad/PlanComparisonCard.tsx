@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { formatCount, formatDate, formatNumber } from '../../lib/format';
 import { radius, useTheme } from '../../theme';
-import { Badge, BadgeRow, Card, Stack, Text } from '../../ui';
+import { Badge, BadgeRow, Card, CardHeader, Stack, Text } from '../../ui';
 import { formatChange } from '../load/loadText';
 import { formatLoad } from '../rpe/rpeAnswer';
 
@@ -25,16 +25,11 @@ export function PlanComparisonCard({ weeks }: { weeks: readonly PlanWeek[] }): R
 
   return (
     <Card>
-      <Stack direction="row" justify="space-between" align="baseline" gap="xs" wrap>
-        <Text variant="label" role="heading">
-          Planned and actual · AU
-        </Text>
-        {plannedLoad > 0 && (
-          <Text color="textMuted">
-            <Text variant="heading">{formatChange(actualLoad / plannedLoad - 1)}</Text> vs plan
-          </Text>
-        )}
-      </Stack>
+      <CardHeader
+        title="Planned and actual · AU"
+        value={plannedLoad > 0 ? formatChange(actualLoad / plannedLoad - 1) : undefined}
+        valueCaption="vs plan"
+      />
       {weeks.map((week) => (
         <Stack key={week.to} gap="xs" accessible>
           <Stack direction="row" justify="space-between" gap="xs" wrap>

@@ -2,7 +2,7 @@ import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react
 
 import { useApi } from '../../api/ApiContext';
 import { unwrap } from '../../api/client';
-import { teamKey } from '../../api/queryKeys';
+import { getTeamKey } from '../../api/queryKeys';
 import type { Schemas } from '../../api/types';
 import { useCurrentTeamId } from '../../auth/currentTeam';
 
@@ -16,7 +16,7 @@ export function useLoadProjectionQuery(
   const api = useApi();
   const id = useCurrentTeamId();
   return useQuery({
-    queryKey: teamKey(id, 'loadProjection', body),
+    queryKey: getTeamKey(id, 'loadProjection', body),
     queryFn: async ({ signal }) => {
       // A newer draft aborts `signal` during the delay.
       await new Promise((resolve) => setTimeout(resolve, DEBOUNCE_MS));

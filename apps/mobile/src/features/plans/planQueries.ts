@@ -7,7 +7,7 @@ import {
 
 import { useApi } from '../../api/ApiContext';
 import { unwrap } from '../../api/client';
-import { teamKey } from '../../api/queryKeys';
+import { getTeamKey } from '../../api/queryKeys';
 import type { Schemas } from '../../api/types';
 import { useCurrentTeamId } from '../../auth/currentTeam';
 import type { StorePlan } from '../../platform/billing';
@@ -33,7 +33,7 @@ export function useTeamPlanQuery(): UseQueryResult<Schemas['TeamPlan']> {
   const api = useApi();
   const id = useCurrentTeamId();
   return useQuery({
-    queryKey: teamKey(id, 'plan'),
+    queryKey: getTeamKey(id, 'plan'),
     queryFn: ({ signal }) =>
       unwrap(api.GET('/teams/{id}/plan', { params: { path: { id } }, signal })),
   });

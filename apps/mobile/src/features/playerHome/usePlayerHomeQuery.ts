@@ -2,7 +2,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useApi } from '../../api/ApiContext';
 import { unwrap } from '../../api/client';
-import { teamKey } from '../../api/queryKeys';
+import { getTeamKey } from '../../api/queryKeys';
 import type { Schemas } from '../../api/types';
 import { useCurrentTeamId } from '../../auth/currentTeam';
 
@@ -12,7 +12,7 @@ type PlayerHomeQuery = UseQueryResult<Schemas['PlayerHome']>;
 export function usePlayerHomeQuery(playerId: string): PlayerHomeQuery {
   const api = useApi();
   return useQuery({
-    queryKey: teamKey(useCurrentTeamId(), 'players', playerId, 'home'),
+    queryKey: getTeamKey(useCurrentTeamId(), 'players', playerId, 'home'),
     queryFn: ({ signal }) =>
       unwrap(api.GET('/players/{id}/home', { params: { path: { id: playerId } }, signal })),
   });

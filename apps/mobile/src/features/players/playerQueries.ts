@@ -7,7 +7,7 @@ import {
 
 import { useApi } from '../../api/ApiContext';
 import { unwrap } from '../../api/client';
-import { teamKey } from '../../api/queryKeys';
+import { getTeamKey } from '../../api/queryKeys';
 import type { Schemas } from '../../api/types';
 import { useCurrentTeamId } from '../../auth/currentTeam';
 import { useInvalidateTeam } from '../teams/useInvalidateTeam';
@@ -17,7 +17,7 @@ export function useRosterQuery(): UseQueryResult<Schemas['Roster']> {
   const api = useApi();
   const id = useCurrentTeamId();
   return useQuery({
-    queryKey: teamKey(id, 'players', 'roster'),
+    queryKey: getTeamKey(id, 'players', 'roster'),
     queryFn: ({ signal }) =>
       unwrap(api.GET('/teams/{id}/roster', { params: { path: { id } }, signal })),
   });
@@ -26,7 +26,7 @@ export function useRosterQuery(): UseQueryResult<Schemas['Roster']> {
 export function usePlayerProfileQuery(id: string): UseQueryResult<Schemas['PlayerProfile']> {
   const api = useApi();
   return useQuery({
-    queryKey: teamKey(useCurrentTeamId(), 'players', id, 'profile'),
+    queryKey: getTeamKey(useCurrentTeamId(), 'players', id, 'profile'),
     queryFn: ({ signal }) =>
       unwrap(api.GET('/players/{id}/profile', { params: { path: { id } }, signal })),
   });

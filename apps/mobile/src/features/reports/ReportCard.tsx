@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { Schemas } from '../../api/types';
-import { Card, Stack, Text } from '../../ui';
+import { Card, CardHeader, type CardHeaderProps } from '../../ui';
 
 export type SeriesProps = {
   period: Schemas['ReportPeriod'];
@@ -10,21 +10,12 @@ export type SeriesProps = {
   team?: Schemas['ReportSeries'];
 };
 
-type Props = { title: string; value?: string; valueCaption?: string; children: ReactNode };
+type Props = CardHeaderProps & { children: ReactNode };
 
-export function ReportCard({ title, value, valueCaption, children }: Props): ReactNode {
+export function ReportCard({ children, ...headerProps }: Props): ReactNode {
   return (
     <Card>
-      <Stack direction="row" justify="space-between" align="baseline" gap="xs" wrap>
-        <Text variant="label" role="heading">
-          {title}
-        </Text>
-        {value !== undefined && (
-          <Text color="textMuted">
-            <Text variant="heading">{value}</Text> {valueCaption}
-          </Text>
-        )}
-      </Stack>
+      <CardHeader {...headerProps} />
       {children}
     </Card>
   );

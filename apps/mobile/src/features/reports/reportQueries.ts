@@ -3,7 +3,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useApi } from '../../api/ApiContext';
 import { unwrap } from '../../api/client';
-import { teamKey } from '../../api/queryKeys';
+import { getTeamKey } from '../../api/queryKeys';
 import type { Schemas } from '../../api/types';
 import { useCurrentTeamId } from '../../auth/currentTeam';
 
@@ -19,7 +19,7 @@ export function useTeamReportQuery(query: ReportSelection): UseQueryResult<Schem
   const api = useApi();
   const id = useCurrentTeamId();
   return useQuery({
-    queryKey: teamKey(id, 'report', query),
+    queryKey: getTeamKey(id, 'report', query),
     queryFn: ({ signal }) =>
       unwrap(api.GET('/teams/{id}/report', { params: { path: { id }, query }, signal })),
     // The tab stays mounted, and would otherwise reload a whole season after every entry.
@@ -33,7 +33,7 @@ export function usePlayerReportQuery(
 ): UseQueryResult<Schemas['PlayerReport']> {
   const api = useApi();
   return useQuery({
-    queryKey: teamKey(useCurrentTeamId(), 'playerReport', id, query),
+    queryKey: getTeamKey(useCurrentTeamId(), 'playerReport', id, query),
     queryFn: ({ signal }) =>
       unwrap(api.GET('/players/{id}/report', { params: { path: { id }, query }, signal })),
   });

@@ -3,7 +3,7 @@ import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-q
 import { useApi } from '../../api/ApiContext';
 import { unwrap } from '../../api/client';
 import { PAGING_OPTIONS, selectPageItems } from '../../api/paging';
-import { teamKey } from '../../api/queryKeys';
+import { getTeamKey } from '../../api/queryKeys';
 import type { Schemas } from '../../api/types';
 import { useCurrentTeamId } from '../../auth/currentTeam';
 
@@ -11,7 +11,7 @@ import { useCurrentTeamId } from '../../auth/currentTeam';
 export function useRpeEntriesQuery(id: string): UseInfiniteQueryResult<Schemas['RpeEntry'][]> {
   const api = useApi();
   return useInfiniteQuery({
-    queryKey: teamKey(useCurrentTeamId(), 'players', id, 'rpe'),
+    queryKey: getTeamKey(useCurrentTeamId(), 'players', id, 'rpe'),
     queryFn: ({ pageParam: cursor, signal }) =>
       unwrap(api.GET('/players/{id}/rpe', { params: { path: { id }, query: { cursor } }, signal })),
     ...PAGING_OPTIONS,

@@ -3,35 +3,32 @@ import type { ReactNode } from 'react';
 
 import { useCurrentTeam } from '../../auth/currentTeam';
 import { useEnqueueWrite } from '../../sync/useWrites';
-import { HeaderMenu, type SheetAction, useConfirm, useSnackbar } from '../../ui';
+import { HeaderMenu, type SheetAction } from '../../ui';
+import { useConfirmedAction } from '../forms/useConfirmedAction';
 import { ENQUEUE_FAILURE_MESSAGE } from '../outbox/enqueueFailureMessage';
 import type { LocalSession } from './sessionOverlay';
 import { type SeriesScope, sessionWrite } from './sessionWrite';
 
 export function SessionMenu({ session }: { session: LocalSession }): ReactNode {
   const navigation = useNavigation();
-  const confirm = useConfirm();
-  const showSnackbar = useSnackbar();
+  const runAfterConfirmation = useConfirmedAction();
   const { timeZone } = useCurrentTeam();
   const enqueueWrite = useEnqueueWrite(sessionWrite);
 
-  async function confirmAndDelete(scope: SeriesScope): Promise<void> {
+  function confirmAndDelete(scope: SeriesScope): void {
     const isSingle = scope === 'this';
-    const isConfirmed = await confirm({
+    runAfterConfirmation({
       title: isSingle ? 'Delete this session?' : 'Delete this and the following sessions?',
       message: `“${session.title}” leaves the players' schedules. Load that is already logged stays.`,
       confirmLabel: 'Delete',
       destructive: true,
+      action: async () => {
+        await enqueueWrite({ action: 'delete', session, scope, timeZone });
+        navigation.goBack();
+      },
+      successMessage: isSingle ? 'Session deleted' : 'Sessions deleted',
+      describeError: () => ENQUEUE_FAILURE_MESSAGE,
     });
-    if (!isConfirmed) return;
-    try {
-      await enqueueWrite({ action: 'delete', session, scope, timeZone });
-    } catch {
-      showSnackbar({ message: ENQUEUE_FAILURE_MESSAGE });
-      return;
-    }
-    showSnackbar({ message: isSingle ? 'Session deleted' : 'Sessions deleted' });
-    navigation.goBack();
   }
 
   const actions: SheetAction[] = [
@@ -49,7 +46,7 @@ export function SessionMenu({ session }: { session: LocalSession }): ReactNode {
       label: 'Delete session',
       icon: 'trash-outline',
       destructive: true,
-      onPress: () => void confirmAndDelete('this'),
+      onPress: () => confirmAndDelete('this'),
     },
   ];
   if (session.seriesId !== null) {
@@ -57,7 +54,7 @@ export function SessionMenu({ session }: { session: LocalSession }): ReactNode {
       label: 'Delete this and the following',
       icon: 'trash-outline',
       destructive: true,
-      onPress: () => void confirmAndDelete('thisAndFollowing'),
+      onPress: () => confirmAndDelete('thisAndFollowing'),
     });
   }
 

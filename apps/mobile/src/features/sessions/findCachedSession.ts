@@ -1,6 +1,6 @@
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 
-import { teamKey } from '../../api/queryKeys';
+import { getTeamKey } from '../../api/queryKeys';
 import type { Schemas } from '../../api/types';
 import type { SessionPage } from './sessionQueries';
 
@@ -24,7 +24,7 @@ export function findCachedSession(
 ): CachedSession | undefined {
   const copies = queryClient
     .getQueriesData<SessionSource>({
-      queryKey: teamKey(teamId),
+      queryKey: getTeamKey(teamId),
       predicate: ({ queryKey }) =>
         SOURCE_KEY_SEGMENTS.some((segment) => queryKey.includes(segment)),
     })

@@ -13,7 +13,7 @@ import { useEffect } from 'react';
 import { useApi } from '../../api/ApiContext';
 import { unwrap } from '../../api/client';
 import { PAGING_OPTIONS, selectPageItems } from '../../api/paging';
-import { teamKey } from '../../api/queryKeys';
+import { getTeamKey } from '../../api/queryKeys';
 import type { Schemas } from '../../api/types';
 import { useCurrentTeamId } from '../../auth/currentTeam';
 import { addDays, type CalendarDate, shiftMonth } from '../../lib/dates';
@@ -32,7 +32,7 @@ export function useSessionListQuery(period: SessionPeriod): UseInfiniteQueryResu
   useEffect(() => () => keepFirstPage(queryClient, id, period), [id, period, queryClient]);
 
   return useInfiniteQuery({
-    queryKey: teamKey(id, 'sessions', 'list', period),
+    queryKey: getTeamKey(id, 'sessions', 'list', period),
     queryFn: ({ pageParam: cursor, signal }) =>
       unwrap(
         api.GET('/teams/{id}/sessions', {
@@ -46,7 +46,7 @@ export function useSessionListQuery(period: SessionPeriod): UseInfiniteQueryResu
 }
 
 function keepFirstPage(queryClient: QueryClient, teamId: string, period: SessionPeriod): void {
-  const queryKey = teamKey(teamId, 'sessions', 'list', period);
+  const queryKey = getTeamKey(teamId, 'sessions', 'list', period);
   const state = queryClient.getQueryState<InfiniteData<SessionPage>>(queryKey);
   if (state?.data && state.data.pages.length > 1) {
     const { pages, pageParams } = state.data;
@@ -63,7 +63,7 @@ export function useMonthQueries(monthStarts: CalendarDate[]): UseQueryResult<Ses
     queries: monthStarts.map((from) => {
       const query = { from, to: addDays(shiftMonth(from, 1), -1) };
       return {
-        queryKey: teamKey(id, 'sessions', 'month', from),
+        queryKey: getTeamKey(id, 'sessions', 'month', from),
         queryFn: ({ signal }: { signal: AbortSignal }) =>
           unwrap(api.GET('/teams/{id}/calendar', { params: { path: { id }, query }, signal })),
       };
@@ -74,7 +74,7 @@ export function useMonthQueries(monthStarts: CalendarDate[]): UseQueryResult<Ses
 export function useSessionDetailQuery(id: string): UseQueryResult<Schemas['SessionDetail']> {
   const api = useApi();
   return useQuery({
-    queryKey: teamKey(useCurrentTeamId(), 'sessions', 'detail', id),
+    queryKey: getTeamKey(useCurrentTeamId(), 'sessions', 'detail', id),
     queryFn: ({ signal }) =>
       unwrap(api.GET('/sessions/{id}', { params: { path: { id } }, signal })),
   });

@@ -9,14 +9,14 @@ import {
 
 import { useApi } from '../../api/ApiContext';
 import { unwrap } from '../../api/client';
-import { teamKey } from '../../api/queryKeys';
+import { getTeamKey } from '../../api/queryKeys';
 import type { Schemas } from '../../api/types';
 import { useCurrentTeamId } from '../../auth/currentTeam';
-import { useTeamMutation } from '../teams/useTeamMutation';
 import { useInvalidateTeam } from '../teams/useInvalidateTeam';
+import { useTeamMutation } from '../teams/useTeamMutation';
 
 function getStaffKey(teamId: string): QueryKey {
-  return teamKey(teamId, 'staff');
+  return getTeamKey(teamId, 'staff');
 }
 
 export function useStaffQuery(): UseQueryResult<Schemas['StaffList']> {

@@ -1,55 +1,45 @@
 import { ApiError } from '../../api/ApiError';
+import { getErrorMessage } from '../../api/errorMessages';
 import type { Schemas } from '../../api/types';
 import { useCurrentTeam } from '../../auth/currentTeam';
-import { type SheetAction, useConfirm, useSnackbar } from '../../ui';
-import { useErrorSnackbar } from '../forms/useErrorSnackbar';
+import type { SheetAction } from '../../ui';
+import { useConfirmedAction } from '../forms/useConfirmedAction';
 import { useRemoveStaffMutation, useTransferOwnershipMutation } from './staffQueries';
 
 /** Returns what the owner can do with `member`. */
 export function useStaffMemberActions(member: Schemas['StaffMember']): SheetAction[] {
   const { membershipId, displayName } = member;
   const team = useCurrentTeam();
-  const confirm = useConfirm();
-  const showSnackbar = useSnackbar();
-  const showError = useErrorSnackbar();
+  const runAfterConfirmation = useConfirmedAction();
   const removeStaff = useRemoveStaffMutation();
   const transferOwnership = useTransferOwnershipMutation();
 
-  function showTransferError(error: unknown): void {
-    if (error instanceof ApiError && error.details?.limit === 'newOwnerTeams') {
-      showSnackbar({
-        message: `${displayName}'s plan has no room for another team. They need to upgrade, or archive one of theirs.`,
-      });
-    } else {
-      showError(error);
-    }
+  function describeTransferError(error: unknown): string {
+    return error instanceof ApiError && error.details?.limit === 'newOwnerTeams'
+      ? `${displayName}'s plan has no room for another team. They need to upgrade, or archive one of theirs.`
+      : getErrorMessage(error);
   }
 
-  async function confirmTransfer(): Promise<void> {
-    const isConfirmed = await confirm({
+  function confirmTransfer(): void {
+    runAfterConfirmation({
       title: `Make ${displayName} the owner?`,
       message: `${team.name} moves to their plan and its limits. You stay on as staff, and only they can hand it back.`,
       confirmLabel: 'Transfer team',
       destructive: true,
-    });
-    if (!isConfirmed) return;
-    transferOwnership.mutate(membershipId, {
-      onSuccess: () => showSnackbar({ message: `${displayName} now owns ${team.name}` }),
-      onError: showTransferError,
+      action: () => transferOwnership.mutateAsync(membershipId),
+      successMessage: `${displayName} now owns ${team.name}`,
+      describeError: describeTransferError,
     });
   }
 
-  async function confirmRemoval(): Promise<void> {
-    const isConfirmed = await confirm({
+  function confirmRemoval(): void {
+    runAfterConfirmation({
       title: `Remove ${displayName}?`,
       message: `They lose access to ${team.name} at once. The sessions and forms they entered stay. Players who haven't joined yet get new invite codes, which you'll need to share again.`,
       confirmLabel: 'Remove',
       destructive: true,
-    });
-    if (!isConfirmed) return;
-    removeStaff.mutate(membershipId, {
-      onSuccess: () => showSnackbar({ message: `${displayName} removed` }),
-      onError: showError,
+      action: () => removeStaff.mutateAsync(membershipId),
+      successMessage: `${displayName} removed`,
     });
   }
 
@@ -58,13 +48,13 @@ export function useStaffMemberActions(member: Schemas['StaffMember']): SheetActi
       label: 'Make owner',
       description: 'You stay on as staff',
       icon: 'key-outline',
-      onPress: () => void confirmTransfer(),
+      onPress: confirmTransfer,
     },
     {
       label: 'Remove from team',
       icon: 'person-remove-outline',
       destructive: true,
-      onPress: () => void confirmRemoval(),
+      onPress: confirmRemoval,
     },
   ];
 }

@@ -7,7 +7,7 @@ import {
 
 import { useApi } from '../../api/ApiContext';
 import { unwrap } from '../../api/client';
-import { teamKey } from '../../api/queryKeys';
+import { getTeamKey } from '../../api/queryKeys';
 import type { Schemas } from '../../api/types';
 import { useCurrentTeamId } from '../../auth/currentTeam';
 import { useInvalidateTeam } from '../teams/useInvalidateTeam';
@@ -16,7 +16,7 @@ export function useTagsQuery(): UseQueryResult<Schemas['Tag'][]> {
   const api = useApi();
   const id = useCurrentTeamId();
   return useQuery({
-    queryKey: teamKey(id, 'tags'),
+    queryKey: getTeamKey(id, 'tags'),
     queryFn: ({ signal }) =>
       unwrap(api.GET('/teams/{id}/tags', { params: { path: { id } }, signal })),
     select: (page) => page.items,

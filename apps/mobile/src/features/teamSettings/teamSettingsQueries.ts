@@ -2,7 +2,7 @@ import { type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack
 
 import { useApi } from '../../api/ApiContext';
 import { unwrap } from '../../api/client';
-import { teamKey } from '../../api/queryKeys';
+import { getTeamKey } from '../../api/queryKeys';
 import type { Schemas } from '../../api/types';
 import { useCurrentTeamId } from '../../auth/currentTeam';
 import { useTeamMutation } from '../teams/useTeamMutation';
@@ -13,7 +13,7 @@ export function useThresholdPreviewQuery(): UseQueryResult<Schemas['ThresholdPre
   const api = useApi();
   const id = useCurrentTeamId();
   return useQuery({
-    queryKey: teamKey(id, 'thresholdPreview'),
+    queryKey: getTeamKey(id, 'thresholdPreview'),
     queryFn: ({ signal }) =>
       unwrap(api.GET('/teams/{id}/threshold-preview', { params: { path: { id } }, signal })),
   });

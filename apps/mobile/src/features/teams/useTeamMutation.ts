@@ -2,7 +2,7 @@ import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/r
 
 import { useApi } from '../../api/ApiContext';
 import { type ApiClient, unwrap } from '../../api/client';
-import { teamKey } from '../../api/queryKeys';
+import { getTeamKey } from '../../api/queryKeys';
 import { useCurrentTeamId } from '../../auth/currentTeam';
 import { refetchMemberships } from './teamQueries';
 
@@ -26,7 +26,7 @@ export function useTeamMutation<Variables = void>(
     mutationFn: (variables) => unwrap(sendRequest(api, { path: { id } }, variables)),
     onSuccess: async () => {
       await refetchMemberships(queryClient);
-      void queryClient.invalidateQueries({ queryKey: teamKey(id) });
+      void queryClient.invalidateQueries({ queryKey: getTeamKey(id) });
     },
   });
 }

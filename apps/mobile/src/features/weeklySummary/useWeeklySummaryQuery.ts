@@ -2,7 +2,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useApi } from '../../api/ApiContext';
 import { unwrap } from '../../api/client';
-import { teamKey } from '../../api/queryKeys';
+import { getTeamKey } from '../../api/queryKeys';
 import type { Schemas } from '../../api/types';
 import { useCurrentTeamId } from '../../auth/currentTeam';
 import type { CalendarDate } from '../../lib/dates';
@@ -13,7 +13,7 @@ export function useWeeklySummaryQuery(
   const api = useApi();
   const id = useCurrentTeamId();
   return useQuery({
-    queryKey: teamKey(id, 'weeklySummary', monday),
+    queryKey: getTeamKey(id, 'weeklySummary', monday),
     queryFn: ({ signal }) =>
       unwrap(
         api.GET('/teams/{id}/weekly-summaries/{monday}', {

@@ -4,7 +4,7 @@ import { listDates } from '../../lib/dates';
 import { formatDate, formatNumber, formatRelativeDate } from '../../lib/format';
 import { useToday } from '../../sync/useNow';
 import { useTheme } from '../../theme';
-import { Card, Divider, EmptyState, LastSyncedLabel, Stack, Text } from '../../ui';
+import { Card, CardHeader, Divider, EmptyState, LastSyncedLabel, Stack, Text } from '../../ui';
 import { LineChart } from '../../ui/charts';
 import { WELLNESS_ITEMS, type WellnessItem } from '../wellness/wellnessItems';
 import { usePlayerWellnessEntries } from '../wellness/wellnessOverlay';
@@ -52,15 +52,11 @@ export function WellnessChartCard({ playerId, trend, updatedAt }: WellnessTrendP
 
   return (
     <Card>
-      <Stack direction="row" justify="space-between" align="baseline" gap="xs" wrap>
-        <Text variant="label" role="heading">
-          {name} · 28 days
-        </Text>
-        <Text color="textMuted">
-          <Text variant="heading">{latestEntry[key]}</Text>{' '}
-          {[dayText, usualText].filter(Boolean).join(' · ')}
-        </Text>
-      </Stack>
+      <CardHeader
+        title={`${name} · 28 days`}
+        value={String(latestEntry[key])}
+        valueCaption={[dayText, usualText].filter(Boolean).join(' · ')}
+      />
       <LineChart
         labels={dates.map((date) => (date === today ? 'Today' : formatDate(date, 'short')))}
         series={[{ name, values, getColor: getMarkerColor }]}

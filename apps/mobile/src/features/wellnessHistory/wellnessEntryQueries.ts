@@ -3,7 +3,7 @@ import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-q
 import { useApi } from '../../api/ApiContext';
 import { unwrap } from '../../api/client';
 import { PAGING_OPTIONS, selectPageItems } from '../../api/paging';
-import { teamKey } from '../../api/queryKeys';
+import { getTeamKey } from '../../api/queryKeys';
 import type { Schemas } from '../../api/types';
 import { useCurrentTeamId } from '../../auth/currentTeam';
 
@@ -13,7 +13,7 @@ export function useWellnessEntriesQuery(
 ): UseInfiniteQueryResult<Schemas['WellnessEntry'][]> {
   const api = useApi();
   return useInfiniteQuery({
-    queryKey: teamKey(useCurrentTeamId(), 'players', playerId, 'wellness'),
+    queryKey: getTeamKey(useCurrentTeamId(), 'players', playerId, 'wellness'),
     queryFn: ({ pageParam: cursor, signal }) =>
       unwrap(
         api.GET('/players/{id}/wellness', {
