@@ -45,7 +45,7 @@ const BASE_COLORS = {
   },
 } as const;
 
-export type ColorName = keyof typeof BASE_COLORS.dark | 'accent' | 'accentSoft' | 'accentBorder';
+export type ColorName = keyof typeof BASE_COLORS.dark | 'accent' | 'accentBorder' | `${Tone}Soft`;
 
 export type Colors = Record<ColorName, string>;
 
@@ -63,22 +63,30 @@ export function applyOpacity(hexColor: string, opacity: number): string {
   return hexColor + alpha.toString(16).padStart(2, '0');
 }
 
-/** Returns the translucent fill behind text or an icon of `hexColor`. */
-export function getSoftColor(hexColor: string): string {
-  return applyOpacity(hexColor, 0.11);
+/** Returns a translucent fill in the hue of `brightColor`, for the area behind text or an icon. */
+export function getSoftColor(brightColor: string, scheme: ColorScheme): string {
+  return applyOpacity(brightColor, scheme === 'dark' ? 0.11 : 0.16);
 }
 
-/** Returns the outline of an element filled with `getSoftColor(hexColor)`. */
+/** Returns the outline of an element with a soft fill, whose text is `hexColor`. */
 export function getOutlineColor(hexColor: string): string {
   return applyOpacity(hexColor, 0.35);
 }
 
 export function createColors(scheme: ColorScheme, accentName: AccentName): Colors {
   const accent = ACCENTS[accentName][scheme];
+  // Both schemes tint with the dark scheme's bright colours: the light scheme's would look grey.
+  const brightColors = BASE_COLORS.dark;
   return {
     ...BASE_COLORS[scheme],
     accent,
-    accentSoft: getSoftColor(accent),
     accentBorder: getOutlineColor(accent),
+    accentSoft: getSoftColor(ACCENTS[accentName].dark, scheme),
+    neutralSoft: getSoftColor(brightColors.textMuted, scheme),
+    scoreNormalSoft: getSoftColor(brightColors.scoreNormal, scheme),
+    lowWellnessSoft: getSoftColor(brightColors.lowWellness, scheme),
+    earlyWarningSoft: getSoftColor(brightColors.earlyWarning, scheme),
+    highLoadSoft: getSoftColor(brightColors.highLoad, scheme),
+    errorSoft: getSoftColor(brightColors.error, scheme),
   };
 }

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { createColors } from './colors';
 import { useTheme } from './ThemeContext';
 import { fontFamilies } from './tokens';
 
@@ -10,11 +11,13 @@ const FONTS = configureFonts({
 });
 
 export function usePaperTheme(): MD3Theme {
-  const { colors, isDark } = useTheme();
+  const { colors, isDark, appearance } = useTheme();
   const isMotionReduced = useReducedMotion();
 
   return useMemo(() => {
     const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
+    // The snackbar takes the inverse colours, and is dark in both schemes.
+    const darkColors = createColors('dark', appearance.accent);
     return {
       ...baseTheme,
       fonts: FONTS,
@@ -37,9 +40,9 @@ export function usePaperTheme(): MD3Theme {
         onSurfaceVariant: colors.textMuted,
         surfaceDisabled: colors.surfaceRaised,
         onSurfaceDisabled: colors.textMuted,
-        inverseSurface: colors.surfaceRaised,
-        inverseOnSurface: colors.text,
-        inversePrimary: colors.accent,
+        inverseSurface: darkColors.surfaceRaised,
+        inverseOnSurface: darkColors.text,
+        inversePrimary: darkColors.accent,
         outline: colors.borderStrong,
         outlineVariant: colors.border,
         error: colors.error,
@@ -54,5 +57,5 @@ export function usePaperTheme(): MD3Theme {
         },
       },
     };
-  }, [colors, isDark, isMotionReduced]);
+  }, [appearance.accent, colors, isDark, isMotionReduced]);
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getSoftColor, getToneColorName, radius, spacing, type Tone, useTheme } from '../theme';
+import { getToneColorName, radius, spacing, type Tone, useTheme } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -18,8 +18,8 @@ export function Badge({ label, tone = 'neutral', icon, color }: Props): ReactNod
   const colorName = getToneColorName(tone);
 
   return (
-    <View style={[styles.badge, { backgroundColor: getSoftColor(colors[colorName]) }]}>
-      {icon && <Icon name={icon} size={12} color={colorName} />}
+    <View style={[styles.badge, { backgroundColor: colors[`${tone}Soft`] }]}>
+      {icon && <Icon name={icon} size={12} color={colorName} scalesWithText />}
       {color ? <View style={[styles.dot, { backgroundColor: color }]} /> : null}
       <Text variant="captionStrong" color={colorName} numberOfLines={2}>
         {label}

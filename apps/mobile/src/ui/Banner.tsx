@@ -1,19 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  getOutlineColor,
-  getSoftColor,
-  getToneColorName,
-  radius,
-  spacing,
-  type Tone,
-  useTheme,
-} from '../theme';
+import { getOutlineColor, getToneColorName, radius, spacing, type Tone, useTheme } from '../theme';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import type { Action } from './types';
+import { useIsTextLarge } from './useIsTextLarge';
 
 type Props = { message: string; title?: string; tone?: Tone; icon?: IconName; action?: Action };
 
@@ -25,6 +18,7 @@ export function Banner({
   action,
 }: Props): ReactNode {
   const { colors } = useTheme();
+  const isTextLarge = useIsTextLarge();
   const colorName = getToneColorName(tone);
 
   return (
@@ -32,7 +26,7 @@ export function Banner({
       style={[
         styles.banner,
         {
-          backgroundColor: getSoftColor(colors[colorName]),
+          backgroundColor: colors[`${tone}Soft`],
           borderColor: getOutlineColor(colors[colorName]),
         },
       ]}
@@ -41,9 +35,9 @@ export function Banner({
         accessible
         role={tone === 'error' ? 'alert' : undefined}
         aria-live="polite"
-        style={styles.content}
+        style={[styles.content, isTextLarge && styles.fullWidth]}
       >
-        <Icon name={icon} color={colorName} />
+        <Icon name={icon} color={colorName} scalesWithText />
         <View style={styles.text}>
           {title ? <Text variant="bodyStrong">{title}</Text> : null}
           <Text>{message}</Text>
@@ -67,9 +61,10 @@ const styles = StyleSheet.create({
   content: {
     flexDirection: 'row',
     flexGrow: 1,
-    flexBasis: 230,
+    flexBasis: 200,
     gap: spacing.sm,
     padding: spacing.md,
   },
+  fullWidth: { flexBasis: '100%' },
   text: { flex: 1 },
 });

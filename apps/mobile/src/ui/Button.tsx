@@ -5,7 +5,6 @@ import {
   type ColorName,
   type Colors,
   getOutlineColor,
-  getSoftColor,
   MIN_TOUCH_TARGET,
   radius,
   spacing,
@@ -42,7 +41,7 @@ function getButtonColors(colors: Colors, variant: Variant, disabled: boolean): B
   }
   const content = variant === 'destructive' ? 'error' : 'accent';
   return {
-    fill: getSoftColor(colors[content]),
+    fill: colors[`${content}Soft`],
     outline: getOutlineColor(colors[content]),
     content,
   };
@@ -77,7 +76,7 @@ export function Button({
       {loading ? (
         <ActivityIndicator color={colors[content]} aria-hidden />
       ) : (
-        icon && <Icon name={icon} size={18} color={content} />
+        icon && <Icon name={icon} size={18} color={content} scalesWithText />
       )}
       <Text variant={compact ? 'bodyStrong' : 'subheading'} color={content} align="center">
         {label}

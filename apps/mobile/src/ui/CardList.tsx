@@ -47,7 +47,11 @@ export function CardList<Item>({
       keyboardDismissMode="on-drag"
       showsVerticalScrollIndicator={false}
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingBottom: bottomInset + spacing.lg }}
+      contentContainerStyle={{
+        // An empty state fills the list, and centres itself.
+        flexGrow: items.length === 0 ? 1 : 0,
+        paddingBottom: bottomInset + spacing.lg,
+      }}
       renderItem={({ item, index }) => (
         <View
           style={[

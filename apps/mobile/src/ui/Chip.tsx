@@ -45,7 +45,7 @@ export function Chip({
             : { backgroundColor: colors.surface, borderColor: colors.border },
         ]}
       >
-        {icon && <Icon name={icon} size={16} color={color} />}
+        {icon && <Icon name={icon} size={16} color={color} scalesWithText />}
         <Text variant="bodyStrong" color={color} numberOfLines={1}>
           {label}
         </Text>

@@ -8,6 +8,7 @@ import { playSelectionHaptic } from './haptics';
 import { Icon, type IconName } from './Icon';
 import { Stack } from './Stack';
 import { Text } from './Text';
+import { useIsTextLarge } from './useIsTextLarge';
 
 const STOPS = [1, 2, 3, 4, 5];
 const MAX_STOP = STOPS.length;
@@ -25,9 +26,13 @@ type Props = {
   onChange: (value: number) => void;
 };
 
-/** A row of a card, which grows with it. Its slider is set by a tap, a horizontal drag or a screen reader's swipe. */
+/**
+ * A row of a card, which grows with it. Its slider is set by a tap, a horizontal drag or a screen
+ * reader's swipe.
+ */
 export function FiveStopSlider({ label, icon, value, stopLabels, onChange }: Props): ReactNode {
   const { colors } = useTheme();
+  const isTextLarge = useIsTextLarge();
   const [width, setWidth] = useState(0);
   const valueLabel = value === null ? undefined : stopLabels[value - 1];
 
@@ -47,9 +52,9 @@ export function FiveStopSlider({ label, icon, value, stopLabels, onChange }: Pro
     .onUpdate(({ x }) => selectStop(Math.ceil((x / width) * MAX_STOP)));
 
   return (
-    <View style={styles.row}>
-      <Stack direction="row" gap="sm" aria-hidden>
-        {icon && <Icon name={icon} size={18} />}
+    <View style={[styles.row, isTextLarge && styles.largeTextRow]}>
+      <Stack direction="row" gap="sm" wrap={isTextLarge} aria-hidden>
+        {icon && <Icon name={icon} size={18} scalesWithText />}
         <Text variant="subheading" style={styles.label}>
           {label}
         </Text>
@@ -127,6 +132,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 3,
   },
+  // Large text cannot fit one screen anyway.
+  largeTextRow: { gap: spacing.sm, paddingVertical: spacing.md },
   label: { flexGrow: 1 },
   // Five equal columns reach the card's edges, and each stop is at the centre of its column.
   slider: {

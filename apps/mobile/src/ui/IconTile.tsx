@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getOutlineColor, getSoftColor, getToneColorName, type Tone, useTheme } from '../theme';
+import { getOutlineColor, getToneColorName, type Tone, useTheme } from '../theme';
 import { Icon, type IconName } from './Icon';
 
 type Props = { icon: IconName; tone?: Tone; size?: number };
@@ -19,7 +19,7 @@ export function IconTile({ icon, tone = 'accent', size = 40 }: Props): ReactNode
           width: size,
           height: size,
           borderRadius: size * 0.3,
-          backgroundColor: getSoftColor(colors[colorName]),
+          backgroundColor: colors[`${tone}Soft`],
           borderColor: getOutlineColor(colors[colorName]),
         },
       ]}

@@ -114,7 +114,7 @@ const styles = StyleSheet.create({
   body: { flex: 1, flexDirection: 'row', alignItems: 'center', columnGap: spacing.md },
   wrappingBody: { flexWrap: 'wrap', rowGap: spacing.xs },
   text: { flex: 1, gap: 2 },
-  largeText: { minWidth: '58%' },
+  largeText: { minWidth: '72%' },
   titleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

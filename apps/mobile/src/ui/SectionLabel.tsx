@@ -11,7 +11,7 @@ type Props = { title: string; action?: Action };
 
 export function SectionLabel({ title, action }: Props): ReactNode {
   return (
-    <Stack direction="row" justify="space-between" style={styles.row}>
+    <Stack direction="row" justify="space-between" gap="none" wrap style={styles.row}>
       <Text variant="label" role="heading" style={styles.title}>
         {title}
       </Text>
@@ -29,11 +29,10 @@ export function SectionLabel({ title, action }: Props): ReactNode {
 const styles = StyleSheet.create({
   // The row is as tall as its touch target and overlaps the gaps around it.
   row: { minHeight: MIN_TOUCH_TARGET, marginTop: -spacing.sm, marginBottom: -spacing.lg },
-  title: { paddingVertical: spacing.md },
+  title: { paddingVertical: spacing.md, paddingRight: spacing.md },
   action: {
     minHeight: MIN_TOUCH_TARGET,
     minWidth: MIN_TOUCH_TARGET,
-    maxWidth: '50%',
     alignItems: 'flex-end',
     justifyContent: 'center',
   },

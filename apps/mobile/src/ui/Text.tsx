@@ -2,13 +2,7 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 
 import { type ColorName, type TextVariant, typography, useTheme } from '../theme';
-
-/** As on both platforms, text that is already large grows less than body text. */
-const MAX_HEADING_SCALES: Partial<Record<TextVariant, number>> = {
-  display: 1.3,
-  title: 1.4,
-  heading: 1.6,
-};
+import { getMaxFontScale } from './fontScale';
 
 type Props = TextProps & {
   variant?: TextVariant;
@@ -30,7 +24,7 @@ export function Text({
 
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_HEADING_SCALES[variant] ?? 2}
+      maxFontSizeMultiplier={getMaxFontScale(variant, textProps.children)}
       style={[
         typography[variant],
         { color: colors[color], textAlign: align, flexShrink: 1 },

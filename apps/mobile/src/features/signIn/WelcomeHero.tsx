@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 
-import { spacing, useTheme } from '../../theme';
+import { ACCENTS, spacing, useTheme } from '../../theme';
 import { LogoMark, Stack, Text } from '../../ui';
 
 export function WelcomeHero(): ReactElement {
-  const { colors } = useTheme();
+  const glowColor = ACCENTS[useTheme().appearance.accent].dark;
 
   return (
     <Stack align="center" justify="center" gap="lg" style={styles.hero}>
@@ -14,8 +14,8 @@ export function WelcomeHero(): ReactElement {
         <Svg width="100%" height="100%">
           <Defs>
             <RadialGradient id="glow" cx="50%" cy="50%" r="50%">
-              <Stop offset="0" stopColor={colors.accent} stopOpacity={0.16} />
-              <Stop offset="1" stopColor={colors.accent} stopOpacity={0} />
+              <Stop offset="0" stopColor={glowColor} stopOpacity={0.16} />
+              <Stop offset="1" stopColor={glowColor} stopOpacity={0} />
             </RadialGradient>
           </Defs>
           <Rect width="100%" height="100%" fill="url(#glow)" />

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '../../api/types';
 import { formatCount } from '../../lib/format';
-import { getSoftColor, radius } from '../../theme';
+import { getSoftColor, radius, useTheme } from '../../theme';
 import { HeaderIconButton, ListRow } from '../../ui';
 import { useConfirmedAction } from '../forms/useConfirmedAction';
 import { useIsTeamWritable } from '../teams/useIsTeamWritable';
@@ -13,6 +13,7 @@ import { useDeleteTagMutation } from './tagQueries';
 type Props = { tag: Schemas['Tag']; playerCount: number };
 
 export function TagRow({ tag, playerCount }: Props): ReactNode {
+  const { scheme } = useTheme();
   const isWritable = useIsTeamWritable();
   const runAfterConfirmation = useConfirmedAction();
   const deleteTag = useDeleteTagMutation(tag.id);
@@ -39,7 +40,7 @@ export function TagRow({ tag, playerCount }: Props): ReactNode {
         title={tag.label}
         subtitle={playerCountText}
         leading={
-          <View style={[styles.tile, { backgroundColor: getSoftColor(tag.color) }]}>
+          <View style={[styles.tile, { backgroundColor: getSoftColor(tag.color, scheme) }]}>
             <View style={[styles.swatch, { backgroundColor: tag.color }]} />
           </View>
         }

@@ -1,4 +1,4 @@
-import { type AccentName, ACCENTS, createColors, getSoftColor } from '../colors';
+import { type AccentName, ACCENTS, createColors, getToneColorName } from '../colors';
 
 function parseChannels(hexColor: string) {
   return (hexColor.match(/\w\w/g) ?? []).map((channel) => parseInt(channel, 16) / 255);
@@ -35,6 +35,16 @@ const TEXT_COLOR_NAMES = [
   'highLoad',
 ] as const;
 
+const TONES = [
+  'accent',
+  'neutral',
+  'scoreNormal',
+  'lowWellness',
+  'earlyWarning',
+  'highLoad',
+  'error',
+] as const;
+
 const THEMES = (['dark', 'light'] as const).flatMap((scheme) =>
   (Object.keys(ACCENTS) as AccentName[]).map((accentName) => ({
     name: `${scheme} ${accentName}`,
@@ -54,10 +64,13 @@ describe.each(THEMES)('$name', ({ colors }) => {
   });
 
   test('text colours have 4.5:1 contrast on their own tint', () => {
-    const failingNames = TEXT_COLOR_NAMES.filter((name) =>
+    const failingNames = TONES.filter((tone) =>
       [colors.background, colors.surface].some(
         (surface) =>
-          calculateContrast(colors[name], blendColors(getSoftColor(colors[name]), surface)) < 4.5,
+          calculateContrast(
+            colors[getToneColorName(tone)],
+            blendColors(colors[`${tone}Soft`], surface),
+          ) < 4.5,
       ),
     );
 
