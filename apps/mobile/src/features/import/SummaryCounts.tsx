@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { Schemas } from '../../api/types';
 import { formatNumber } from '../../lib/format';
 import type { ColorName } from '../../theme';
-import { Stack, Text } from '../../ui';
+import { Stack, Text, useIsTextLarge } from '../../ui';
 
 /** What happens to the file's rows. The counts add up to all of them. */
 export function SummaryCounts({ summary }: { summary: Schemas['ImportSummary'] }): ReactNode {
@@ -20,8 +20,10 @@ export function SummaryCounts({ summary }: { summary: Schemas['ImportSummary'] }
 type CountProps = { label: string; count: number; color: ColorName };
 
 function Count({ label, count, color }: CountProps): ReactNode {
+  const isTextLarge = useIsTextLarge();
+
   return (
-    <Stack gap="none" accessible>
+    <Stack gap="none" accessible style={isTextLarge && { width: '47%' }}>
       <Text variant="subheading" color={count > 0 ? color : 'textMuted'} tabular>
         {formatNumber(count)}
       </Text>

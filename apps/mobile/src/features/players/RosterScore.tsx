@@ -6,7 +6,7 @@ import { getDayDifference } from '../../lib/dates';
 import { formatDate } from '../../lib/format';
 import { useToday } from '../../sync/useNow';
 import { getToneColorName } from '../../theme';
-import { Sparkline, Stack, Text } from '../../ui';
+import { Sparkline, Stack, Text, useIsTextLarge } from '../../ui';
 
 const DAYS_PER_WEEK = 7;
 /** Lower scores are rare and are drawn at the bottom, so that ordinary movement is visible. */
@@ -14,6 +14,7 @@ const SPARKLINE_MIN_SCORE = 30;
 
 /** The latest score and the week's trend. A score from an earlier day is muted and dated. */
 export function RosterScore({ player }: { player: Schemas['RosterPlayer'] }): ReactNode {
+  const isTextLarge = useIsTextLarge();
   const today = useToday();
   const { lowWellnessThreshold } = useCurrentTeam();
   const { latestScore, recentScores, alertKinds } = player;
@@ -26,7 +27,7 @@ export function RosterScore({ player }: { player: Schemas['RosterPlayer'] }): Re
 
   return (
     <>
-      {recentScores.filter((score) => score !== null).length > 1 && (
+      {!isTextLarge && recentScores.filter((score) => score !== null).length > 1 && (
         <Sparkline
           values={recentScores}
           min={SPARKLINE_MIN_SCORE}

@@ -5,7 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { Schemas } from '../../api/types';
 import { formatCount, formatDate } from '../../lib/format';
 import { clamp } from '../../lib/numbers';
-import { useTheme } from '../../theme';
+import { spacing, useTheme } from '../../theme';
 import { playSelectionHaptic, Stack, Text } from '../../ui';
 import { BaselineGridRow, NAME_WIDTH, ROW_HEIGHT } from './BaselineGridRow';
 import { BASELINE_LEVELS, describeCell, getBaselineLevel, sortByDeficit } from './baselineLevels';
@@ -135,6 +135,6 @@ const styles = StyleSheet.create({
   axis: { paddingLeft: NAME_WIDTH },
   weekday: { flex: 1 },
   legend: { rowGap: 4 },
-  legendItem: { minWidth: '33%' },
+  legendItem: { minWidth: '33%', paddingRight: spacing.sm },
   swatch: { width: 12, height: 12, borderRadius: 3, borderWidth: 1 },
 });

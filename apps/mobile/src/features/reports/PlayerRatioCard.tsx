@@ -26,7 +26,9 @@ export function PlayerRatioCard({ row }: { row: Schemas['ReportRow'] }): ReactNo
             <Badge {...LOAD_STATUSES[status]} />
           )}
           {isProvisional && <Badge label="Provisional" />}
-          <Badge label={`${formatCount(row.missingFormCount, 'RPE form')} missing in 28 days`} />
+          {row.missingFormCount > 0 && (
+            <Badge label={`${formatCount(row.missingFormCount, 'RPE form')} missing in 28 days`} />
+          )}
         </Stack>
       )}
     </ReportCard>

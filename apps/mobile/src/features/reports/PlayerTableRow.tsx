@@ -59,6 +59,7 @@ export function PlayerTableRow({ row, sortedColumn, onPress }: Props): ReactNode
             tabular
             numberOfLines={1}
             adjustsFontSizeToFit
+            maxFontSizeMultiplier={1.6}
             style={isTextLarge ? styles.largeCell : { flex: column.flex }}
           >
             {isTextLarge ? `${column.label} ${text}` : text}
@@ -72,6 +73,6 @@ export function PlayerTableRow({ row, sortedColumn, onPress }: Props): ReactNode
 const styles = StyleSheet.create({
   row: { gap: spacing.xs, paddingVertical: spacing.sm },
   largeName: { minWidth: '60%' },
-  largeCell: { minWidth: '50%', paddingHorizontal: spacing.sm, textAlign: 'left' },
+  largeCell: { width: '50%', paddingLeft: spacing.sm, textAlign: 'left' },
   nameLine: { paddingHorizontal: spacing.sm },
 });

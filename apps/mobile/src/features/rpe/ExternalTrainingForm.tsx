@@ -95,7 +95,7 @@ export function ExternalTrainingForm({ playerId, entry }: ExternalTrainingSubjec
         onChange={(value) => editFields({ date: value })}
       />
       <Field label="How hard was it?">
-        <RpeScale value={rpe ?? null} onChange={(value) => editFields({ rpe: value })} />
+        <RpeScale compact value={rpe ?? null} onChange={(value) => editFields({ rpe: value })} />
       </Field>
       {entry && (
         <Button

@@ -15,15 +15,20 @@ const TWO_COLUMNS = [
   RPE_VALUES.slice(FIRST_COLUMN_LENGTH),
 ];
 
-type Props = { value: number | null; onChange: (rpe: number) => void };
+type Props = {
+  value: number | null;
+  onChange: (rpe: number) => void;
+  /** Uses two columns in a tall window too, for a form with other fields. */
+  compact?: boolean;
+};
 
 /**
  * The CR-10 scale. Its bars grow with the effort, and colour no answer as good or bad. A short
  * window gets two columns, because ratings that need a scroll would be chosen less often.
  */
-export function RpeScale({ value, onChange }: Props): ReactNode {
+export function RpeScale({ value, onChange, compact = false }: Props): ReactNode {
   const isWindowShort = useWindowDimensions().height < MIN_SINGLE_COLUMN_WINDOW_HEIGHT;
-  const isCompact = !useIsTextLarge() && isWindowShort;
+  const isCompact = !useIsTextLarge() && (compact || isWindowShort);
   const columns = isCompact ? TWO_COLUMNS : [RPE_VALUES];
 
   return (

@@ -48,6 +48,7 @@ export function RpeForm({ session }: { session: LocalSession }): ReactNode {
     );
   }
 
+  const submitLabel = effort ? `Submit · ${formatLoad(calculateLoad(effort))}` : 'Choose a rating';
   const footer = (
     <>
       {errorMessage ? <Banner tone="error" message={errorMessage} /> : null}
@@ -58,7 +59,7 @@ export function RpeForm({ session }: { session: LocalSession }): ReactNode {
         onChange={(value) => setEdits({ ...edits, minutes: value })}
       />
       <Button
-        label={effort ? `Submit · ${formatLoad(calculateLoad(effort))}` : 'Choose a rating'}
+        label={isOpen ? submitLabel : 'Not open for ratings'}
         disabled={!effort || !canSubmit}
         loading={isSaving}
         onPress={() => effort && submitAnswer(effort)}

@@ -3,7 +3,14 @@ import { Controller } from 'react-hook-form';
 
 import { useCurrentTeam } from '../../auth/currentTeam';
 import { useNow } from '../../sync/useNow';
-import { Field, FormTextField, OptionPickerField, SegmentedControl, Stack } from '../../ui';
+import {
+  Field,
+  FormTextField,
+  OptionPickerField,
+  SegmentedControl,
+  Stack,
+  useIsTextLarge,
+} from '../../ui';
 import { DateField, TimeField } from '../../ui/pickers';
 import { AssignmentField } from './AssignmentField';
 import { MinutesCard } from './MinutesCard';
@@ -31,6 +38,7 @@ const REMINDER_OPTIONS = [null, 15, 30, 60, 120].map((value) => ({
 type Props = { control: SessionFormControl; session: EditedSession | undefined };
 
 export function SessionEditorFields({ control, session }: Props): ReactNode {
+  const isTextLarge = useIsTextLarge();
   const zoneHint = describeForeignZone(useNow(), useCurrentTeam().timeZone);
 
   return (
@@ -59,7 +67,7 @@ export function SessionEditorFields({ control, session }: Props): ReactNode {
         )}
       />
       <Stack direction="row" align="flex-start" wrap>
-        <Stack style={{ flexGrow: 1, flexBasis: 170 }}>
+        <Stack style={{ flexGrow: 1, flexBasis: isTextLarge ? '100%' : 170 }}>
           <Controller
             control={control}
             name="date"

@@ -36,14 +36,14 @@ export function TeamCard({ membership, summary }: TeamCardProps): ReactElement {
           </Text>
           <Text color="textMuted">{details.filter(Boolean).join(' · ')}</Text>
         </Stack>
-        {isCurrent && <Badge label="Current" tone="accent" />}
         <Icon name="chevron-forward" size={18} />
       </Stack>
       {summary?.date === today && summary.playerCount > 0 && (
         <CompletionBar label="Wellness today" completion={summary.wellnessCompletion} />
       )}
-      {(attentionCount > 0 || isReadOnly) && (
+      {(isCurrent || attentionCount > 0 || isReadOnly) && (
         <Stack direction="row" gap="sm" wrap>
+          {isCurrent && <Badge label="Current" tone="accent" />}
           {attentionCount > 0 && (
             <Badge
               label={formatCount(

@@ -6,6 +6,7 @@ import { listDates } from '../../lib/dates';
 import { formatDate, formatNumber } from '../../lib/format';
 import { Card, Text } from '../../ui';
 import { BarChart, LineChart } from '../../ui/charts';
+import { listScoreTicks } from '../wellnessHistory/chartTicks';
 
 export function WeekCharts({ summary }: { summary: Schemas['WeeklySummary'] }): ReactElement {
   const { lowWellnessThreshold } = useCurrentTeam();
@@ -28,7 +29,7 @@ export function WeekCharts({ summary }: { summary: Schemas['WeeklySummary'] }): 
         <LineChart
           labels={labels}
           series={[{ name: 'Team average', values: scores }]}
-          ticks={[0, 50, 100]}
+          ticks={listScoreTicks([lowWellnessThreshold, ...scores])}
           threshold={{ value: lowWellnessThreshold, tone: 'lowWellness' }}
           summary={`Team wellness by day: ${describeDays(scores)}`}
         />
