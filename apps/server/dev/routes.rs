@@ -17,6 +17,7 @@ use squadwell_server::state::AppState;
 use squadwell_server::{db, jobs, services};
 
 use crate::demo::logins::{TEST_LOGINS, TestLogin};
+use crate::demo::reset_demo_data;
 use crate::fakes::clock::AdjustableClock;
 use crate::fakes::mailer::RecordingMailer;
 use crate::fakes::push_sender::RecordingPushSender;
@@ -28,6 +29,7 @@ pub fn configure_routes(config: &mut ServiceConfig) {
         .service(list_logins)
         .service(sign_in)
         .service(set_clock)
+        .service(reset_data)
         .service(set_subscription);
 }
 
@@ -110,6 +112,18 @@ async fn set_clock(
 ) -> AppResult<HttpResponse> {
     clock.set_time(body.now.get());
     jobs::run_due_jobs(&state).await?;
+    Ok(HttpResponse::NoContent().finish())
+}
+
+/// Sets the clock, and replaces every team and user with demo data that ends at that time.
+#[post("/dev/reset")]
+async fn reset_data(
+    state: Data<AppState>,
+    clock: Data<AdjustableClock>,
+    JsonBody(body): JsonBody<ClockRequest>,
+) -> AppResult<HttpResponse> {
+    clock.set_time(body.now.get());
+    reset_demo_data(&state).await?;
     Ok(HttpResponse::NoContent().finish())
 }
 

@@ -1,6 +1,7 @@
 import { answerWellnessItems, getButton, getText, openApp, openDemoApp } from '../support/app';
-import { addJoinedPlayer, createTeam, getBody, signInUser } from '../support/arrange';
-import { captureScreen, test } from '../support/screenshots';
+import { addJoinedPlayer, createTeam, getBody } from '../support/arrange';
+import { setServerClock } from '../support/devServer';
+import { captureScreen, demoTest, test } from '../support/screenshots';
 
 test('the body map', async ({ page }) => {
   await openApp(page, await addJoinedPlayer(await createTeam(), 'Maya Okafor'));
@@ -20,7 +21,7 @@ test('the body map', async ({ page }) => {
   await captureScreen(page, 'body-map-list');
 });
 
-test('an alert with a note', async ({ page }) => {
+demoTest('an alert with a note', async ({ page }) => {
   await openDemoApp(page, 'coach@squadwell.test');
   const attentionRow = getButton(page, /Maya Okafor.*Score.*left knee/);
   await attentionRow.scrollIntoViewIfNeeded();
@@ -44,10 +45,15 @@ test('an alert with a note', async ({ page }) => {
 });
 
 test('an entry that staff have read', async ({ page }) => {
-  const player = await signInUser('mayaokafor@squadwell.test');
-  const { memberships } = await getBody(player.api.GET('/me'));
-  const params = { path: { id: memberships[0]?.playerId ?? '' } };
-  const { api } = await signInUser('coach@squadwell.test');
+  await setServerClock('2027-03-11T08:30:00Z');
+  const team = await createTeam();
+  const player = await addJoinedPlayer(team, 'Maya Okafor');
+  await player.api.PUT('/players/{id}/wellness/{date}', {
+    params: { path: { id: player.playerId, date: '2027-03-11' } },
+    body: { sleep: 3, pain: 1, fatigue: 3, stress: 4, mood: 3, comment: 'Left knee swollen.' },
+  });
+  const params = { path: { id: player.playerId } };
+  const { api } = team.coach;
   const profile = await getBody(api.GET('/players/{id}/profile', { params }));
   const body = { asOf: profile.generatedAt, shownComments: profile.unreadComments };
   await api.POST('/players/{id}/seen', { params, body });

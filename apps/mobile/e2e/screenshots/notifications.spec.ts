@@ -1,5 +1,3 @@
-import { format, startOfISOWeek, subDays } from 'date-fns';
-
 import {
   getButton,
   getText,
@@ -11,7 +9,7 @@ import {
 import { addJoinedPlayer, createTeam, putWellness } from '../support/arrange';
 import { setServerClock } from '../support/devServer';
 import { resetPushPermission } from '../support/notifications';
-import { captureScreen, expect, test } from '../support/screenshots';
+import { captureScreen, demoTest, expect, test } from '../support/screenshots';
 
 test("a coach's inbox and toggles", async ({ page }) => {
   await setServerClock('2027-03-14T07:00:00Z');
@@ -33,12 +31,11 @@ test("a coach's inbox and toggles", async ({ page }) => {
   await captureScreen(page, 'notification-settings-staff');
 });
 
-test("the demo team's weekly summary", async ({ page }) => {
+demoTest("the demo team's weekly summary", async ({ page }) => {
   await openDemoApp(page, 'coach@squadwell.test');
   await waitForCachedText(page, '"memberships"');
-  const monday = format(startOfISOWeek(subDays(new Date(), 8)), 'yyyy-MM-dd');
 
-  await page.goto(`/weekly-summaries/${monday}`);
+  await page.goto('/weekly-summaries/2027-03-01');
   await expect(getText(page, /Worth a conversation/)).toBeVisible();
   await captureScreen(page, 'weekly-summary');
 

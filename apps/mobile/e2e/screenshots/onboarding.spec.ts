@@ -34,6 +34,10 @@ test('a user without a team', async ({ page }) => {
   await expect(page.getByLabel('Team name')).toBeVisible();
   await captureScreen(page, 'new-team');
 
+  await getButton(page, /^Time zone:/).click();
+  await captureScreen(page, 'time-zone-picker');
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+
   await getButton(page, 'Close').click();
   await getButton(page, 'Join a team').click();
   await page.getByLabel('Invite code').fill(inviteCode);

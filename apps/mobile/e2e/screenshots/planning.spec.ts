@@ -1,7 +1,7 @@
 import { getButton, getText, openDemoApp, openTab } from '../support/app';
-import { captureScreen, test } from '../support/screenshots';
+import { captureScreen, demoTest } from '../support/screenshots';
 
-test('availability and planned against actual load', async ({ page }) => {
+demoTest('availability and planned against actual load', async ({ page }) => {
   await openDemoApp(page, 'coach@squadwell.test');
   await captureScreen(page, 'availability-dashboard', getText(page, /^Out or modified/));
 
@@ -20,7 +20,7 @@ test('availability and planned against actual load', async ({ page }) => {
   await captureScreen(page, 'availability-form-end', page.getByLabel('Staff note'));
 });
 
-test('a planned session and its projection', async ({ page }) => {
+demoTest('a planned session and its projection', async ({ page }) => {
   await openDemoApp(page, 'coach@squadwell.test');
   await openTab(page, 'Sessions');
   await getButton(page, /Small-sided games/)
@@ -40,7 +40,7 @@ test('a planned session and its projection', async ({ page }) => {
   await captureScreen(page, 'planned-load-projection-high', getText(page, /^Planned RPE$/));
 });
 
-test('training elsewhere', async ({ page }) => {
+demoTest('training elsewhere', async ({ page }) => {
   await openDemoApp(page, 'player@squadwell.test');
   await captureScreen(page, 'external-training-home', getText(page, /^Your week$/));
 
@@ -59,7 +59,7 @@ test('training elsewhere', async ({ page }) => {
   await captureScreen(page, 'external-training-edit', getButton(page, 'Delete this training'));
 });
 
-test('Player home of a player who is out', async ({ page }) => {
+demoTest('Player home of a player who is out', async ({ page }) => {
   await openDemoApp(page, 'MayaOkafor@squadwell.test');
   await captureScreen(page, 'availability-player-home', getText(page, "You're marked as out"));
 });

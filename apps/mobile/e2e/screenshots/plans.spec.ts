@@ -2,7 +2,7 @@ import { getButton, getText, openApp, openDemoApp } from '../support/app';
 import { createTeam } from '../support/arrange';
 import { setBillingMode } from '../support/billing';
 import { callDevRoute } from '../support/devServer';
-import { captureScreen, expect, test } from '../support/screenshots';
+import { captureScreen, demoTest, expect, test } from '../support/screenshots';
 
 test('a purchase, in each state', async ({ page }) => {
   await openApp(page, (await createTeam()).coach);
@@ -38,7 +38,7 @@ test('an overdue plan, without a store', async ({ page }) => {
   await captureScreen(page, 'paywall-operator');
 });
 
-test('the plan, for staff who are not the owner', async ({ page }) => {
+demoTest('the plan, for staff who are not the owner', async ({ page }) => {
   await openDemoApp(page, 'physio@squadwell.test', '/settings');
 
   await getButton(page, /Managed by/).click();

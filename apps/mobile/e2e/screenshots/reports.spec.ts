@@ -4,7 +4,7 @@ import { getButton, getText, openApp, openDemoApp, openTab } from '../support/ap
 import { addPlayer, createTeam } from '../support/arrange';
 import { setServerClock } from '../support/devServer';
 import { API_URL } from '../support/environment';
-import { captureScreen, expect, test } from '../support/screenshots';
+import { captureScreen, demoTest, expect, test } from '../support/screenshots';
 
 async function captureSection(page: Page, heading: RegExp, name: string): Promise<void> {
   await captureScreen(
@@ -20,7 +20,7 @@ async function openDemoReports(page: Page): Promise<void> {
   await expect(getButton(page, 'Export Excel')).toBeVisible();
 }
 
-test("the week's report and a player's", async ({ page }) => {
+demoTest("the week's report and a player's", async ({ page }) => {
   await openDemoReports(page);
   await captureScreen(page, 'reports-week');
   await captureSection(page, /^Wellness by day/, 'reports-wellness');
@@ -36,7 +36,7 @@ test("the week's report and a player's", async ({ page }) => {
   await captureSection(page, /^RPE by day/, 'player-report-load');
 });
 
-test('longer ranges and the export', async ({ page }) => {
+demoTest('longer ranges and the export', async ({ page }) => {
   await openDemoReports(page);
   await page.getByRole('radio', { name: '4 weeks' }).click();
   await captureSection(page, /^Against their own usual/, 'reports-four-weeks-grid');

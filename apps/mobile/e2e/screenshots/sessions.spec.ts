@@ -1,10 +1,10 @@
 import { getButton, getText, openApp, openDemoApp, openTab } from '../support/app';
-import { addJoinedPlayer, createTeam } from '../support/arrange';
+import { addJoinedPlayer, addPlayer, createTeam } from '../support/arrange';
 import { setServerClock } from '../support/devServer';
-import { captureScreen, test } from '../support/screenshots';
+import { captureScreen, demoTest, test } from '../support/screenshots';
 import { scheduleSession } from '../support/sessions';
 
-test('sessions for staff', async ({ page }) => {
+demoTest('sessions for staff', async ({ page }) => {
   await openDemoApp(page, 'coach@squadwell.test');
   await openTab(page, 'Sessions');
   await getButton(page, /League match/)
@@ -41,14 +41,24 @@ test('sessions for staff', async ({ page }) => {
   await getButton(page, /Set pieces/).click();
   await getButton(page, 'Session options').click();
   await captureScreen(page, 'session-options');
+
+  await getButton(page, 'Edit session').click();
+  await page.getByLabel('Title').fill('Corners and free kicks');
+  await getButton(page, /^Save/).click();
+  await getText(page, 'Save changes to').waitFor();
+  await captureScreen(page, 'session-edit-scope');
 });
 
-test('the session editor', async ({ page }) => {
+demoTest('the session editor', async ({ page }) => {
   await openDemoApp(page, 'coach@squadwell.test');
   await openTab(page, 'Sessions');
   await getButton(page, 'New session').click();
   await page.getByLabel('Title').fill('Finishing under pressure');
   await captureScreen(page, 'session-editor');
+
+  await getButton(page, /^Start:/).click();
+  await captureScreen(page, 'time-picker');
+  await getButton(page, /^Done/).click();
 
   await page.getByLabel('Repeat weekly').first().click();
   await page.getByRole('radio', { name: 'Selected players' }).click();
@@ -59,7 +69,7 @@ test('the session editor', async ({ page }) => {
   await captureScreen(page, 'session-editor-repeat', getText(page, 'Repeat weekly'));
 });
 
-test('load on the profile', async ({ page }) => {
+demoTest('load on the profile', async ({ page }) => {
   await openDemoApp(page, 'coach@squadwell.test');
   await openTab(page, 'Players');
   await page.getByRole('searchbox').fill('Tomás');
@@ -75,7 +85,7 @@ test('load on the profile', async ({ page }) => {
   await captureScreen(page, 'rpe-entries');
 });
 
-test('sessions for a player', async ({ page, context }) => {
+demoTest('sessions for a player', async ({ page, context }) => {
   await openDemoApp(page, 'player@squadwell.test');
   const openForm = getButton(page, / left/).first();
   await openForm.waitFor();
@@ -115,4 +125,38 @@ test('empty, offline and long-text states', async ({ page, context }) => {
   await getButton(page, /Regional/).click();
   await getText(page, 'Your effort').waitFor();
   await captureScreen(page, 'session-detail-player');
+});
+
+test('a copy of a session, and a closed RPE form', async ({ page }) => {
+  await setServerClock('2027-03-08T08:00:00Z');
+  const team = await createTeam();
+  const player = await addJoinedPlayer(team, 'Bea Ibáñez');
+  const path = `/sessions/${await scheduleSession(team, '2027-03-08T17:30:00Z')}`;
+  await setServerClock('2027-03-11T20:00:00Z');
+  await openApp(page, team.coach, { teamId: team.teamId, path });
+  await getButton(page, 'Session options').click();
+  await getButton(page, 'Duplicate session').click();
+  await page.getByLabel('Title').waitFor();
+  await captureScreen(page, 'session-duplicate');
+
+  await openApp(page, player, { teamId: team.teamId, path: `${path}/rpe` });
+  await getText(page, 'This form closed').waitFor();
+  await captureScreen(page, 'rpe-form-closed');
+});
+
+test('the team RPE form with a player who is out', async ({ page }) => {
+  await setServerClock('2027-03-11T08:00:00Z');
+  const team = await createTeam();
+  await addPlayer(team, 'Bea Ibáñez');
+  const { playerId } = await addPlayer(team, 'Maya Okafor');
+  await team.coach.api.PUT('/players/{id}/availability', {
+    params: { path: { id: playerId } },
+    body: { status: 'out' },
+  });
+  const path = `/sessions/${await scheduleSession(team, '2027-03-11T17:30:00Z')}`;
+  await setServerClock('2027-03-11T20:00:00Z');
+  await openApp(page, team.coach, { teamId: team.teamId, path });
+  await getButton(page, 'Enter RPE and absence').click();
+  await getText(page, 'Maya Okafor · Out').waitFor();
+  await captureScreen(page, 'team-rpe-out');
 });

@@ -1,16 +1,16 @@
 import type { Page } from '@playwright/test';
 
 import { blockApi, getButton, getText, openApp, openDemoApp, openTab } from '../support/app';
-import { addJoinedPlayer, createTeam, putWellness, signInUser } from '../support/arrange';
+import { addJoinedPlayer, createTeam, putWellness } from '../support/arrange';
 import { setServerClock } from '../support/devServer';
-import { captureScreen, test } from '../support/screenshots';
+import { captureScreen, demoTest, test } from '../support/screenshots';
 
 async function openDemoTeam(page: Page) {
   await openDemoApp(page, 'coach@squadwell.test');
   await getText(page, /Needs attention/).waitFor();
 }
 
-test('dashboard and alerts', async ({ page }) => {
+demoTest('dashboard and alerts', async ({ page }) => {
   await openDemoTeam(page);
   await captureScreen(page, 'dashboard');
 
@@ -27,9 +27,10 @@ test('dashboard and alerts', async ({ page }) => {
   await alertRow.click();
   await getText(page, 'Timeline').waitFor();
   await captureScreen(page, 'alert-detail');
+  await captureScreen(page, 'alert-detail-timeline', getText(page, 'Timeline'));
 });
 
-test('players and a profile', async ({ page }) => {
+demoTest('players and a profile', async ({ page }) => {
   await openDemoTeam(page);
   await openTab(page, 'Players');
   await getButton(page, /Amir Bakker.*Keeper/).waitFor();
@@ -59,12 +60,20 @@ test('players and a profile', async ({ page }) => {
   await getButton(page, 'Cancel').click();
 
   await getButton(page, 'Player options').click();
+  await getButton(page, 'Disconnect account').click();
+  await captureScreen(page, 'player-disconnect');
+  await getButton(page, 'Cancel').click();
+
+  await getButton(page, 'Player options').click();
   await getButton(page, 'Edit player').click();
   await page.getByRole('checkbox', { name: 'Starters' }).waitFor();
   await captureScreen(page, 'player-edit');
 
   await getButton(page, /^Birth date/).click();
   await captureScreen(page, 'date-picker');
+
+  await getButton(page, /March 2027.*year/).click();
+  await captureScreen(page, 'date-picker-years');
 });
 
 test('a new team', async ({ page }) => {
@@ -118,7 +127,7 @@ test('long names', async ({ page }) => {
   await captureScreen(page, 'player-profile-long-names');
 });
 
-test('an unreachable server', async ({ page }) => {
+demoTest('an unreachable server', async ({ page }) => {
   await openDemoTeam(page);
   await blockApi(page);
   await getButton(page, 'All alerts').click();
@@ -126,8 +135,8 @@ test('an unreachable server', async ({ page }) => {
   await captureScreen(page, 'alert-history-error');
 });
 
-test("a player's history and appearance", async ({ page }) => {
-  await openApp(page, await signInUser('player@squadwell.test'));
+demoTest("a player's history and appearance", async ({ page }) => {
+  await openDemoApp(page, 'player@squadwell.test');
   await openTab(page, 'History');
   await getText(page, 'Recent entries').waitFor();
   await captureScreen(page, 'history');
@@ -139,4 +148,21 @@ test("a player's history and appearance", async ({ page }) => {
   await page.goto('/settings');
   await getButton(page, /Appearance/).click();
   await captureScreen(page, 'appearance');
+});
+
+test('a form on behalf of a player, and an archived player', async ({ page }) => {
+  const team = await createTeam();
+  await addJoinedPlayer(team, 'Maya Okafor');
+  await openApp(page, team.coach, { teamId: team.teamId, path: '/players' });
+  await getButton(page, /Maya Okafor/).click();
+  await getButton(page, /^Enter .* for Maya/).click();
+  await page.getByTestId('Mood 1').waitFor();
+  await captureScreen(page, 'wellness-form-staff');
+
+  await getButton(page, /^Close$/).click();
+  await getButton(page, 'Player options').click();
+  await getButton(page, 'Archive player').click();
+  await getButton(page, /^Archive$/).click();
+  await getText(page, "They're left out").waitFor();
+  await captureScreen(page, 'player-profile-archived');
 });

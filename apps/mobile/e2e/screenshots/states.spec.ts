@@ -49,6 +49,15 @@ test('errors', async ({ page }) => {
   await captureScreen(page, 'player-home-error');
 });
 
+test('a crash', async ({ page }) => {
+  const team = await createTeam();
+  // A response without its lists makes the screen throw while it renders.
+  await page.route(`${API_URL}/teams/*/dashboard*`, (route) => route.fulfill({ json: {} }));
+  await openApp(page, team.coach, team);
+  await getButton(page, 'Restart').waitFor();
+  await captureScreen(page, 'crash');
+});
+
 test('offline', async ({ page, context }) => {
   const team = await createTeam();
   await addPlayer(team, 'Bea Ibáñez');

@@ -6,7 +6,7 @@ import { getButton, getText, openApp, openDemoApp, openTab } from '../support/ap
 import { addJoinedPlayer, addPlayer, createTeam } from '../support/arrange';
 import { setServerClock } from '../support/devServer';
 import { API_URL } from '../support/environment';
-import { captureScreen, expect, test } from '../support/screenshots';
+import { captureScreen, demoTest, expect, test } from '../support/screenshots';
 import { addStaffMember } from '../support/staff';
 
 const LONG_TEAM_NAME = 'Borussia Mönchengladbach Frauen Nachwuchsleistungszentrum';
@@ -15,7 +15,7 @@ async function openDemoSettings(page: Page): Promise<void> {
   await openDemoApp(page, 'coach@squadwell.test', '/settings');
 }
 
-test('team settings', async ({ page }) => {
+demoTest('team settings', async ({ page }) => {
   await openDemoSettings(page);
   await expect(getButton(page, 'Low-wellness threshold')).toBeVisible();
   await captureScreen(page, 'settings-owner');
@@ -34,7 +34,7 @@ test('team settings', async ({ page }) => {
   await captureScreen(page, 'team-delete');
 });
 
-test('tags', async ({ page }) => {
+demoTest('tags', async ({ page }) => {
   await openDemoSettings(page);
   await getButton(page, /^Tags/).click();
   await expect(getButton(page, 'Edit Starters')).toBeVisible();

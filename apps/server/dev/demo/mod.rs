@@ -9,6 +9,8 @@ mod sessions;
 mod teams;
 mod wellness;
 
+use diesel_async::RunQueryDsl;
+use squadwell_server::db::schema;
 use squadwell_server::state::AppState;
 use uuid::Uuid;
 
@@ -24,6 +26,14 @@ pub async fn seed_demo_data(state: &AppState) -> anyhow::Result<()> {
     planning::seed_planning(connection, &team, now).await?;
     notifications::seed_notifications(connection, &team, now).await?;
     Ok(())
+}
+
+/// Deletes every team and user, and seeds again.
+pub async fn reset_demo_data(state: &AppState) -> anyhow::Result<()> {
+    let mut connection = state.pool.get().await?;
+    diesel::delete(schema::teams::table).execute(&mut connection).await?;
+    diesel::delete(schema::users::table).execute(&mut connection).await?;
+    seed_demo_data(state).await
 }
 
 /// Returns the same id for the same `name` on every start.
