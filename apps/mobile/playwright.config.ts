@@ -9,15 +9,17 @@ import {
   PREVIEW_URL,
   SKIP_EXPORT,
 } from './e2e/support/environment';
+import type { TestOptions } from './e2e/support/test';
 
 const serveCommand = `serve dev/dist --single --no-request-logging --no-clipboard --no-compression --listen tcp://127.0.0.1:${PREVIEW_PORT}`;
 
-export default defineConfig({
+export default defineConfig<TestOptions>({
   // Tests move the server's clock, which they all share.
   workers: 1,
   forbidOnly: Boolean(process.env.CI),
-  timeout: 90_000,
-  expect: { timeout: 15_000 },
+  timeout: 180_000,
+  // The first step after a page load includes the app's start, over 15 s on a loaded machine.
+  expect: { timeout: 45_000 },
   reporter: 'list',
   use: {
     baseURL: PREVIEW_URL,
@@ -26,13 +28,14 @@ export default defineConfig({
     hasTouch: true,
     locale: 'en-GB',
     timezoneId: 'Europe/London',
-    actionTimeout: 15_000,
+    actionTimeout: 45_000,
     contextOptions: { reducedMotion: 'reduce' },
     launchOptions: { executablePath: CHROMIUM_PATH },
     screenshot: 'only-on-failure',
   },
   projects: [
-    { name: 'e2e', testDir: 'e2e/tests' },
+    // A fixed time keeps midnight and the day's reminders out of the tests.
+    { name: 'e2e', testDir: 'e2e/tests', use: { startTime: '2027-03-11T06:00:00Z' } },
     {
       name: 'screenshots',
       testDir: 'e2e/screenshots',

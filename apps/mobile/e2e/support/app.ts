@@ -90,6 +90,6 @@ export async function signInByEmail(page: Page, email: string): Promise<void> {
   await getButton(page, 'Email me a code').click();
   const codeField = page.getByLabel('6-digit code');
   await codeField.waitFor();
-  const emails = await listEmails(email);
+  const emails = await listEmails(email, await page.evaluate(() => globalThis.devApiUrl));
   await codeField.fill(emails.at(-1)?.text.match(/\b\d{6}\b/)?.[0] ?? '');
 }

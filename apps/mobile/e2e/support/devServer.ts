@@ -5,8 +5,9 @@ export async function callDevRoute<Body = void>(
   method: string,
   path: string,
   body?: object,
+  apiUrl = API_URL,
 ): Promise<Body> {
-  const response = await fetch(`${API_URL}${path}`, {
+  const response = await fetch(`${apiUrl}${path}`, {
     method,
     headers: { 'Content-Type': 'application/json' },
     body: body && JSON.stringify(body),
@@ -18,15 +19,18 @@ export async function callDevRoute<Body = void>(
   return (text === '' ? undefined : JSON.parse(text)) as Body;
 }
 
-/** Sets the server's clock, and with it the app's. It is reset after the test. */
-export function setServerClock(now: string): Promise<void> {
-  return callDevRoute('PUT', '/dev/clock', { now });
+/** Sets the server's clock, and with it the app's. Each test starts at `startTime`. */
+export function setServerClock(now: string, apiUrl = API_URL): Promise<void> {
+  return callDevRoute('PUT', '/dev/clock', { now }, apiUrl);
 }
 
 export function setPlan(email: string, plan: 'free' | 'pro' | 'club'): Promise<void> {
   return callDevRoute('PUT', '/dev/subscriptions', { email, plan });
 }
 
-export function listEmails(to: string): Promise<{ subject: string; text: string }[]> {
-  return callDevRoute('GET', `/dev/emails?to=${encodeURIComponent(to)}`);
+export function listEmails(
+  to: string,
+  apiUrl = API_URL,
+): Promise<{ subject: string; text: string }[]> {
+  return callDevRoute('GET', `/dev/emails?to=${encodeURIComponent(to)}`, undefined, apiUrl);
 }

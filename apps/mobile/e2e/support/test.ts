@@ -9,7 +9,14 @@ import {
 import { setServerClock } from './devServer';
 import { API_URL } from './environment';
 
-interface Fixtures {
+export interface TestOptions {
+  /** The server's time at the start of each test. It defaults to the real time. */
+  startTime: string | undefined;
+}
+
+interface Fixtures extends TestOptions {
+  /** The server that the test's devices use. */
+  apiUrl: string;
   /** A second device, with its own storage. */
   secondPage: Page;
   thirdPage: Page;
@@ -19,21 +26,25 @@ interface Fixtures {
 }
 
 export const test = baseTest.extend<Fixtures>({
+  startTime: [undefined, { option: true }],
+  apiUrl: API_URL,
   pageErrors: async ({}, provide) => {
     const errors: Error[] = [];
     await provide(errors);
     expect(errors).toEqual([]);
   },
-  context: async ({ context, pageErrors }, provide) => {
-    await prepareContext(context, pageErrors);
+  context: async ({ context, apiUrl, pageErrors }, provide) => {
+    await prepareContext(context, apiUrl, pageErrors);
     await provide(context);
   },
-  secondPage: ({ browser, pageErrors }, provide) => provideDevice(browser, pageErrors, provide),
-  thirdPage: ({ browser, pageErrors }, provide) => provideDevice(browser, pageErrors, provide),
+  secondPage: ({ browser, apiUrl, pageErrors }, provide) =>
+    provideDevice(browser, apiUrl, pageErrors, provide),
+  thirdPage: ({ browser, apiUrl, pageErrors }, provide) =>
+    provideDevice(browser, apiUrl, pageErrors, provide),
   clockReset: [
-    async ({}, provide) => {
+    async ({ apiUrl, startTime }, provide) => {
+      await setServerClock(startTime ?? new Date().toISOString(), apiUrl);
       await provide(undefined);
-      await setServerClock(new Date().toISOString());
     },
     { auto: true },
   ],
@@ -43,18 +54,23 @@ export { expect };
 
 async function provideDevice(
   browser: Browser,
+  apiUrl: string,
   pageErrors: Error[],
   provide: (page: Page) => Promise<void>,
 ): Promise<void> {
   const context = await browser.newContext();
-  await prepareContext(context, pageErrors);
+  await prepareContext(context, apiUrl, pageErrors);
   await provide(await context.newPage());
   await context.close();
 }
 
-async function prepareContext(context: BrowserContext, pageErrors: Error[]): Promise<void> {
+async function prepareContext(
+  context: BrowserContext,
+  apiUrl: string,
+  pageErrors: Error[],
+): Promise<void> {
   context.on('weberror', (webError) => pageErrors.push(webError.error()));
-  await context.addInitScript((apiUrl) => {
-    globalThis.devApiUrl = apiUrl;
-  }, API_URL);
+  await context.addInitScript((url) => {
+    globalThis.devApiUrl = url;
+  }, apiUrl);
 }

@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { blockApi, getButton, getText, openApp, openTab, waitForCachedText } from '../support/app';
+import { getButton, getText, openApp, openTab, waitForCachedText } from '../support/app';
 import { addJoinedPlayer, createTeam, putWellness } from '../support/arrange';
 import { setServerClock } from '../support/devServer';
+import { API_URL } from '../support/environment';
 import { expect, test } from '../support/test';
 
 const CPU_SLOWDOWN_FACTOR = 4;
@@ -15,10 +16,14 @@ async function createTeamWithEntry() {
   return { team, player };
 }
 
+/** No request ever settles, so a screen that waits for a response or a failure stays empty. */
 async function restartThrottledWithoutApi(page: Page): Promise<void> {
   const devTools = await page.context().newCDPSession(page);
   await devTools.send('Emulation.setCPUThrottlingRate', { rate: CPU_SLOWDOWN_FACTOR });
-  await blockApi(page);
+  await page.route(`${API_URL}/**`, () => undefined);
+  await page.addInitScript(() => {
+    AbortSignal.timeout = () => new AbortController().signal;
+  });
   await page.goto('/');
 }
 
@@ -32,6 +37,7 @@ test('staff screens that were seen before open on a slow phone without the serve
 }) => {
   const { team } = await createTeamWithEntry();
   await openApp(page, team.coach, team);
+  await expect(page.getByLabel('team avg: 75 out of 100')).toBeVisible();
   await openTab(page, 'Players');
   await getButton(page, /Maya Okafor/).click();
   await waitForCachedText(page, '"profile"');

@@ -3,7 +3,16 @@ import type { Page } from '@playwright/test';
 import { answerWellnessItems, getButton, getText, openTab, signInByEmail } from '../support/app';
 import { createEmail, type WellnessValues } from '../support/arrange';
 import { listEmails, setServerClock } from '../support/devServer';
+import { startSecondServer } from '../support/secondServer';
 import { expect, test } from '../support/test';
+
+test.use({
+  apiUrl: async ({}, provide) => {
+    const server = await startSecondServer('empty');
+    await provide(server.url);
+    await server.stop();
+  },
+});
 
 async function joinTeam(page: Page, inviteCode: string, email: string): Promise<void> {
   await page.goto('/');
@@ -14,8 +23,7 @@ async function joinTeam(page: Page, inviteCode: string, email: string): Promise<
   await getButton(page, 'Join team').click();
 }
 
-async function submitWellness(page: Page, date: string, values: WellnessValues): Promise<void> {
-  await setServerClock(`${date}T07:30:00Z`);
+async function submitWellness(page: Page, values: WellnessValues): Promise<void> {
   await page.goto('/');
   await getButton(page, 'Submit wellness').click();
   await answerWellnessItems(page, values);
@@ -23,13 +31,14 @@ async function submitWellness(page: Page, date: string, values: WellnessValues):
   await expect(getText(page, 'Submitted')).toBeVisible();
 }
 
-test('a new coach, a player and a physio get through their first week', async ({
+test('a new coach, a player and a physio get through their first week on an empty database', async ({
   page: coachPage,
   secondPage: playerPage,
   thirdPage: physioPage,
+  apiUrl,
 }) => {
   test.slow();
-  await setServerClock('2027-03-08T07:00:00Z');
+  await setServerClock('2027-03-08T07:00:00Z', apiUrl);
 
   const inviteCode = await test.step('Monday: the dashboard leads the coach', async () => {
     await coachPage.goto('/');
@@ -59,14 +68,16 @@ test('a new coach, a player and a physio get through their first week', async ({
   await test.step('Monday: the player joins, and the coach sees the first entry', async () => {
     await joinTeam(playerPage, inviteCode, createEmail());
     await expect(getButton(playerPage, /Pressing/)).toBeVisible();
-    await submitWellness(playerPage, '2027-03-08', [4, 5, 4, 4, 4]);
+    await setServerClock('2027-03-08T07:30:00Z', apiUrl);
+    await submitWellness(playerPage, [4, 5, 4, 4, 4]);
 
     await expect(coachPage.getByLabel('team avg: 80 out of 100')).toBeVisible();
     await expect(getText(coachPage, 'Getting started')).toHaveCount(0);
   });
 
   await test.step("Tuesday: the player rates Monday's session", async () => {
-    await submitWellness(playerPage, '2027-03-09', [4, 4, 3, 4, 4]);
+    await setServerClock('2027-03-09T07:30:00Z', apiUrl);
+    await submitWellness(playerPage, [4, 4, 3, 4, 4]);
     await getButton(playerPage, /Pressing/).click();
     await playerPage.getByRole('radio', { name: '7, Very hard' }).click();
     await getButton(playerPage, 'Submit · 630 AU').click();
@@ -81,14 +92,15 @@ test('a new coach, a player and a physio get through their first week', async ({
     await coachPage.getByLabel('Their email address').fill(email);
     await getButton(coachPage, 'Send invite').click();
     await expect(getText(coachPage, `Emailed to ${email}`)).toBeVisible();
-    const [invitation] = await listEmails(email);
+    const [invitation] = await listEmails(email, apiUrl);
 
     await joinTeam(physioPage, invitation?.text.match(/http\S+\/(\w+)/)?.[1] ?? '', email);
     await expect(getText(physioPage, 'No open alerts')).toBeVisible();
   });
 
   await test.step('Thursday: the physio acts on pain', async () => {
-    await submitWellness(playerPage, '2027-03-11', [3, 1, 3, 4, 3]);
+    await setServerClock('2027-03-11T07:30:00Z', apiUrl);
+    await submitWellness(playerPage, [3, 1, 3, 4, 3]);
     await getButton(physioPage, /Maya Okafor.*Low wellness/).click();
     await getButton(physioPage, 'Add note').click();
     await physioPage.getByLabel('What did you do?').fill('Iced the knee');
@@ -99,12 +111,13 @@ test('a new coach, a player and a physio get through their first week', async ({
   });
 
   await test.step('Friday: a good entry resolves the alert', async () => {
-    await submitWellness(playerPage, '2027-03-12', [4, 4, 4, 4, 4]);
+    await setServerClock('2027-03-12T07:30:00Z', apiUrl);
+    await submitWellness(playerPage, [4, 4, 4, 4, 4]);
     await expect(getText(coachPage, 'No open alerts')).toBeVisible();
   });
 
   await test.step("Sunday: the coach reads the week's report", async () => {
-    await setServerClock('2027-03-14T18:00:00Z');
+    await setServerClock('2027-03-14T18:00:00Z', apiUrl);
     await coachPage.goto('/reports');
     await expect(getButton(coachPage, /^Maya Okafor, Score 68.*630/)).toBeVisible();
   });

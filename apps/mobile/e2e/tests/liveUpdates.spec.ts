@@ -36,12 +36,14 @@ test('the entry also appears when the player uses another server process', async
   page,
   secondPage,
 }) => {
-  const team = await createTeam();
-  const player = await addJoinedPlayer(team, 'Maya Okafor');
-  await openLiveDashboard(page, team);
-  const secondServer = await startSecondServer();
+  const secondServer = await startSecondServer('shared');
 
   try {
+    await setServerClock('2027-03-11T06:00:00Z', secondServer.url);
+    await setServerClock('2027-03-11T06:00:00Z');
+    const team = await createTeam();
+    const player = await addJoinedPlayer(team, 'Maya Okafor');
+    await openLiveDashboard(page, team);
     await secondPage.addInitScript((apiUrl) => {
       Object.defineProperty(globalThis, 'devApiUrl', { get: () => apiUrl, set: () => undefined });
     }, secondServer.url);
@@ -52,7 +54,7 @@ test('the entry also appears when the player uses another server process', async
 
     await expect(getText(page, '1/1 · 100%')).toBeVisible();
   } finally {
-    secondServer.stop();
+    await secondServer.stop();
   }
 });
 

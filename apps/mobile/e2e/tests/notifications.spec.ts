@@ -109,8 +109,11 @@ test('Remind missing reaches the player, whose tap opens the form', async ({
 
   await getButton(page, 'Remind missing').click();
 
-  await expect(getText(page, 'Reminded 1 player. 1 player has no account yet.')).toBeVisible();
-  await getButton(secondPage, 'Notification: U18: how are you today?').click();
+  // The snackbar and the banner both disappear after a few seconds.
+  await Promise.all([
+    expect(getText(page, 'Reminded 1 player. 1 player has no account yet.')).toBeVisible(),
+    getButton(secondPage, 'Notification: U18: how are you today?').click(),
+  ]);
   await expect(secondPage.getByTestId('Sleep 4')).toBeVisible();
 });
 

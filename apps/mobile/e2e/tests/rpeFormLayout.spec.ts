@@ -14,9 +14,8 @@ for (const viewport of [
     await page.setViewportSize(viewport);
     const team = await createTeam();
     const player = await addJoinedPlayer(team, 'Bea Ibáñez');
-    const startsAt = new Date(Date.now() + 60_000).toISOString();
-    const sessionId = await scheduleSession(team, startsAt);
-    await setServerClock(new Date(Date.now() + 2 * 60 * 60_000).toISOString());
+    const sessionId = await scheduleSession(team, '2027-03-11T09:00:00Z');
+    await setServerClock('2027-03-11T10:35:00Z');
 
     await openApp(page, player, { teamId: team.teamId, path: `/sessions/${sessionId}/rpe` });
 

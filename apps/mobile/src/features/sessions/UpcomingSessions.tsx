@@ -39,7 +39,7 @@ export function UpcomingSessions({ title, sessions, updatedAt, maxCount }: Props
           icon="calendar-outline"
           tone={canAdd ? 'accent' : 'neutral'}
           title="Nothing planned"
-          subtitle={canAdd ? 'Add one, and players rate how hard it was' : undefined}
+          subtitle={canAdd ? 'Schedule the next session' : undefined}
           onPress={canAdd ? () => navigation.navigate('NewSession', {}) : undefined}
         />
       )}
