@@ -43,7 +43,7 @@ pub struct NewAlert {
 
 /// Inserts the alert, or updates and reopens the one with the same player, kind and date.
 pub async fn open_alert(
-    connection: &mut Connection,
+    mut connection: &Connection,
     alert: &NewAlert,
     now: Timestamp,
 ) -> AppResult<Alert> {
@@ -65,7 +65,7 @@ pub async fn open_alert(
     .bind::<sql_types::Double, _>(alert.value)
     .bind::<sql_types::Jsonb, _>(serde_json::to_value(&alert.trigger)?)
     .bind::<sql_types::Timestamptz, _>(now)
-    .get_result(connection)
+    .get_result(&mut connection)
     .await?)
 }
 
@@ -135,24 +135,24 @@ pub async fn list_team_alerts_before(
 }
 
 pub async fn mark_alert_edited(
-    connection: &mut Connection,
+    mut connection: &Connection,
     alert_id: Uuid,
     now: Timestamp,
 ) -> QueryResult<usize> {
     diesel::update(alerts::table.find(alert_id))
         .set(alerts::edited_at.eq(now))
-        .execute(connection)
+        .execute(&mut connection)
         .await
 }
 
 pub async fn set_alert_trigger(
-    connection: &mut Connection,
+    mut connection: &Connection,
     alert_id: Uuid,
     trigger: &AlertTrigger,
 ) -> AppResult<usize> {
     Ok(diesel::update(alerts::table.find(alert_id))
         .set(alerts::trigger.eq(serde_json::to_value(trigger)?))
-        .execute(connection)
+        .execute(&mut connection)
         .await?)
 }
 
@@ -180,7 +180,7 @@ pub struct AlertRange<'a> {
 }
 
 pub async fn resolve_alerts(
-    connection: &mut Connection,
+    mut connection: &Connection,
     range: AlertRange<'_>,
     resolution: AlertResolution,
     now: Timestamp,
@@ -196,6 +196,6 @@ pub async fn resolve_alerts(
     .bind::<sql_types::Date, _>(range.last_date)
     .bind::<sql_types::Text, _>(resolution)
     .bind::<sql_types::Timestamptz, _>(now)
-    .execute(connection)
+    .execute(&mut connection)
     .await
 }

@@ -43,7 +43,7 @@ pub struct TeamEvent {
 /// Sends the event to every server process when the transaction commits. NOTIFY serializes
 /// commits, so call this only after a visible change.
 pub async fn publish_event(
-    connection: &mut Connection,
+    mut connection: &Connection,
     team_id: Uuid,
     topic: Topic,
     audience: Audience,
@@ -51,7 +51,7 @@ pub async fn publish_event(
     prepare_sql("SELECT pg_notify($1, $2)")
         .bind::<sql_types::Text, _>(TEAM_EVENT_CHANNEL)
         .bind::<sql_types::Text, _>(serde_json::to_string(&TeamEvent { team_id, topic, audience })?)
-        .execute(connection)
+        .execute(&mut connection)
         .await?;
     Ok(())
 }

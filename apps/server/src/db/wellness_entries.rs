@@ -51,15 +51,15 @@ impl ToSql<Array<Nullable<Text>>, Pg> for BodyRegions {
 }
 
 pub async fn insert_entry(
-    connection: &mut Connection,
+    mut connection: &Connection,
     entry: &WellnessEntry,
 ) -> QueryResult<usize> {
-    diesel::insert_into(wellness_entries::table).values(entry).execute(connection).await
+    diesel::insert_into(wellness_entries::table).values(entry).execute(&mut connection).await
 }
 
 /// Not Diesel's `update`, which prepares its statement on every call.
 pub async fn update_entry(
-    connection: &mut Connection,
+    mut connection: &Connection,
     entry: &WellnessEntry,
 ) -> QueryResult<usize> {
     prepare_sql(
@@ -83,7 +83,7 @@ pub async fn update_entry(
     .bind::<sql_types::Timestamptz, _>(entry.captured_at)
     .bind::<sql_types::Timestamptz, _>(entry.updated_at)
     .bind::<Nullable<sql_types::Timestamptz>, _>(entry.read_at)
-    .execute(connection)
+    .execute(&mut connection)
     .await
 }
 

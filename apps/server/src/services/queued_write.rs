@@ -39,34 +39,23 @@ impl QueuedWrite {
         self.caller.now - self.queue_age.min(MAX_QUEUE_AGE)
     }
 
-    /// Runs `operation` in a transaction that also stores its response. A replay gets that
-    /// response without running `operation`.
+    /// Runs `operation` in a transaction that also stores its response. A replay fails, at the
+    /// latest on the record's unique key, so it is rolled back and gets the stored response.
+    /// `operation` must have no effect outside the database.
     pub async fn run_once<Response: Serialize + DeserializeOwned>(
         &self,
         connection: &mut Connection,
         operation: impl AsyncFnOnce(&mut Connection) -> AppResult<WriteOutcome<Response>>,
     ) -> AppResult<Response> {
-        if let Some(response) = self.find_stored_response(connection).await? {
-            return Ok(response);
-        }
-        if self.queue_age > MAX_QUEUE_AGE {
-            return Err(AppError::invalid_input(QUEUE_AGE_HEADER, "must be at most 28 days"));
-        }
-
         // `AsyncConnection::transaction` cannot take a generic async closure: its bound is private.
         AnsiTransactionManager::begin_transaction(connection).await?;
-        let result = match operation(connection).await {
-            Ok(outcome) => self.store_response(connection, outcome).await,
-            Err(error) => Err(error),
-        };
-        match result {
+        match self.run_and_store_response(connection, operation).await {
             Ok(response) => {
                 AnsiTransactionManager::commit_transaction(connection).await?;
                 Ok(response)
             }
             Err(error) => {
                 AnsiTransactionManager::rollback_transaction(connection).await?;
-                // A concurrent request with the same key may have committed first.
                 self.find_stored_response(connection).await?.ok_or(error)
             }
         }
@@ -88,11 +77,15 @@ impl QueuedWrite {
         }
     }
 
-    async fn store_response<Response: Serialize>(
+    async fn run_and_store_response<Response: Serialize>(
         &self,
         connection: &mut Connection,
-        outcome: WriteOutcome<Response>,
+        operation: impl AsyncFnOnce(&mut Connection) -> AppResult<WriteOutcome<Response>>,
     ) -> AppResult<Response> {
+        if self.queue_age > MAX_QUEUE_AGE {
+            return Err(AppError::invalid_input(QUEUE_AGE_HEADER, "must be at most 28 days"));
+        }
+        let outcome = operation(connection).await?;
         if let Some(key) = self.idempotency_key {
             let record = IdempotencyRecord {
                 user_id: self.caller.user_id,

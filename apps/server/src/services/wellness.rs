@@ -1,3 +1,4 @@
+use futures_util::try_join;
 use jiff::Timestamp;
 use jiff::civil::Date;
 use uuid::Uuid;
@@ -83,30 +84,44 @@ pub async fn submit_wellness(
     let pain_regions = submission.pain_regions.clone();
     let entry = build_entry(&access, caller, submission);
     let (write_kind, saved_entry) = match window.current_entry {
-        None => {
-            db::wellness_entries::insert_entry(connection, &entry).await?;
-            queue_completion_check(connection, player.team_id, None).await?;
-            (WriteKind::First, Some(entry))
-        }
+        None => (WriteKind::First, Some(entry)),
         Some(stored_entry) if stored_entry.captured_at > captured_at => {
             (WriteKind::Superseded, None)
         }
         Some(stored_entry) => {
             let previous_items = stored_entry.items();
-            let entry = merge_edit(stored_entry, entry);
-            db::wellness_entries::update_entry(connection, &entry).await?;
-            (WriteKind::Edit { previous_items }, Some(entry))
+            (WriteKind::Edit { previous_items }, Some(merge_edit(stored_entry, entry)))
         }
     };
 
     let threshold = access.team.low_wellness_threshold;
     let trigger = WellnessTrigger { items, pain_regions, threshold, baseline: window.baseline };
-    let opened_alerts =
-        update_wellness_alerts(connection, &player, date, &trigger, write_kind, caller.now).await?;
-    notify_low_wellness(connection, &access.team, &opened_alerts, caller.now).await?;
     let audience = Audience::StaffAndPlayers(vec![player_id]);
-    publish_event(connection, player.team_id, Topic::Wellness, audience).await?;
+    let ((), opened_alerts, ()) = try_join!(
+        store_entry(connection, saved_entry.as_ref(), write_kind),
+        update_wellness_alerts(connection, &player, date, &trigger, write_kind, caller.now),
+        publish_event(connection, player.team_id, Topic::Wellness, audience),
+    )?;
+    notify_low_wellness(connection, &access.team, &opened_alerts, caller.now).await?;
     Ok(SubmissionResult { access, saved_entry })
+}
+
+/// `entry` is `None` for a superseded write.
+async fn store_entry(
+    connection: &Connection,
+    entry: Option<&WellnessEntry>,
+    write_kind: WriteKind,
+) -> AppResult<()> {
+    let Some(entry) = entry else { return Ok(()) };
+    if write_kind == WriteKind::First {
+        try_join!(
+            db::wellness_entries::insert_entry(connection, entry),
+            queue_completion_check(connection, entry.team_id, None),
+        )?;
+    } else {
+        db::wellness_entries::update_entry(connection, entry).await?;
+    }
+    Ok(())
 }
 
 fn build_entry(

@@ -15,7 +15,7 @@ use crate::error::AppResult;
 /// Applies one wellness write to the alerts of a locked player. Returns the alerts that it opened
 /// or reopened.
 pub async fn update_wellness_alerts(
-    connection: &mut Connection,
+    connection: &Connection,
     player: &Player,
     date: Date,
     trigger: &WellnessTrigger,

@@ -112,12 +112,12 @@ pub struct CompletionCheck {
 
 /// Queues a check, which a job runs after the commit, of whether all forms are submitted.
 pub async fn queue_completion_check(
-    connection: &mut Connection,
+    mut connection: &Connection,
     team_id: Uuid,
     session_id: Option<Uuid>,
 ) -> QueryResult<usize> {
     let check = CompletionCheck { team_id, session_id };
-    diesel::insert_into(completion_checks::table).values(check).execute(connection).await
+    diesel::insert_into(completion_checks::table).values(check).execute(&mut connection).await
 }
 
 pub async fn take_completion_checks(
