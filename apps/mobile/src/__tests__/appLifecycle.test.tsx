@@ -39,8 +39,8 @@ test('losing a team deletes the exported files', async () => {
 test('returning to the foreground reads the connectivity again', async () => {
   await renderApp();
   const listeners = jest
-    .mocked(AppState.addEventListener)
-    .mock.calls.filter(([event]) => event === 'change');
+    .mocked(AppState)
+    .addEventListener.mock.calls.filter(([event]) => event === 'change');
 
   act(() => listeners.forEach(([, listener]) => listener('active')));
 

@@ -7,6 +7,7 @@ import { applyServerError } from '../api/formErrors';
 import { useMeQuery } from '../auth/useMeQuery';
 import { useRenameUserMutation } from '../features/account/accountMutations';
 import { displayNameSchema, getChosenName } from '../features/account/displayName';
+import { DisplayNameField } from '../features/account/DisplayNameField';
 import { FormError } from '../features/forms/FormError';
 import { FormIntro } from '../features/forms/FormIntro';
 import { useCreateTeamMutation } from '../features/teams/teamQueries';
@@ -67,15 +68,11 @@ export function NewTeamScreen(): ReactElement {
         onSubmitEditing={needsDisplayName ? () => form.setFocus('displayName') : submitForm}
       />
       {needsDisplayName && (
-        <FormTextField
+        <DisplayNameField
           control={form.control}
           name="displayName"
-          label="Your name"
-          placeholder="First and last name"
           hint="So that players know who invited them."
-          autoComplete="name"
-          autoCapitalize="words"
-          enterKeyHint="done"
+
           onSubmitEditing={submitForm}
         />
       )}

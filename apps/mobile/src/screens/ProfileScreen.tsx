@@ -8,10 +8,11 @@ import { useIsPlayer } from '../auth/currentTeam';
 import { useMeQuery } from '../auth/useMeQuery';
 import { useRenameUserMutation } from '../features/account/accountMutations';
 import { displayNameSchema, getChosenName } from '../features/account/displayName';
+import { DisplayNameField } from '../features/account/DisplayNameField';
 import { OwnPhotoPicker } from '../features/account/OwnPhotoPicker';
 import { FormError } from '../features/forms/FormError';
 import { useCloseAfterSave } from '../features/forms/useCloseAfterSave';
-import { Button, FormTextField, ListRow, RowGroup, Screen } from '../ui';
+import { Button, ListRow, RowGroup, Screen } from '../ui';
 
 const profileSchema = z.object({ displayName: displayNameSchema.min(1, 'Enter your name.') });
 
@@ -45,19 +46,15 @@ export function ProfileScreen(): ReactElement {
       }
     >
       {isPlayer && <OwnPhotoPicker />}
-      <FormTextField
+      <DisplayNameField
         control={form.control}
         name="displayName"
-        label="Your name"
-        placeholder="First and last name"
         hint={
           isPlayer
             ? 'For your account. Your coach sets your name in the team.'
             : 'Players see it when they join, and so do the other staff.'
         }
-        autoComplete="name"
-        autoCapitalize="words"
-        enterKeyHint="done"
+
         onSubmitEditing={submitForm}
       />
       <FormError errors={errors} />

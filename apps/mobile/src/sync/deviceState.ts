@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { useIsFocused } from '@react-navigation/native';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
@@ -32,8 +33,12 @@ function subscribeToOnlineState(onChange: () => void): () => void {
   return onlineManager.subscribe(onChange);
 }
 
-export function useIsAppInForeground(): boolean {
-  return useSyncExternalStore(subscribeToFocusState, () => focusManager.isFocused());
+/** False also in the background, where a live update can still refetch the screen's queries. */
+export function useIsScreenVisible(): boolean {
+  const isInForeground = useSyncExternalStore(subscribeToFocusState, () =>
+    focusManager.isFocused(),
+  );
+  return useIsFocused() && isInForeground;
 }
 
 function subscribeToFocusState(onChange: () => void): () => void {

@@ -6,9 +6,10 @@ import { z } from 'zod';
 import { applyServerError } from '../../api/formErrors';
 import type { Schemas } from '../../api/types';
 import { useMeQuery } from '../../auth/useMeQuery';
-import { Button, FormTextField, ListRow, RowGroup, Screen, SectionLabel } from '../../ui';
+import { Button, ListRow, RowGroup, Screen, SectionLabel } from '../../ui';
 import { useRenameUserMutation } from '../account/accountMutations';
 import { displayNameSchema, getChosenName } from '../account/displayName';
+import { DisplayNameField } from '../account/DisplayNameField';
 import { FormError } from '../forms/FormError';
 import { FormIntro } from '../forms/FormIntro';
 import { useRedeemInviteMutation } from '../teams/teamQueries';
@@ -63,15 +64,11 @@ export function InviteConfirmation({
         message={`You're joining as ${invite.playerName ?? 'a member of staff'}.`}
       />
       {needsDisplayName && (
-        <FormTextField
+        <DisplayNameField
           control={form.control}
           name="displayName"
-          label="Your name"
-          placeholder="First and last name"
           hint="Players and staff see it, also beside your notes."
-          autoComplete="name"
-          autoCapitalize="words"
-          enterKeyHint="done"
+
           onSubmitEditing={joinTeam}
         />
       )}

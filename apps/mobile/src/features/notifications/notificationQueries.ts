@@ -32,7 +32,7 @@ export function useInboxQuery(): UseInfiniteQueryResult<InboxItem[]> {
 
 export function listCachedInboxItems(queryClient: QueryClient): InboxItem[] {
   const data = queryClient.getQueryData<InfiniteData<{ items: InboxItem[] }>>(inboxKey);
-  return data?.pages.flatMap(({ items }) => items) ?? [];
+  return data ? selectPageItems(data) : [];
 }
 
 export function useRemindersQuery(): UseQueryResult<Schemas['Reminder'][]> {

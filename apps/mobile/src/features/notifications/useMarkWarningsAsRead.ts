@@ -1,10 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useCurrentTeam } from '../../auth/currentTeam';
 import { type CalendarDate, getCalendarDate } from '../../lib/dates';
-import { useIsAppInForeground } from '../../sync/deviceState';
+import { useIsScreenVisible } from '../../sync/deviceState';
 import { listCachedInboxItems, useMarkAsRead } from './notificationQueries';
 
 /**
@@ -14,9 +13,7 @@ import { listCachedInboxItems, useMarkAsRead } from './notificationQueries';
 export function useMarkWarningsAsRead(playerId: string, asOf: string, date?: CalendarDate): void {
   const queryClient = useQueryClient();
   const { timeZone } = useCurrentTeam();
-  const isFocused = useIsFocused();
-  // A read warning is not shown, so a refetch in the background must not count.
-  const isVisible = useIsAppInForeground() && isFocused;
+  const isVisible = useIsScreenVisible();
   const markAsRead = useMarkAsRead();
 
   useEffect(() => {

@@ -22,7 +22,7 @@ function serveRole(role: 'owner' | 'player') {
 }
 
 async function openLink(url: string) {
-  const [, listener] = jest.mocked(Linking.addEventListener).mock.lastCall ?? [];
+  const [, listener] = jest.mocked(Linking).addEventListener.mock.lastCall ?? [];
   act(() => listener?.({ url }));
   await advanceTime(0);
 }
@@ -41,7 +41,7 @@ function getRouteName() {
 }
 
 test('the link that launches the app opens its screen', async () => {
-  jest.mocked(Linking.getInitialURL).mockResolvedValueOnce('squadwell://history');
+  jest.mocked(Linking).getInitialURL.mockResolvedValueOnce('squadwell://history');
 
   await renderApp({ membership: buildMembership('player') });
 

@@ -20,7 +20,8 @@ export const sessionRoutes = {
     options: { ...formOptions, title: 'How hard was it?' },
     linking: 'sessions/:sessionId/rpe',
     // A reminder for another session must not take over this form and its answer.
-    getId: ({ params }: { params?: { sessionId?: string } }) => params?.sessionId,
+    getId: ({ params }: { params?: { sessionId?: string } }): string | undefined =>
+      params?.sessionId,
   },
   RpeEntries: { screen: RpeEntriesScreen, options: { title: 'RPE entries' } },
 };
