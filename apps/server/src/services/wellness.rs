@@ -1,4 +1,4 @@
-use futures_util::try_join;
+use futures_util::join;
 use jiff::Timestamp;
 use jiff::civil::Date;
 use uuid::Uuid;
@@ -97,11 +97,13 @@ pub async fn submit_wellness(
     let threshold = access.team.low_wellness_threshold;
     let trigger = WellnessTrigger { items, pain_regions, threshold, baseline: window.baseline };
     let audience = Audience::StaffAndPlayers(vec![player_id]);
-    let ((), opened_alerts, ()) = try_join!(
+    let (store_result, alerts_result, publish_result) = join!(
         store_entry(connection, saved_entry.as_ref(), write_kind),
         update_wellness_alerts(connection, &player, date, &trigger, write_kind, caller.now),
         publish_event(connection, player.team_id, Topic::Wellness, audience),
-    )?;
+    );
+    // In the order sent, because each statement after a failed one only reports the abort.
+    let ((), opened_alerts, ()) = (store_result?, alerts_result?, publish_result?);
     notify_low_wellness(connection, &access.team, &opened_alerts, caller.now).await?;
     Ok(SubmissionResult { access, saved_entry })
 }
@@ -114,10 +116,11 @@ async fn store_entry(
 ) -> AppResult<()> {
     let Some(entry) = entry else { return Ok(()) };
     if write_kind == WriteKind::First {
-        try_join!(
+        let (insert_result, queue_result) = join!(
             db::wellness_entries::insert_entry(connection, entry),
             queue_completion_check(connection, entry.team_id, None),
-        )?;
+        );
+        insert_result.and(queue_result)?;
     } else {
         db::wellness_entries::update_entry(connection, entry).await?;
     }
