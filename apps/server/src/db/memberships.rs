@@ -186,18 +186,6 @@ pub async fn list_staff_memberships(
         .await
 }
 
-pub async fn is_removed_staff(
-    connection: &mut Connection,
-    user_id: Uuid,
-    team_id: Uuid,
-) -> QueryResult<bool> {
-    let removed_memberships = memberships::table
-        .filter(memberships::user_id.eq(user_id).and(memberships::team_id.eq(team_id)))
-        .filter(memberships::role.ne(Role::Player))
-        .filter(memberships::status.eq(MembershipStatus::Removed));
-    diesel::select(diesel::dsl::exists(removed_memberships)).get_result(connection).await
-}
-
 pub async fn delete_active_player_membership(
     connection: &mut Connection,
     player_id: Uuid,

@@ -2,7 +2,7 @@ use std::collections::HashMap;
 
 use super::alert_notes::AlertNoteResponse;
 use super::http::pagination::{Page, PageQuery};
-use super::players::PlayerSummary;
+use super::player_summary::PlayerSummary;
 use super::prelude::*;
 use super::wellness::WellnessEntryResponse;
 use crate::db::alerts::Alert;

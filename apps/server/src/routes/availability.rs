@@ -1,4 +1,4 @@
-use super::players::PlayerSummary;
+use super::player_summary::PlayerSummary;
 use super::prelude::*;
 use crate::db::availability::{AvailabilityPeriod, PeriodsByPlayer};
 use crate::db::players::Player;

@@ -6,7 +6,7 @@ use itertools::Itertools;
 use super::alert_notes::{AlertNoteResponse, load_latest_notes};
 use super::alerts::AlertResponse;
 use super::availability::{RestrictedPlayer, list_restricted_players};
-use super::players::PlayerSummary;
+use super::player_summary::PlayerSummary;
 use super::prelude::*;
 use super::sessions::{SessionResponse, get_caller_schedule};
 use super::teams::TeamResponse;

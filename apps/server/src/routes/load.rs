@@ -1,10 +1,9 @@
-use utoipa::IntoParams;
-
+use super::http::date_range::DateRangeQuery;
 use super::prelude::*;
 use super::rpe::RpeEntryResponse;
 use crate::db::connection::Connection;
 use crate::db::sessions::schedule::count_player_forms;
-use crate::domain::calendar::{BoundedDate, list_dates};
+use crate::domain::calendar::list_dates;
 use crate::domain::completion::Completion;
 use crate::domain::load::{LoadMetrics, get_chronic_start};
 use crate::services::access::TeamAccess;
@@ -51,28 +50,6 @@ impl LoadTrend {
             forms,
             entries: entries.into_iter().map(Into::into).collect(),
         })
-    }
-}
-
-/// Team-local dates, inclusive.
-#[derive(Deserialize, IntoParams)]
-#[into_params(parameter_in = Query)]
-pub struct DateRangeQuery {
-    #[param(value_type = String, format = Date)]
-    from: BoundedDate,
-    #[param(value_type = String, format = Date)]
-    to: BoundedDate,
-}
-
-impl DateRangeQuery {
-    /// Returns `from` and `to`.
-    pub fn limit_to(&self, max_day_count: i32) -> AppResult<(Date, Date)> {
-        let (from, to) = (self.from.get(), self.to.get());
-        if !(0..max_day_count).contains(&(to - from).get_days()) {
-            let reason = format!("the range that starts at from must be 1 to {max_day_count} days");
-            return Err(AppError::invalid_input("to", reason));
-        }
-        Ok((from, to))
     }
 }
 

@@ -15,19 +15,20 @@ mod live;
 mod load;
 mod me;
 mod media;
+mod memberships;
 mod notifications;
 pub mod openapi;
 mod passkeys;
 mod plans;
 mod player_home;
 mod player_profile;
+mod player_summary;
 mod players;
 mod readiness;
 mod reports;
 mod roster;
 mod rpe;
 mod sessions;
-mod staff;
 mod tags;
 mod team_settings;
 mod teams;
@@ -52,6 +53,7 @@ pub fn configure_routes(config: &mut ServiceConfig) {
         .configure(load::configure_routes)
         .configure(me::configure_routes)
         .configure(media::configure_routes)
+        .configure(memberships::configure_routes)
         .configure(notifications::configure_routes)
         .configure(passkeys::configure_routes)
         .configure(plans::configure_routes)
@@ -63,7 +65,6 @@ pub fn configure_routes(config: &mut ServiceConfig) {
         .configure(roster::configure_routes)
         .configure(rpe::configure_routes)
         .configure(sessions::configure_routes)
-        .configure(staff::configure_routes)
         .configure(tags::configure_routes)
         .configure(team_settings::configure_routes)
         .configure(teams::configure_routes)

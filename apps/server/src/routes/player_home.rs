@@ -2,7 +2,7 @@ use futures_util::TryFutureExt;
 
 use super::availability::OwnAvailability;
 use super::load::LoadTrend;
-use super::players::PlayerSummary;
+use super::player_summary::PlayerSummary;
 use super::prelude::*;
 use super::sessions::SessionResponse;
 use super::teams::TeamResponse;

@@ -18,22 +18,6 @@ pub fn configure_routes(config: &mut ServiceConfig) {
         .service(restore_player);
 }
 
-/// What a list needs to name a player.
-#[derive(Clone, Serialize, Deserialize, ToSchema)]
-#[serde(rename_all = "camelCase")]
-pub struct PlayerSummary {
-    pub id: Uuid,
-    name: String,
-    #[schema(required)]
-    photo_url: Option<String>,
-}
-
-impl From<&Player> for PlayerSummary {
-    fn from(player: &Player) -> Self {
-        Self { id: player.id, name: player.name.clone(), photo_url: player.photo_url.clone() }
-    }
-}
-
 /// A player as staff see them.
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -72,8 +56,8 @@ impl PlayerResponse {
             db::tags::list_player_tags(connection, player.id),
             db::memberships::find_current_player_membership(connection, player.id),
         )?;
-        let has_account = membership.as_ref().is_some_and(|m| m.status == MembershipStatus::Active);
-        let invite = membership.filter(|m| m.status == MembershipStatus::Invited);
+        let status = membership.as_ref().map(|membership| membership.status);
+        let invite = membership.filter(|_| status == Some(MembershipStatus::Invited));
         Ok(Self {
             id: player.id,
             team_id: player.team_id,
@@ -84,7 +68,7 @@ impl PlayerResponse {
             photo_url: player.photo_url,
             birth_date: player.birth_date,
             tags: tags.into_iter().map(Into::into).collect(),
-            has_account,
+            has_account: status == Some(MembershipStatus::Active),
             invite_code: invite.as_ref().and_then(|invite| invite.invite_code.clone()),
             invite: invite.map(|invite| InviteResponse::new(state, invite)).transpose()?,
             created_at: player.created_at,
@@ -136,8 +120,7 @@ async fn add_player(
     let player =
         services::players::add_player(&mut *state.pool.get().await?, caller, *id, body.id, details)
             .await?;
-    send_first_invite_email(&state, caller, player.id).await?;
-    Ok(Json(PlayerResponse::load(&state, &mut *state.pool.get().await?, player).await?))
+    email_invite_and_respond(&state, caller, player).await
 }
 
 #[utoipa::path(
@@ -161,8 +144,17 @@ async fn update_player(
     let player =
         services::players::update_player(&mut *state.pool.get().await?, caller, *id, details)
             .await?;
-    send_first_invite_email(&state, caller, player.id).await?;
-    Ok(Json(PlayerResponse::load(&state, &mut *state.pool.get().await?, player).await?))
+    email_invite_and_respond(&state, caller, player).await
+}
+
+/// Sends the email first, so that the response has its outcome.
+async fn email_invite_and_respond(
+    state: &AppState,
+    caller: Caller,
+    player: Player,
+) -> AppResult<Json<PlayerResponse>> {
+    send_first_invite_email(state, caller, player.id).await?;
+    Ok(Json(PlayerResponse::load(state, &*state.pool.get().await?, player).await?))
 }
 
 #[utoipa::path(responses((status = 204, description = "The player is archived")))]

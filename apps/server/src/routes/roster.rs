@@ -62,7 +62,8 @@ impl RosterPlayer {
         let scores: Vec<_> = std::iter::zip(row.entry_dates, row.entry_scores)
             .map(|(date, score)| DatedScore { date, score })
             .collect();
-        let find_score = |date| scores.iter().find(|entry| entry.date == date).map(|e| e.score);
+        let find_score =
+            |date| scores.iter().find(|entry| entry.date == date).map(|entry| entry.score);
         Self {
             id: row.player.id,
             active: row.player.is_active(),

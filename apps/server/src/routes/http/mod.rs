@@ -1,6 +1,7 @@
 //! Extractors, middleware and response types that all routes share.
 
 pub mod authentication;
+pub mod date_range;
 pub mod error_response;
 pub mod input;
 pub mod multipart;

@@ -4,7 +4,7 @@ use anyhow::Context;
 use itertools::Itertools;
 
 use super::me::MembershipResponse;
-use super::players::PlayerSummary;
+use super::player_summary::PlayerSummary;
 use super::prelude::*;
 use crate::db::memberships::Membership;
 use crate::domain::email_address::EmailAddress;

@@ -3,7 +3,7 @@ use crate::domain::calendar::BoundedTimestamp;
 use crate::domain::load::LoadMetrics;
 use crate::domain::rpe::Rpe;
 use crate::domain::session::{Minutes, SeriesScope, SessionType};
-use crate::routes::players::PlayerSummary;
+use crate::routes::player_summary::PlayerSummary;
 use crate::routes::prelude::*;
 use crate::services::load_projection::{DraftAction, PlayerProjection, project_draft};
 use crate::services::sessions::SessionDetails;

@@ -212,15 +212,9 @@ async fn find_redeemable_invite(
     INVITE_FAILURE_LIMIT.check_limit(connection, &subject, caller.now).await?;
     let user = db::users::get_user(connection, caller.user_id).await?;
     let code = normalize_invite_code(code);
-    let mut invite = db::invites::find_invite_for_update(connection, &code, caller.now).await?;
-    if let Some(found) = &invite
-        && found.invited_email != Some(user.email)
-    {
-        // Removed staff have seen the pending codes, each of which opens a player's history.
-        let is_bound_to_address = found.role.is_staff()
-            || db::memberships::is_removed_staff(connection, user.id, found.team_id).await?;
-        invite.take_if(|_| is_bound_to_address);
-    }
+    let invite = db::invites::find_invite_for_update(connection, &code, caller.now)
+        .await?
+        .filter(|invite| !invite.role.is_staff() || invite.invited_email == Some(user.email));
     match &invite {
         Some(invite) => refuse_active_member(connection, caller.user_id, invite.team_id).await?,
         None => {

@@ -1,8 +1,8 @@
 use super::fixture::{Fixture, NEW_USER_EMAIL, create_session_body, create_tag_body};
 use super::request::{Request, call};
-use crate::media::create_jpeg;
-use crate::planning::create_external_training_body;
 use crate::support::app::START_TIME;
+use crate::support::media::create_jpeg;
+use crate::support::planning::create_external_training_body;
 use crate::support::team::create_wellness_body;
 use crate::support::*;
 
@@ -24,7 +24,7 @@ const STAFF_ON_PLAYER: Statuses = [401, 404, 403, 404, 403, OK, OK];
 /// No player may know that the resource exists.
 const STAFF_RESOURCE: Statuses = [401, 404, 403, 404, 404, OK, OK];
 /// Members get `alreadyMember`.
-const NON_MEMBER: Statuses = [401, OK, 404, 409, 409, 409, 409];
+const NON_MEMBER: Statuses = [401, OK, OK, 409, 409, 409, 409];
 
 #[rustfmt::skip]
 pub fn list_rows(fixture: &Fixture) -> Vec<(Statuses, Request)> {

@@ -72,7 +72,7 @@ async fn remove_staff_member(
     caller: Caller,
     id: Path<Uuid>,
 ) -> AppResult<HttpResponse> {
-    services::staff::remove_staff_member(&mut *state.pool.get().await?, caller, *id).await?;
+    services::memberships::remove_staff_member(&mut *state.pool.get().await?, caller, *id).await?;
     Ok(HttpResponse::NoContent().finish())
 }
 
@@ -88,7 +88,7 @@ async fn transfer_ownership(
     JsonBody(body): JsonBody<TransferOwnershipRequest>,
 ) -> AppResult<HttpResponse> {
     let connection = &mut *state.pool.get().await?;
-    services::staff::transfer_ownership(connection, caller, *id, body.membership_id).await?;
+    services::memberships::transfer_ownership(connection, caller, *id, body.membership_id).await?;
     Ok(HttpResponse::NoContent().finish())
 }
 
@@ -99,7 +99,7 @@ async fn leave_team(
     caller: Caller,
     id: Path<Uuid>,
 ) -> AppResult<HttpResponse> {
-    services::staff::leave_team(&mut *state.pool.get().await?, caller, *id).await?;
+    services::memberships::leave_team(&mut *state.pool.get().await?, caller, *id).await?;
     Ok(HttpResponse::NoContent().finish())
 }
 
@@ -112,7 +112,7 @@ async fn remove_player(
     caller: Caller,
     id: Path<Uuid>,
 ) -> AppResult<HttpResponse> {
-    services::staff::remove_player(&mut *state.pool.get().await?, caller, *id).await?;
+    services::memberships::remove_player(&mut *state.pool.get().await?, caller, *id).await?;
     Ok(HttpResponse::NoContent().finish())
 }
 
@@ -124,6 +124,7 @@ async fn disconnect_player_account(
     caller: Caller,
     id: Path<Uuid>,
 ) -> AppResult<HttpResponse> {
-    services::staff::disconnect_player_account(&mut *state.pool.get().await?, caller, *id).await?;
+    services::memberships::disconnect_player_account(&mut *state.pool.get().await?, caller, *id)
+        .await?;
     Ok(HttpResponse::NoContent().finish())
 }

@@ -27,21 +27,26 @@ pub async fn remove_staff_member(
 ) -> AppResult<()> {
     connection
         .transaction(async |connection| {
-            let membership = db::memberships::find_membership(connection, membership_id)
-                .await?
-                .filter(|membership| membership.role.is_staff())
-                .ok_or(AppError::NotFound)?;
-            db::teams::lock_team(connection, membership.team_id).await?;
+            let team_id = get_staff_membership(connection, membership_id).await?.team_id;
+            db::teams::lock_team(connection, team_id).await?;
+            // The invite may have been redeemed while this waited for the lock.
+            let membership = get_staff_membership(connection, membership_id).await?;
             let permission = Permission::Administer(Role::Owner);
-            let access =
-                authorize_staff_resource(connection, caller, membership.team_id, permission)
-                    .await?;
+            let access = authorize_staff_resource(connection, caller, team_id, permission).await?;
             if access.membership.id == membership.id {
                 return Err(Conflict::OwnerCannotLeave.into());
             }
             end_membership(connection, &membership, caller.now).await
         })
         .await
+}
+
+async fn get_staff_membership(
+    connection: &mut Connection,
+    membership_id: Uuid,
+) -> AppResult<Membership> {
+    let membership = db::memberships::find_membership(connection, membership_id).await?;
+    membership.filter(|membership| membership.role.is_staff()).ok_or(AppError::NotFound)
 }
 
 /// A player who leaves stays on the roster, without an account, and keeps their alerts.
