@@ -4,7 +4,6 @@ use diesel_async::{RunQueryDsl, SimpleAsyncConnection};
 use futures_util::join;
 use squadwell_server::db::connection::Connection;
 
-use crate::sessions::create_team_with_player;
 use crate::support::process::wait_until;
 use crate::support::*;
 

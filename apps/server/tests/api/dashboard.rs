@@ -5,7 +5,7 @@ use diesel::connection::InstrumentationEvent;
 use diesel_async::AsyncConnection;
 
 use crate::support::app::spawn_app_with;
-use crate::support::team::{create_items, create_wellness_body};
+use crate::support::team::create_items;
 use crate::support::*;
 
 async fn add_players(team: &TestTeam, player_count: usize) -> Vec<TestPlayer> {
@@ -14,19 +14,6 @@ async fn add_players(team: &TestTeam, player_count: usize) -> Vec<TestPlayer> {
         players.push(team.add_player(&format!("Player {index}")).await);
     }
     players
-}
-
-async fn submit_comment(player: &TestPlayer, comment: &str) {
-    let mut body = create_wellness_body([5; 5]);
-    body["comment"] = json!(comment);
-    player.client.put(&player.format_path("wellness/2027-01-15"), body).await.expect_success();
-}
-
-async fn mark_player_seen(team: &TestTeam, player: &TestPlayer) {
-    let profile = team.owner.get(&player.format_path("profile")).await.expect_success();
-    let body =
-        json!({ "asOf": profile["generatedAt"], "shownComments": profile["unreadComments"] });
-    team.owner.post(&player.format_path("seen"), body).await.expect_success();
 }
 
 #[actix_web::test]
@@ -125,7 +112,7 @@ async fn lowest_score_is_listed_first() {
 #[actix_web::test]
 async fn unread_comment_is_listed_at_score_100() {
     let team = spawn_app().await.create_team().await;
-    submit_comment(&team.add_joined_player("Bea").await, "Can we talk?").await;
+    team.add_joined_player("Bea").await.submit_comment("Can we talk?").await;
 
     let dashboard = team.get_dashboard().await;
 
@@ -136,9 +123,9 @@ async fn unread_comment_is_listed_at_score_100() {
 async fn read_comment_is_not_listed() {
     let team = spawn_app().await.create_team().await;
     let player = team.add_joined_player("Bea").await;
-    submit_comment(&player, "Can we talk?").await;
+    player.submit_comment("Can we talk?").await;
 
-    mark_player_seen(&team, &player).await;
+    team.open_profile(&player).await;
 
     assert_eq!(team.get_dashboard().await["unreadComments"], json!([]));
 }
@@ -147,10 +134,10 @@ async fn read_comment_is_not_listed() {
 async fn edited_comment_is_unread_again() {
     let team = spawn_app().await.create_team().await;
     let player = team.add_joined_player("Bea").await;
-    submit_comment(&player, "Fine").await;
-    mark_player_seen(&team, &player).await;
+    player.submit_comment("Fine").await;
+    team.open_profile(&player).await;
 
-    submit_comment(&player, "Not fine").await;
+    player.submit_comment("Not fine").await;
 
     let dashboard = team.get_dashboard().await;
     assert_eq!(pluck_field(&dashboard["unreadComments"], "comment"), json!(["Not fine"]));

@@ -1,6 +1,5 @@
 //! The status of a write that PostgreSQL fails.
 
-use crate::sessions::create_team_with_player;
 use crate::support::client::Response;
 use crate::support::*;
 

@@ -1,6 +1,5 @@
 //! The limits that hold on every plan. SQL inserts the rows below each limit.
 
-use crate::sessions::create_team_with_player;
 use crate::support::*;
 
 async fn insert_archived_players(team: &TestTeam, player_count: usize) {

@@ -1,4 +1,3 @@
-use squadwell_server::adapters::live::LiveHub;
 use squadwell_server::state::AppState;
 
 use crate::support::app::start_http_server;
@@ -11,18 +10,6 @@ impl Client {
     async fn publish_marker(&self) {
         let body = json!({ "id": Uuid::new_v4(), "name": "Marker", "timeZone": "UTC" });
         self.post("/teams", body).await.expect_success();
-    }
-}
-
-impl TestApp {
-    /// Returns the state of a second server process, which shares no connection or hub with this.
-    pub fn create_second_process_state(&self) -> AppState {
-        let connector = self.database.connector.clone();
-        AppState {
-            pool: connector.create_pool(4.try_into().unwrap()).unwrap(),
-            live_hub: LiveHub::start(connector),
-            ..self.state.clone()
-        }
     }
 }
 
@@ -46,8 +33,8 @@ async fn event_reaches_socket_of_another_server_process() {
     let app = spawn_app().await;
     let team = app.create_team().await;
     let player = team.add_joined_player("Maya").await;
-    let mut remote_owner = team.owner.clone();
-    remote_owner.base_url = start_http_server(&app.create_second_process_state());
+    let remote_owner =
+        team.owner.with_base_url(&start_http_server(&app.create_second_process_state()));
     let mut socket = remote_owner.open_socket().await;
 
     player.submit_wellness([4, 4, 4, 4, 4]).await;

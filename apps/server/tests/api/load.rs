@@ -1,6 +1,5 @@
 use jiff::ToSpan;
 
-use crate::sessions::{TestSession, create_team_with_player};
 use crate::support::*;
 
 /// Logs `load` AU, a multiple of 10, for a session at 07:00Z on `day`; day 0 is 15 January.
@@ -34,19 +33,15 @@ async fn create_high_load_player() -> (TestTeam, TestPlayer, TestSession) {
     (team, player, session)
 }
 
-async fn list_alert_values(team: &TestTeam, field: &str) -> Value {
-    pluck_field(&team.list_alerts().await, field)
-}
-
 async fn get_profile_load(team: &TestTeam, player: &TestPlayer) -> Value {
-    team.owner.get(&player.format_path("profile")).await.expect_success()["load"].take()
+    team.get_profile(player).await["load"].take()
 }
 
 #[actix_web::test]
 async fn profile_shows_ratio_of_2_with_alert() {
     let (team, player, _) = create_high_load_player().await;
 
-    let profile = team.owner.get(&player.format_path("profile")).await.expect_success();
+    let profile = team.get_profile(&player).await;
 
     assert_eq!(profile["load"]["metrics"]["ratio"], 2.0);
     assert_eq!(pluck_field(&profile["alerts"], "kind"), json!(["highLoad"]));
@@ -60,7 +55,7 @@ async fn doubled_fourth_week_gives_ratio_of_1_6_and_alert() {
     log_loads(&team, &player, &[22, 23, 24, 25, 26, 27], 600).await;
 
     assert_eq!(get_profile_load(&team, &player).await["metrics"]["ratio"], 1.6);
-    assert_eq!(list_alert_values(&team, "value").await, json!([1.6]));
+    assert_eq!(team.list_alert_values("value").await, json!([1.6]));
 }
 
 #[actix_web::test]
@@ -105,8 +100,8 @@ async fn alert_opens_at_local_midnight_without_write() {
 
     run_jobs_at(&team, 27, "23:00").await;
 
-    assert_eq!(list_alert_values(&team, "date").await, json!(["2027-02-12"]));
-    assert_eq!(list_alert_values(&team, "value").await, json!([2.0]));
+    assert_eq!(team.list_alert_values("date").await, json!(["2027-02-12"]));
+    assert_eq!(team.list_alert_values("value").await, json!([2.0]));
 }
 
 #[actix_web::test]
@@ -117,7 +112,7 @@ async fn concurrent_jobs_open_one_alert() {
 
     futures_util::future::join_all((0..3).map(|_| team.app.run_due_jobs())).await;
 
-    assert_eq!(list_alert_values(&team, "editedAt").await, json!([null]));
+    assert_eq!(team.list_alert_values("editedAt").await, json!([null]));
 }
 
 #[actix_web::test]
@@ -127,7 +122,7 @@ async fn one_alert_covers_continuous_period() {
 
     log_load(&team, &player, 29, 600).await;
 
-    assert_eq!(list_alert_values(&team, "date").await, json!(["2027-02-11"]));
+    assert_eq!(team.list_alert_values("date").await, json!(["2027-02-11"]));
 }
 
 #[actix_web::test]
@@ -136,18 +131,18 @@ async fn alert_resolves_on_later_day_with_normal_ratio() {
 
     run_jobs_at(&team, 34, "00:00").await;
 
-    assert_eq!(list_alert_values(&team, "resolution").await, json!(["cleared"]));
+    assert_eq!(team.list_alert_values("resolution").await, json!(["cleared"]));
 }
 
 #[actix_web::test]
 async fn same_day_correction_leaves_alert_until_midnight() {
     let (team, player, session) = create_high_load_player().await;
     session.submit_rpe(&player, 1, 30).await;
-    assert_eq!(list_alert_values(&team, "state").await, json!(["open"]));
+    assert_eq!(team.list_alert_values("state").await, json!(["open"]));
 
     run_jobs_at(&team, 28, "00:00").await;
 
-    assert_eq!(list_alert_values(&team, "state").await, json!(["resolved"]));
+    assert_eq!(team.list_alert_values("state").await, json!(["resolved"]));
 }
 
 #[actix_web::test]
@@ -158,7 +153,7 @@ async fn manually_resolved_alert_stays_resolved_during_its_period() {
 
     log_load(&team, &player, 29, 600).await;
 
-    assert_eq!(list_alert_values(&team, "state").await, json!(["resolved"]));
+    assert_eq!(team.list_alert_values("state").await, json!(["resolved"]));
 }
 
 #[actix_web::test]
@@ -167,7 +162,7 @@ async fn new_period_opens_new_alert_also_after_downtime() {
 
     log_load(&team, &player, 45, 3000).await;
 
-    assert_eq!(list_alert_values(&team, "state").await, json!(["open", "resolved"]));
+    assert_eq!(team.list_alert_values("state").await, json!(["open", "resolved"]));
 }
 
 #[actix_web::test]
@@ -179,7 +174,7 @@ async fn moving_session_into_acute_window_opens_alert() {
 
     session.edit(json!({ "startsAt": "2027-02-10T07:00:00Z" })).await;
 
-    assert_eq!(list_alert_values(&team, "value").await, json!([2.0]));
+    assert_eq!(team.list_alert_values("value").await, json!([2.0]));
 }
 
 #[actix_web::test]
@@ -252,7 +247,7 @@ async fn restoring_player_with_high_ratio_opens_alert() {
 
     team.owner.post(&player.format_path("restore"), json!({})).await.expect_success();
 
-    assert_eq!(list_alert_values(&team, "value").await, json!([2.0]));
+    assert_eq!(team.list_alert_values("value").await, json!([2.0]));
 }
 
 #[actix_web::test]
@@ -263,7 +258,7 @@ async fn time_zone_change_to_next_date_opens_alert() {
     let details = json!({ "name": "U18", "timeZone": "Pacific/Auckland" });
     team.owner.put(&format!("/teams/{}", team.id), details).await.expect_success();
 
-    assert_eq!(list_alert_values(&team, "value").await, json!([2.0]));
+    assert_eq!(team.list_alert_values("value").await, json!([2.0]));
 }
 
 #[actix_web::test]
@@ -283,5 +278,5 @@ async fn failing_evaluation_does_not_block_other_players() {
 
     run_jobs_at(&team, 28, "00:00").await;
 
-    assert_eq!(list_alert_values(&team, "value").await, json!([2.0]));
+    assert_eq!(team.list_alert_values("value").await, json!([2.0]));
 }

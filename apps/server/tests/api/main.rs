@@ -16,6 +16,7 @@ mod limits;
 mod live;
 mod load;
 mod media;
+mod memberships;
 mod notifications;
 mod passkeys;
 mod planning;
@@ -28,7 +29,7 @@ mod rpe;
 mod sessions;
 mod sign_in;
 mod smtp;
-mod staff;
+
 mod startup;
 mod support;
 mod team_settings;

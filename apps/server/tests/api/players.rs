@@ -1,15 +1,5 @@
-use crate::support::client::Response;
 use crate::support::team::create_items;
 use crate::support::*;
-
-async fn post_tag(team: &TestTeam, label: &str) -> Response {
-    let body = json!({ "id": Uuid::new_v4(), "label": label, "color": "#45d494" });
-    team.owner.post(&team.format_path("tags"), body).await
-}
-
-async fn list_roster_players(team: &TestTeam) -> Value {
-    team.owner.get(&team.format_path("roster")).await.expect_success()["players"].take()
-}
 
 #[actix_web::test]
 async fn retry_with_same_id_returns_same_invite_code() {
@@ -26,7 +16,7 @@ async fn retry_with_same_id_returns_same_invite_code() {
 async fn update_replaces_details_and_tags() {
     let team = spawn_app().await.create_team().await;
     let player = team.add_player("Bea").await;
-    let tag = post_tag(&team, "Starters").await.expect_success();
+    let tag = team.post_tag("Starters").await.expect_success();
     let body =
         json!({ "name": "Bea Ibáñez", "position": "Winger", "tagIds": [tag["id"], tag["id"]] });
 
@@ -45,15 +35,15 @@ async fn player_with_invalid_tag_is_not_added() {
 
     team.owner.post(&team.format_path("players"), body).await.assert_invalid_field("tagIds");
 
-    assert_eq!(list_roster_players(&team).await, json!([]));
+    assert_eq!(team.list_roster_players().await, json!([]));
 }
 
 #[actix_web::test]
 async fn tag_label_is_unique_in_any_case() {
     let team = spawn_app().await.create_team().await;
-    post_tag(&team, "Starters").await.expect_success();
+    team.post_tag("Starters").await.expect_success();
 
-    post_tag(&team, "STARTERS").await.assert_error(409, "alreadyExists");
+    team.post_tag("STARTERS").await.assert_error(409, "alreadyExists");
 }
 
 #[actix_web::test]
@@ -73,7 +63,7 @@ async fn roster_has_gaps_for_missing_days() {
     let player = team.add_player("Bea").await;
     player.submit_daily_wellness(&[create_items(80), create_items(60)]).await;
 
-    let roster_player = &list_roster_players(&team).await[0];
+    let roster_player = &team.list_roster_players().await[0];
 
     assert_eq!(roster_player["recentScores"], json!([null, null, null, null, 80, 60, null]));
 }
@@ -85,7 +75,7 @@ async fn roster_shows_old_score_with_its_date() {
 
     team.app.advance_days(40);
 
-    let roster_player = &list_roster_players(&team).await[0];
+    let roster_player = &team.list_roster_players().await[0];
     assert_eq!(roster_player["latestScore"], json!({ "date": "2027-01-15", "score": 80 }));
 }
 
@@ -94,7 +84,7 @@ async fn player_home_reveals_no_tags_alerts_or_teammates() {
     let team = spawn_app().await.create_team().await;
     let player = team.add_joined_player("Bea").await;
     let teammate = team.add_player("Teammate").await;
-    let tag = post_tag(&team, "Rehab").await.expect_success();
+    let tag = team.post_tag("Rehab").await.expect_success();
     let body = json!({ "name": "Bea", "tagIds": [tag["id"]] });
     team.owner.put(&format!("/players/{}", player.id), body).await.expect_success();
     player.submit_wellness([2; 5]).await;

@@ -3,12 +3,6 @@ use crate::support::*;
 
 const HOUR_MS: i64 = 3_600_000;
 
-async fn create_team_with_player() -> (TestTeam, TestPlayer) {
-    let team = spawn_app().await.create_team().await;
-    let player = team.add_joined_player("Bea").await;
-    (team, player)
-}
-
 fn add_idempotency_key(client: &Client) -> Client {
     client.with_header("Idempotency-Key", Uuid::new_v4())
 }
@@ -88,7 +82,7 @@ async fn superseded_low_entry_opens_its_alert() {
 
     send_superseded_entry(&team, &player, 40).await;
 
-    assert_eq!(pluck_field(&team.list_alerts().await, "value"), json!([40.0]));
+    assert_eq!(team.list_alert_values("value").await, json!([40.0]));
 }
 
 #[actix_web::test]

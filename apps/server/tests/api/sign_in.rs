@@ -173,3 +173,17 @@ async fn use_extends_token_lifetime() {
 
     assert_eq!(client.get("/me").await.status, 200);
 }
+
+#[actix_web::test]
+async fn sign_out_on_all_devices_revokes_only_the_callers_tokens() {
+    let app = spawn_app().await;
+    let clients = [app.sign_in(EMAIL).await, app.sign_in(EMAIL).await, app.create_user().await];
+
+    clients[0].post("/auth/signout/all", json!({})).await.expect_success();
+
+    let mut statuses = Vec::new();
+    for client in clients {
+        statuses.push(client.get("/me").await.status);
+    }
+    assert_eq!(statuses, [401, 401, 200]);
+}

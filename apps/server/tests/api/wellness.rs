@@ -1,14 +1,8 @@
-use crate::support::team::{create_items, create_wellness_body};
+use crate::support::team::create_items;
 use crate::support::*;
 
 async fn create_joined_player() -> TestPlayer {
     spawn_app().await.create_team().await.add_joined_player("Bea").await
-}
-
-async fn put_comment(player: &TestPlayer, comment: &str) -> client::Response {
-    let mut body = create_wellness_body([4; 5]);
-    body["comment"] = json!(comment);
-    player.client.put(&player.format_path("wellness/2027-01-15"), body).await
 }
 
 #[actix_web::test]
@@ -64,7 +58,8 @@ async fn entry_for_future_date_is_refused() {
 async fn comment_of_280_emoji_is_stored() {
     let player = create_joined_player().await;
 
-    let entry = put_comment(&player, &"😴".repeat(280)).await.expect_success();
+    let entry =
+        player.put_comment(&player.client, [4; 5], &"😴".repeat(280)).await.expect_success();
 
     assert_eq!(entry["comment"], "😴".repeat(280));
 }
@@ -73,13 +68,16 @@ async fn comment_of_280_emoji_is_stored() {
 async fn comment_of_281_emoji_is_refused() {
     let player = create_joined_player().await;
 
-    put_comment(&player, &"😴".repeat(281)).await.assert_invalid_field("comment");
+    player
+        .put_comment(&player.client, [4; 5], &"😴".repeat(281))
+        .await
+        .assert_invalid_field("comment");
 }
 
 #[actix_web::test]
 async fn edit_without_comment_clears_comment() {
     let player = create_joined_player().await;
-    put_comment(&player, "Sore calf").await.expect_success();
+    player.put_comment(&player.client, [4; 5], "Sore calf").await.expect_success();
 
     player.submit_wellness([4; 5]).await;
 

@@ -23,7 +23,7 @@ async fn edit_does_not_resolve_alert_of_earlier_date() {
 
     player.submit_wellness(create_items(90)).await;
 
-    assert_eq!(list_alert_field(&team, "state").await, json!(["open", "open"]));
+    assert_eq!(team.list_alert_values("state").await, json!(["open", "open"]));
 }
 
 #[actix_web::test]
@@ -33,7 +33,7 @@ async fn edit_from_normal_to_low_score_opens_alert() {
 
     player.submit_wellness(create_items(55)).await;
 
-    assert_eq!(list_alert_field(&team, "value").await, json!([55.0]));
+    assert_eq!(team.list_alert_values("value").await, json!([55.0]));
 }
 
 #[actix_web::test]
@@ -71,7 +71,7 @@ async fn edit_to_higher_low_score_leaves_alert_resolved() {
 
     player.submit_wellness(create_items(55)).await;
 
-    assert_eq!(list_alert_field(&team, "state").await, json!(["resolved"]));
+    assert_eq!(team.list_alert_values("state").await, json!(["resolved"]));
 }
 
 #[actix_web::test]

@@ -1,10 +1,6 @@
 use super::*;
 use crate::support::team::create_items;
 
-async fn mark_player_seen(team: &TestTeam, player: &TestPlayer, as_of: jiff::Timestamp) {
-    team.owner.post(&player.format_path("seen"), json!({ "asOf": as_of })).await.expect_success();
-}
-
 #[actix_web::test]
 async fn opening_alert_marks_it_seen() {
     let (team, player) = create_team_with_player().await;
@@ -12,7 +8,7 @@ async fn opening_alert_marks_it_seen() {
 
     post_alert_action(&team, "seen", team.app.now()).await.expect_success();
 
-    assert_eq!(list_alert_field(&team, "state").await, json!(["seen"]));
+    assert_eq!(team.list_alert_values("state").await, json!(["seen"]));
 }
 
 #[actix_web::test]
@@ -20,7 +16,7 @@ async fn opening_profile_marks_alert_seen_and_leaves_it_on_dashboard() {
     let (team, player) = create_team_with_player().await;
     player.submit_wellness(create_items(55)).await;
 
-    mark_player_seen(&team, &player, team.app.now()).await;
+    team.open_profile(&player).await;
 
     assert_eq!(team.get_dashboard().await["attention"][0]["alerts"][0]["state"], "seen");
 }
@@ -32,9 +28,9 @@ async fn cached_profile_does_not_mark_newer_alert_seen() {
     team.app.advance_minutes(1);
     player.submit_wellness(create_items(55)).await;
 
-    mark_player_seen(&team, &player, cached_at).await;
+    team.mark_player_seen(&player, cached_at, json!([])).await;
 
-    assert_eq!(list_alert_field(&team, "state").await, json!(["open"]));
+    assert_eq!(team.list_alert_values("state").await, json!(["open"]));
 }
 
 #[actix_web::test]
@@ -45,7 +41,7 @@ async fn alert_stays_open_over_days_without_entries() {
     team.app.advance_days(3);
     team.app.run_due_jobs().await;
 
-    assert_eq!(list_alert_field(&team, "state").await, json!(["open"]));
+    assert_eq!(team.list_alert_values("state").await, json!(["open"]));
 }
 
 #[actix_web::test]
@@ -72,7 +68,7 @@ async fn late_entry_does_not_resolve_newer_alert() {
 
     player.put_wellness(&delayed_client, "2027-01-15", create_items(90)).await.expect_success();
 
-    assert_eq!(list_alert_field(&team, "state").await, json!(["open"]));
+    assert_eq!(team.list_alert_values("state").await, json!(["open"]));
 }
 
 #[actix_web::test]
@@ -82,7 +78,7 @@ async fn resolving_alert_resolves_earlier_alerts_of_its_kind() {
 
     post_alert_action(&team, "resolve", team.app.now()).await.expect_success();
 
-    assert_eq!(list_alert_field(&team, "resolution").await, json!(["manual", "manual"]));
+    assert_eq!(team.list_alert_values("resolution").await, json!(["manual", "manual"]));
 }
 
 #[actix_web::test]
@@ -92,5 +88,5 @@ async fn archiving_player_resolves_their_alerts() {
 
     team.archive_player(&player).await;
 
-    assert_eq!(list_alert_field(&team, "state").await, json!(["resolved"]));
+    assert_eq!(team.list_alert_values("state").await, json!(["resolved"]));
 }

@@ -7,16 +7,6 @@ mod read_marks;
 
 use crate::support::*;
 
-async fn create_team_with_player() -> (TestTeam, TestPlayer) {
-    let team = spawn_app().await.create_team().await;
-    let player = team.add_joined_player("Maya").await;
-    (team, player)
-}
-
-async fn list_alert_field(team: &TestTeam, field: &str) -> Value {
-    pluck_field(&team.list_alerts().await, field)
-}
-
 /// Posts `action`, "seen" or "resolve", for the team's newest alert.
 async fn post_alert_action(
     team: &TestTeam,

@@ -57,7 +57,7 @@ async fn dashboard_and_profile_show_the_newest_note() {
     fixture.post_note(&team.owner, "Called her parents").await.expect_success();
 
     let dashboard = team.get_dashboard().await;
-    let profile = team.owner.get(&player.format_path("profile")).await.expect_success();
+    let profile = team.get_profile(player).await;
     assert_eq!(dashboard["attention"][0]["latestNote"]["text"], "Called her parents");
     assert_eq!(profile["latestNote"]["text"], "Called her parents");
 }
@@ -173,7 +173,7 @@ async fn export_holds_only_the_callers_own_notes() {
 async fn export_of_former_staff_holds_no_note_text() {
     let NoteFixture { team, physio, .. } = NoteFixture::create().await;
 
-    physio.post(&team.format_path("leave"), json!({})).await.expect_success();
+    team.leave_as(&physio).await;
 
     assert_eq!(export_note_texts(&physio).await, json!([null]));
 }

@@ -29,7 +29,7 @@ async fn item_of_1_opens_alert_at_score_80() {
 
     player.submit_wellness([5, 1, 5, 5, 5]).await;
 
-    assert_eq!(list_alert_field(&team, "value").await, json!([80.0]));
+    assert_eq!(team.list_alert_values("value").await, json!([80.0]));
 }
 
 #[actix_web::test]
@@ -39,7 +39,7 @@ async fn seven_80s_then_65_opens_early_warning() {
 
     player.submit_wellness(create_items(65)).await;
 
-    assert_eq!(list_alert_field(&team, "kind").await, json!(["earlyWarning"]));
+    assert_eq!(team.list_alert_values("kind").await, json!(["earlyWarning"]));
 }
 
 #[actix_web::test]
@@ -50,7 +50,7 @@ async fn baseline_includes_the_28th_day_before() {
 
     player.submit_wellness(create_items(65)).await;
 
-    assert_eq!(list_alert_field(&team, "kind").await, json!(["earlyWarning"]));
+    assert_eq!(team.list_alert_values("kind").await, json!(["earlyWarning"]));
 }
 
 #[actix_web::test]
@@ -72,18 +72,7 @@ async fn saving_one_entry_three_times_gives_one_alert() {
         player.submit_wellness(create_items(55)).await;
     }
 
-    assert_eq!(list_alert_field(&team, "editedAt").await, json!([null]));
-}
-
-#[actix_web::test]
-async fn threshold_change_applies_only_to_later_entries() {
-    let (team, player) = create_team_with_player().await;
-    player.submit_daily_wellness(&[create_items(65)]).await;
-    team.app.database.execute_sql("UPDATE teams SET low_wellness_threshold = 70").await;
-
-    player.submit_wellness(create_items(65)).await;
-
-    assert_eq!(list_alert_field(&team, "date").await, json!(["2027-01-16"]));
+    assert_eq!(team.list_alert_values("editedAt").await, json!([null]));
 }
 
 #[actix_web::test]

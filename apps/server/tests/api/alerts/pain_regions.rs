@@ -13,7 +13,7 @@ async fn get_alert_regions(team: &TestTeam) -> Value {
 }
 
 async fn get_profile_entry(team: &TestTeam, player: &TestPlayer) -> Value {
-    let mut profile = team.owner.get(&player.format_path("profile")).await.expect_success();
+    let mut profile = team.get_profile(player).await;
     profile["wellness"]["entries"][0].take()
 }
 
@@ -58,7 +58,7 @@ async fn corrected_region_reaches_the_alert_without_reopening_it() {
     put_pain(&player, 1, &["leftKnee"]).await.expect_success();
 
     assert_eq!(get_alert_regions(&team).await, json!(["leftKnee"]));
-    assert_eq!(list_alert_field(&team, "state").await, json!(["seen"]));
+    assert_eq!(team.list_alert_values("state").await, json!(["seen"]));
 }
 
 #[actix_web::test]

@@ -1,25 +1,18 @@
 use super::*;
-use crate::support::team::{create_items, create_wellness_body};
+use crate::support::team::create_items;
 
-async fn submit_comment(player: &TestPlayer, comment: &str) {
-    let mut body = create_wellness_body(create_items(55));
-    body["comment"] = json!(comment);
-    player.client.put(&player.format_path("wellness/2027-01-15"), body).await.expect_success();
-}
-
-async fn mark_comments_shown(team: &TestTeam, player: &TestPlayer, comments: Value) {
-    let body = json!({ "asOf": team.app.now(), "shownComments": comments });
-    team.owner.post(&player.format_path("seen"), body).await.expect_success();
+async fn submit_low_entry(player: &TestPlayer, comment: &str) {
+    player.put_comment(&player.client, create_items(55), comment).await.expect_success();
 }
 
 async fn list_unread_comments(team: &TestTeam, player: &TestPlayer) -> Value {
-    team.owner.get(&player.format_path("profile")).await.expect_success()["unreadComments"].take()
+    team.get_profile(player).await["unreadComments"].take()
 }
 
 #[actix_web::test]
 async fn profile_lists_an_unread_comment_that_is_older_than_its_trend() {
     let (team, player) = create_team_with_player().await;
-    submit_comment(&player, "Can we talk?").await;
+    submit_low_entry(&player, "Can we talk?").await;
 
     team.app.advance_days(40);
 
@@ -30,10 +23,11 @@ async fn profile_lists_an_unread_comment_that_is_older_than_its_trend() {
 #[actix_web::test]
 async fn shown_comment_is_read_at_any_age() {
     let (team, player) = create_team_with_player().await;
-    submit_comment(&player, "Can we talk?").await;
+    submit_low_entry(&player, "Can we talk?").await;
     team.app.advance_days(40);
 
-    mark_comments_shown(&team, &player, list_unread_comments(&team, &player).await).await;
+    team.mark_player_seen(&player, team.app.now(), list_unread_comments(&team, &player).await)
+        .await;
 
     assert_eq!(list_unread_comments(&team, &player).await, json!([]));
 }
@@ -41,9 +35,9 @@ async fn shown_comment_is_read_at_any_age() {
 #[actix_web::test]
 async fn comment_that_was_not_shown_stays_unread() {
     let (team, player) = create_team_with_player().await;
-    submit_comment(&player, "Can we talk?").await;
+    submit_low_entry(&player, "Can we talk?").await;
 
-    mark_comments_shown(&team, &player, json!([])).await;
+    team.mark_player_seen(&player, team.app.now(), json!([])).await;
     post_alert_action(&team, "seen", team.app.now()).await.expect_success();
 
     assert_eq!(list_unread_comments(&team, &player).await[0]["comment"], "Can we talk?");
@@ -52,11 +46,11 @@ async fn comment_that_was_not_shown_stays_unread() {
 #[actix_web::test]
 async fn comment_that_changed_after_it_was_shown_stays_unread() {
     let (team, player) = create_team_with_player().await;
-    submit_comment(&player, "Fine").await;
+    submit_low_entry(&player, "Fine").await;
     let shown_comments = list_unread_comments(&team, &player).await;
-    submit_comment(&player, "Not fine").await;
+    submit_low_entry(&player, "Not fine").await;
 
-    mark_comments_shown(&team, &player, shown_comments).await;
+    team.mark_player_seen(&player, team.app.now(), shown_comments).await;
 
     assert_eq!(list_unread_comments(&team, &player).await[0]["comment"], "Not fine");
 }

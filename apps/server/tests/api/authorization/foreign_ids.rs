@@ -2,7 +2,7 @@
 
 use super::fixture::{Fixture, create_resource, create_session_body, create_tag_body};
 use super::request::{Request, call};
-use crate::media::create_jpeg;
+use crate::support::media::create_jpeg;
 use crate::support::*;
 
 const WELLNESS_FILE: &str = "Name,Date,Sleep,Pain,Fatigue,Stress,Mood\nZoe,2027-01-10,4,4,4,4,4\n";

@@ -36,7 +36,7 @@ async fn get_week_figures(team: &TestTeam) -> Value {
 /// Each player's name, scores and daily loads from 9 to 15 January.
 async fn list_scores_and_loads(team: &TestTeam) -> Value {
     let mut rows = Vec::new();
-    for player in team.list_imported_players().await.as_array().unwrap() {
+    for player in team.list_roster_players().await.as_array().unwrap() {
         let path =
             format!("/players/{}/load?from=2027-01-09&to=2027-01-15", get_string(player, "id"));
         let days = team.owner.get(&path).await.expect_success()["days"].take();

@@ -22,10 +22,6 @@ impl TestTeam {
     pub async fn import_file(&self, kind: &str, file: impl AsRef<[u8]>) -> Value {
         self.post_import("imports", kind, file.as_ref(), json!({})).await.expect_success()
     }
-
-    async fn list_imported_players(&self) -> Value {
-        self.owner.get(&self.format_path("roster")).await.expect_success()["players"].take()
-    }
 }
 
 /// The added, updated, existing and skipped counts.

@@ -1,5 +1,5 @@
 use itertools::Itertools;
-use squadwell_server::domain::plan::{Plan, SubscriptionStatus};
+use squadwell_server::domain::plan::Plan;
 
 use super::get_counts;
 use crate::support::*;
@@ -13,7 +13,7 @@ async fn preview_stores_nothing() {
     let preview = team.preview_file("roster", "Maya Okafor").await;
 
     assert_eq!(get_counts(&preview["summary"]), [1, 0, 0, 0]);
-    assert_eq!(team.list_imported_players().await, json!([]));
+    assert_eq!(team.list_roster_players().await, json!([]));
 }
 
 #[actix_web::test]
@@ -52,13 +52,13 @@ async fn answered_date_order_is_used() {
 #[actix_web::test]
 async fn import_past_the_player_limit_stores_nothing() {
     let team = spawn_app().await.create_team().await;
-    team.app.set_subscription(&team.owner, Plan::Free, SubscriptionStatus::Active).await;
+    team.change_plan(Plan::Free).await;
     let file = (1..=16).map(|number| format!("Athlete{number}x Smith")).join("\n");
 
     let response = team.post_import("imports", "roster", file.as_ref(), json!({})).await;
 
     response.assert_error(402, "planLimitReached");
-    assert_eq!(team.list_imported_players().await, json!([]));
+    assert_eq!(team.list_roster_players().await, json!([]));
 }
 
 #[actix_web::test]

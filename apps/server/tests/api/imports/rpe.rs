@@ -14,14 +14,7 @@ async fn get_load(player: &TestPlayer, date: &str) -> Value {
 
 /// Logs RPE 7 for 90 minutes on 15 January.
 pub async fn log_session(team: &TestTeam, player: &TestPlayer) {
-    let id = Uuid::new_v4();
-    let session = json!({
-        "id": id, "title": "Pressing", "type": "training", "startsAt": team.app.now(),
-        "plannedMinutes": 90, "allPlayers": true, "playerIds": [],
-    });
-    team.owner.post(&team.format_path("sessions"), session).await.expect_success();
-    let entry = json!({ "playerId": player.id, "rpe": 7, "minutes": 90 });
-    player.client.post(&format!("/sessions/{id}/rpe"), entry).await.expect_success();
+    team.schedule_session(json!({})).await.submit_rpe(player, 7, 90).await;
 }
 
 #[actix_web::test]

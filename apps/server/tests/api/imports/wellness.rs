@@ -82,7 +82,7 @@ async fn only_an_entry_for_today_opens_an_alert() {
 
     team.import_file("wellness", file).await;
 
-    assert_eq!(pluck_field(&team.list_alerts().await, "date"), json!(["2027-01-15"]));
+    assert_eq!(team.list_alert_values("date").await, json!(["2027-01-15"]));
 }
 
 #[actix_web::test]

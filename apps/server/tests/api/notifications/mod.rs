@@ -81,11 +81,10 @@ impl TestPlayer {
 
 /// "Pressing" is for the whole team from 17:00 to 18:30 on the first day, with a reminder at 16:30.
 fn build_session_body(overrides: Value) -> Value {
-    let mut body = json!({
+    let defaults = json!({
         "id": Uuid::new_v4(), "title": "Pressing", "type": "training",
         "startsAt": "2027-01-15T17:00:00Z", "plannedMinutes": 90, "allPlayers": true,
         "reminderMinutes": 30,
     });
-    body.as_object_mut().unwrap().extend(overrides.as_object().unwrap().clone());
-    body
+    merge_fields(defaults, overrides)
 }

@@ -146,7 +146,7 @@ async fn toggle_stops_the_push_and_keeps_the_alert() {
     app.run_due_jobs().await;
 
     assert_eq!(app.list_push_titles("coach", "attention").await, NO_TITLES);
-    assert_eq!(pluck_field(&team.list_alerts().await, "kind"), json!(["lowWellness"]));
+    assert_eq!(team.list_alert_values("kind").await, json!(["lowWellness"]));
 }
 
 #[actix_web::test]

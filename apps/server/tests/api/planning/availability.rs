@@ -1,4 +1,3 @@
-use crate::sessions::{TestSession, create_team_with_player};
 use crate::support::*;
 
 const NOTE: &str = "Suspected meniscus tear";
@@ -9,7 +8,7 @@ async fn mark_out(team: &TestTeam, player: &TestPlayer) {
 }
 
 async fn get_availability(team: &TestTeam, player: &TestPlayer) -> Value {
-    team.owner.get(&player.format_path("profile")).await.expect_success()["availability"].take()
+    team.get_profile(player).await["availability"].take()
 }
 
 async fn get_expected_count(session: &TestSession) -> Value {

@@ -1,6 +1,5 @@
-use super::create_external_training_body;
-use crate::sessions::create_team_with_player;
 use crate::support::client::Response;
+use crate::support::planning::create_external_training_body;
 use crate::support::*;
 
 async fn put_new_entry(player: &TestPlayer, fields: Value) -> Response {
@@ -24,7 +23,7 @@ async fn load_can_open_a_high_load_alert() {
 
     bea.log_external_training(json!({})).await;
 
-    assert_eq!(pluck_field(&team.list_alerts().await, "value"), json!([2.0]));
+    assert_eq!(team.list_alert_values("value").await, json!([2.0]));
 }
 
 #[actix_web::test]

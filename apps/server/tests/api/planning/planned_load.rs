@@ -1,4 +1,3 @@
-use crate::sessions::{create_team_with_player, merge_fields};
 use crate::support::*;
 
 /// Today is Friday 15 January. Bea has 1,000 AU on this and each of the last three Fridays, and on
@@ -143,7 +142,7 @@ async fn profile_compares_only_sessions_with_both_a_plan_and_an_entry() {
     team.schedule_session(json!({ "plannedRpe": 6 })).await;
     team.schedule_session(json!({})).await.submit_rpe(&bea, 7, 90).await;
 
-    let profile = team.owner.get(&bea.format_path("profile")).await.expect_success();
+    let profile = team.get_profile(&bea).await;
 
     let expected = json!([{
         "from": "2027-01-09", "to": "2027-01-15", "sessionCount": 1,

@@ -20,7 +20,7 @@ fn sort_statuses((first, second): (Response, Response)) -> (u16, u16) {
 async fn second_team_on_free_is_refused_and_not_created() {
     let team = create_team_on_plan(Plan::Free).await;
 
-    assert_plan_limit(&post_team(&team.app, &team.owner).await, "teams");
+    post_team(&team.app, &team.owner).await.assert_plan_limit("teams");
 
     assert_eq!(list_read_only_reasons(&team.owner).await, json!([null]));
 }
@@ -51,7 +51,7 @@ async fn pro_allows_5_teams() {
         add_younger_team(&team).await;
     }
 
-    assert_plan_limit(&post_team(&team.app, &team.owner).await, "teams");
+    post_team(&team.app, &team.owner).await.assert_plan_limit("teams");
 }
 
 #[actix_web::test]
@@ -62,7 +62,7 @@ async fn writable_team_count_equals_each_plans_limit() {
     }
 
     for plan in Plan::ALL {
-        change_plan(&team, plan).await;
+        team.change_plan(plan).await;
         let reasons = list_read_only_reasons(&team.owner).await;
         let writable_count = reasons.as_array().unwrap().iter().filter(|it| it.is_null()).count();
         assert_eq!(writable_count, usize::from(plan.get_limits().max_team_count), "{plan:?}");
@@ -96,7 +96,7 @@ async fn restoring_player_to_full_roster_is_refused() {
     team.archive_player(&player).await;
     fill_roster(&team, 15).await;
 
-    assert_plan_limit(&team.owner.post(&player.format_path("restore"), json!({})).await, "players");
+    team.owner.post(&player.format_path("restore"), json!({})).await.assert_plan_limit("players");
 }
 
 #[actix_web::test]
@@ -106,19 +106,28 @@ async fn owners_plan_governs_staff_on_larger_plan() {
     let staff = team.add_staff_member().await;
     team.app.set_subscription(&staff, Plan::Club, SubscriptionStatus::Active).await;
 
-    assert_plan_limit(&post_player(&team, &staff).await, "players");
+    post_player(&team, &staff).await.assert_plan_limit("players");
 }
 
 #[actix_web::test]
-async fn oversized_roster_keeps_reporting_but_cannot_grow() {
+async fn oversized_roster_keeps_reporting() {
     let team = create_team_on_plan(Plan::Pro).await;
     fill_roster(&team, 15).await;
     let sixteenth_player = team.add_joined_player("Maya").await;
 
-    change_plan(&team, Plan::Free).await;
+    team.change_plan(Plan::Free).await;
 
     assert_eq!(sixteenth_player.submit_wellness([5; 5]).await["score"], 100);
-    assert_plan_limit(&post_player(&team, &team.owner).await, "players");
+}
+
+#[actix_web::test]
+async fn oversized_roster_cannot_grow() {
+    let team = create_team_on_plan(Plan::Pro).await;
+    fill_roster(&team, 16).await;
+
+    team.change_plan(Plan::Free).await;
+
+    post_player(&team, &team.owner).await.assert_plan_limit("players");
 }
 
 #[actix_web::test]
@@ -136,7 +145,7 @@ async fn expired_counts_as_free() {
     let team = create_team_on_plan(Plan::Free).await;
     team.app.set_subscription(&team.owner, Plan::Club, SubscriptionStatus::Expired).await;
 
-    assert_plan_limit(&post_team(&team.app, &team.owner).await, "teams");
+    post_team(&team.app, &team.owner).await.assert_plan_limit("teams");
 }
 
 /// Returns a team that a downgrade made read-only, and its player, who has one entry.
@@ -144,7 +153,7 @@ async fn create_read_only_team() -> (TestTeam, TestPlayer) {
     let team = add_younger_team(&create_team_on_plan(Plan::Pro).await).await;
     let player = team.add_joined_player("Maya").await;
     player.submit_wellness([4; 5]).await;
-    change_plan(&team, Plan::Free).await;
+    team.change_plan(Plan::Free).await;
     (team, player)
 }
 
@@ -168,7 +177,7 @@ async fn read_only_team_refuses_entries_and_keeps_stored_ones() {
 
     let response = player.put_wellness(&player.client, "2027-01-15", [5; 5]).await;
 
-    assert_plan_limit(&response, "readOnlyTeam");
+    response.assert_plan_limit("readOnlyTeam");
     assert_eq!(player.list_wellness_scores().await, json!([75]));
 }
 
@@ -185,7 +194,7 @@ async fn read_only_team_allows_archiving_player() {
 async fn upgrade_makes_read_only_team_writable() {
     let (team, player) = create_read_only_team().await;
 
-    change_plan(&team, Plan::Pro).await;
+    team.change_plan(Plan::Pro).await;
 
     assert_eq!(player.submit_wellness([5; 5]).await["score"], 100);
 }

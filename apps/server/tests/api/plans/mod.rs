@@ -6,20 +6,10 @@ use squadwell_server::domain::plan::{Plan, SubscriptionStatus};
 use crate::support::client::Response;
 use crate::support::*;
 
-pub async fn create_team_on_plan(plan: Plan) -> TestTeam {
+async fn create_team_on_plan(plan: Plan) -> TestTeam {
     let team = spawn_app().await.create_team().await;
-    change_plan(&team, plan).await;
+    team.change_plan(plan).await;
     team
-}
-
-pub async fn change_plan(team: &TestTeam, plan: Plan) {
-    team.app.set_subscription(&team.owner, plan, SubscriptionStatus::Active).await;
-}
-
-#[track_caller]
-pub fn assert_plan_limit(response: &Response, limit: &str) {
-    response.assert_error(402, "planLimitReached");
-    assert_eq!(response.body["details"]["limit"], limit);
 }
 
 /// Advances the clock first, so that each team is younger than the one before it.

@@ -113,7 +113,7 @@ async fn live_updates_resume_after_terminated_connections() {
     let team = spawn_app_on_real_time().await.create_team().await;
     let player = team.add_player("Maya").await;
     let (_process, base_url) = start_process(&team.app).await;
-    let owner = connect_client(&team.owner, &base_url);
+    let owner = team.owner.with_base_url(&base_url);
     let mut socket = owner.open_socket().await;
 
     team.app.database.execute_sql(TERMINATE_CONNECTIONS).await;
@@ -128,7 +128,7 @@ async fn live_updates_resume_after_terminated_connections() {
 #[actix_web::test]
 async fn exhausted_pool_gives_503() {
     let (app, _process, base_url) = spawn_binary(&[("DATABASE_POOL_SIZE", "1")]).await;
-    let user = connect_client(&app.create_user().await, &base_url);
+    let user = app.create_user().await.with_base_url(&base_url);
     let mut lock_holder = app.database.connector.connect().await.unwrap();
     lock_holder.batch_execute("BEGIN; LOCK TABLE auth_tokens").await.unwrap();
 

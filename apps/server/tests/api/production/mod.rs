@@ -17,9 +17,3 @@ async fn spawn_binary(settings: &[(&str, &str)]) -> (TestApp, ServerProcess, Str
     let base_url = process.wait_for_url().await;
     (app, process, base_url)
 }
-
-fn connect_client(client: &Client, base_url: &str) -> Client {
-    let mut client = client.clone();
-    client.base_url = base_url.to_owned();
-    client
-}

@@ -7,7 +7,7 @@ use crate::support::process::wait_until;
 #[actix_web::test]
 async fn sigterm_lets_running_request_finish() {
     let (app, mut process, base_url) = spawn_binary(&[]).await;
-    let user = connect_client(&app.create_user().await, &base_url);
+    let user = app.create_user().await.with_base_url(&base_url);
     let mut lock_holder = app.database.connector.connect().await.unwrap();
     lock_holder.batch_execute("BEGIN; LOCK TABLE users").await.unwrap();
 
@@ -32,7 +32,7 @@ async fn sigterm_lets_running_request_finish() {
 #[actix_web::test]
 async fn sigterm_closes_sockets_with_the_restart_code() {
     let (app, mut process, base_url) = spawn_binary(&[]).await;
-    let mut socket = connect_client(&app.create_user().await, &base_url).open_socket().await;
+    let mut socket = app.create_user().await.with_base_url(&base_url).open_socket().await;
 
     process.send_sigterm();
 

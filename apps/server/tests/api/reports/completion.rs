@@ -70,7 +70,7 @@ async fn no_expected_rpe_form_gives_no_percentage() {
 async fn rpe_counts_closed_and_open_forms_in_range() {
     let (team, player) = create_team_days_ago(7).await;
     for day_count in [7, 6] {
-        run_days_ago(&team.app, day_count, start_session(&team, "training")).await;
+        run_days_ago(&team.app, day_count, team.schedule_session(json!({}))).await;
     }
     log_session(&team, &player, "training", (7, 90)).await;
 
@@ -80,7 +80,7 @@ async fn rpe_counts_closed_and_open_forms_in_range() {
 #[actix_web::test]
 async fn session_that_has_not_started_is_not_expected() {
     let (team, _) = create_team_days_ago(1).await;
-    start_session(&team, "training").await;
+    team.schedule_session(json!({})).await;
 
     team.app.advance_minutes(-1);
 
@@ -91,9 +91,12 @@ async fn session_that_has_not_started_is_not_expected() {
 async fn absent_player_is_not_expected() {
     let (team, player) = create_team_days_ago(0).await;
     let absent_player = team.add_player("Tomás").await;
-    let session_id = log_session(&team, &player, "training", (7, 90)).await;
+    let session = log_session(&team, &player, "training", (7, 90)).await;
 
-    post_rpe(&absent_player, &session_id, json!({ "absent": true })).await;
+    session
+        .post_answer(&team.owner, &absent_player, json!({ "absent": true }))
+        .await
+        .expect_success();
 
     assert_eq!(get_rpe_counts(&team, "range=week").await, json!([1, 1, 100]));
 }
@@ -112,7 +115,7 @@ async fn player_added_today_leaves_last_weeks_completion() {
 async fn missing_forms_cover_the_28_days_of_the_ratio() {
     let (team, _) = create_team_days_ago(28).await;
     for day_count in [28, 27, 1] {
-        run_days_ago(&team.app, day_count, start_session(&team, "training")).await;
+        run_days_ago(&team.app, day_count, team.schedule_session(json!({}))).await;
     }
 
     assert_eq!(get_report(&team, "range=week").await["players"][0]["missingFormCount"], 2);

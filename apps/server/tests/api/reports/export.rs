@@ -4,9 +4,7 @@ use calamine::{Data, Reader, Xlsx};
 use squadwell_server::domain::plan::Plan;
 
 use super::*;
-use crate::plans::{assert_plan_limit, change_plan};
 use crate::support::client::Response;
-use crate::support::team::create_wellness_body;
 
 type Workbook = Xlsx<Cursor<Vec<u8>>>;
 
@@ -39,12 +37,6 @@ async fn export_sheet(team: &TestTeam, query: &str, name: &str) -> Vec<Value> {
 
 fn find_row<'a>(rows: &'a [Value], first_cell: &Value) -> &'a Value {
     rows.iter().find(|row| row[0] == *first_cell).unwrap()
-}
-
-async fn submit_comment(player: &TestPlayer, comment: &str) {
-    let mut body = create_wellness_body([4; 5]);
-    body["comment"] = json!(comment);
-    player.client.put(&player.format_path("wellness/2027-01-15"), body).await.expect_success();
 }
 
 /// Lists the cells that a Summary row has for `figures`, then `extra_cells`.
@@ -87,9 +79,9 @@ async fn workbook_of_empty_team_has_three_sheets() {
 #[actix_web::test]
 async fn export_on_free_is_refused() {
     let (team, _) = create_team_days_ago(0).await;
-    change_plan(&team, Plan::Free).await;
+    team.change_plan(Plan::Free).await;
 
-    assert_plan_limit(&request_export(&team, "range=week").await, "export");
+    request_export(&team, "range=week").await.assert_plan_limit("export");
 }
 
 #[actix_web::test]
@@ -119,8 +111,11 @@ async fn wellness_sheet_has_entries_of_period_by_date_and_player() {
 #[actix_web::test]
 async fn rpe_sheet_has_row_for_each_effort_and_none_for_absence() {
     let (team, player) = create_team_days_ago(0).await;
-    let session_id = log_session(&team, &player, "training", (7, 90)).await;
-    post_rpe(&team.add_player("Tomás").await, &session_id, json!({ "absent": true })).await;
+    let session = log_session(&team, &player, "training", (7, 90)).await;
+    session
+        .post_answer(&team.owner, &team.add_player("Tomás").await, json!({ "absent": true }))
+        .await
+        .expect_success();
 
     assert_eq!(
         export_sheet(&team, "range=week", "RPE").await,
@@ -222,7 +217,7 @@ async fn players_with_same_name_are_numbered() {
 #[actix_web::test]
 async fn comments_are_left_out_by_default() {
     let (team, player) = create_team_days_ago(0).await;
-    submit_comment(&player, "Left knee").await;
+    player.submit_comment("Left knee").await;
 
     let rows = export_sheet(&team, "range=week", "Wellness").await;
 
@@ -232,7 +227,7 @@ async fn comments_are_left_out_by_default() {
 #[actix_web::test]
 async fn comments_are_exported_on_request() {
     let (team, player) = create_team_days_ago(0).await;
-    submit_comment(&player, "=Left knee\n<b>🦵</b>").await;
+    player.submit_comment("=Left knee\n<b>🦵</b>").await;
 
     let rows = export_sheet(&team, "range=week&includeComments=true", "Wellness").await;
 

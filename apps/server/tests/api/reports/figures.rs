@@ -93,9 +93,9 @@ async fn weekly_load_averages_over_days_on_roster() {
 #[actix_web::test]
 async fn deleted_session_keeps_its_load() {
     let (team, player) = create_team_days_ago(0).await;
-    let session_id = log_session(&team, &player, "training", (7, 90)).await;
+    let session = log_session(&team, &player, "training", (7, 90)).await;
 
-    team.owner.delete(&format!("/sessions/{session_id}")).await.expect_success();
+    session.delete("this").await;
 
     let report = get_report(&team, "range=week").await;
     assert_eq!(report["players"][0]["figures"]["loadByType"]["training"], 630.0);
@@ -125,7 +125,7 @@ async fn removed_players_data_stays_under_their_name() {
     let (team, player) = create_team_days_ago(1).await;
     submit_scores(&player, &[(1, 80)]).await;
 
-    team.owner.delete(&format!("/players/{}", player.id)).await.expect_success();
+    team.remove_player(&player).await;
 
     let row = get_report(&team, "range=week").await["players"][0].take();
     assert_eq!(json!([row["name"], row["removed"], row["scores"][5]]), json!(["Maya", true, 80.0]));

@@ -34,32 +34,16 @@ async fn submit_scores(player: &TestPlayer, scores: &[(i64, i16)]) {
     }
 }
 
-/// Creates a session for the whole team that starts now, and returns its id.
-async fn start_session(team: &TestTeam, session_type: &str) -> String {
-    let id = Uuid::new_v4().to_string();
-    let body = json!({
-        "id": id, "title": "Pressing", "type": session_type, "startsAt": team.app.now(),
-        "plannedMinutes": 90, "allPlayers": true, "playerIds": [],
-    });
-    team.owner.post(&team.format_path("sessions"), body).await.expect_success();
-    id
-}
-
-async fn post_rpe(player: &TestPlayer, session_id: &str, mut answer: Value) {
-    answer["playerId"] = json!(player.id);
-    player.client.post(&format!("/sessions/{session_id}/rpe"), answer).await.expect_success();
-}
-
-/// Logs one player's effort in a new session. Returns the session's id.
+/// Logs one player's effort in a new session for the whole team that starts now.
 async fn log_session(
     team: &TestTeam,
     player: &TestPlayer,
     session_type: &str,
     (rpe, minutes): (i16, i16),
-) -> String {
-    let session_id = start_session(team, session_type).await;
-    post_rpe(player, &session_id, json!({ "rpe": rpe, "minutes": minutes })).await;
-    session_id
+) -> TestSession {
+    let session = team.schedule_session(json!({ "type": session_type })).await;
+    session.submit_rpe(player, rpe, minutes).await;
+    session
 }
 
 async fn get_report(team: &TestTeam, query: &str) -> Value {
@@ -67,10 +51,8 @@ async fn get_report(team: &TestTeam, query: &str) -> Value {
 }
 
 /// Adds a player with a new tag, and returns the tag's id.
-async fn add_tagged_player(team: &TestTeam, name: &str) -> Uuid {
-    let tag_id = Uuid::new_v4();
-    let tag = json!({ "id": tag_id, "label": "Keepers", "color": "#3CC8F0" });
-    team.owner.post(&team.format_path("tags"), tag).await.expect_success();
+async fn add_tagged_player(team: &TestTeam, name: &str) -> String {
+    let tag_id = team.create_tag("Keepers").await;
     let player = json!({ "id": Uuid::new_v4(), "name": name, "tagIds": [tag_id] });
     team.owner.post(&team.format_path("players"), player).await.expect_success();
     tag_id

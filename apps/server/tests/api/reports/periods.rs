@@ -1,7 +1,6 @@
 use squadwell_server::domain::plan::Plan;
 
 use super::*;
-use crate::plans::{assert_plan_limit, change_plan};
 
 fn get_dates(report: &Value) -> Value {
     json!([report["period"]["from"], report["period"]["to"]])
@@ -85,7 +84,7 @@ async fn negative_offset_is_refused() {
 async fn free_limits_season_to_56_days_with_notice() {
     let (team, player) = create_team_days_ago(60).await;
     submit_scores(&player, &[(56, 40), (55, 80)]).await;
-    change_plan(&team, Plan::Free).await;
+    team.change_plan(Plan::Free).await;
 
     let report = get_report(&team, "range=season").await;
 
@@ -97,18 +96,18 @@ async fn free_limits_season_to_56_days_with_notice() {
 #[actix_web::test]
 async fn free_refuses_period_before_56_days() {
     let (team, _) = create_team_days_ago(0).await;
-    change_plan(&team, Plan::Free).await;
+    team.change_plan(Plan::Free).await;
 
     let response = team.owner.get(&team.format_path("report?range=week&offset=8")).await;
 
-    assert_plan_limit(&response, "reportHistory");
+    response.assert_plan_limit("reportHistory");
 }
 
 #[actix_web::test]
 async fn free_omits_comparison_with_period_before_56_days() {
     let (team, player) = create_team_days_ago(60).await;
     submit_scores(&player, &[(56, 40), (55, 80)]).await;
-    change_plan(&team, Plan::Free).await;
+    team.change_plan(Plan::Free).await;
 
     let report = get_report(&team, "range=week&offset=7").await;
 
@@ -122,7 +121,7 @@ async fn ratio_on_free_uses_load_before_56_days() {
     for day_count in [76, 49] {
         run_days_ago(&team.app, day_count, log_session(&team, &player, "gym", (5, 100))).await;
     }
-    change_plan(&team, Plan::Free).await;
+    team.change_plan(Plan::Free).await;
 
     let report = get_report(&team, "range=week&offset=7").await;
 

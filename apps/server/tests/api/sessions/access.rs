@@ -1,4 +1,4 @@
-use super::*;
+use crate::support::*;
 
 #[actix_web::test]
 async fn player_lists_only_assigned_sessions() {

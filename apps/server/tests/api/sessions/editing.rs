@@ -1,4 +1,4 @@
-use super::*;
+use crate::support::*;
 
 #[actix_web::test]
 async fn session_has_form_window_and_reminder_times() {

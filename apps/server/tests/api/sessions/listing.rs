@@ -1,4 +1,4 @@
-use super::*;
+use crate::support::*;
 
 #[actix_web::test]
 async fn session_is_upcoming_until_it_ends() {

@@ -1,4 +1,4 @@
-use super::*;
+use crate::support::*;
 
 /// Schedules Tuesdays and Thursdays at 17:00, on 19, 21, 26 and 28 January.
 async fn create_team_with_series() -> TestTeam {

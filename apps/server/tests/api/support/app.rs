@@ -164,4 +164,14 @@ impl TestApp {
         let connection = &mut *self.state.pool.get().await.unwrap();
         db::subscriptions::upsert_subscription(connection, &subscription).await.unwrap();
     }
+
+    /// Returns the state of a second server process, which shares no connection or hub with this.
+    pub fn create_second_process_state(&self) -> AppState {
+        let connector = self.database.connector.clone();
+        AppState {
+            pool: connector.create_pool(4.try_into().unwrap()).unwrap(),
+            live_hub: LiveHub::start(connector),
+            ..self.state.clone()
+        }
+    }
 }

@@ -31,6 +31,11 @@ impl Client {
         Self { base_url: base_url.to_owned(), ..Self::default() }
     }
 
+    /// Returns the same user's client for another server.
+    pub fn with_base_url(&self, base_url: &str) -> Self {
+        Self { base_url: base_url.to_owned(), ..self.clone() }
+    }
+
     pub fn with_header(&self, name: &str, value: impl ToString) -> Self {
         let mut client = self.clone();
         client.headers.push((name.to_owned(), value.to_string()));
@@ -113,6 +118,12 @@ impl Response {
     pub fn assert_invalid_field(&self, field: &str) {
         self.assert_error(422, "invalidInput");
         assert_eq!(self.body["details"]["field"], field, "{}", self.body);
+    }
+
+    #[track_caller]
+    pub fn assert_plan_limit(&self, limit: &str) {
+        self.assert_error(402, "planLimitReached");
+        assert_eq!(self.body["details"]["limit"], limit);
     }
 
     pub fn get_header(&self, name: &str) -> &str {

@@ -1,8 +1,9 @@
+use jiff::Timestamp;
 use serde_json::{Value, json};
 use squadwell_server::domain::plan::{Plan, SubscriptionStatus};
 use uuid::Uuid;
 
-use super::app::TestApp;
+use super::app::{TestApp, spawn_app};
 use super::client::{Client, Response};
 use super::{get_string, pluck_field};
 
@@ -18,6 +19,13 @@ pub struct TestPlayer {
     pub invite_code: String,
     /// The player's own client once they have joined, and the owner's before.
     pub client: Client,
+}
+
+/// Returns a team with the joined player Bea.
+pub async fn create_team_with_player() -> (TestTeam, TestPlayer) {
+    let team = spawn_app().await.create_team().await;
+    let player = team.add_joined_player("Bea").await;
+    (team, player)
 }
 
 impl TestApp {
@@ -61,20 +69,6 @@ impl TestTeam {
         TestPlayer { client, ..player }
     }
 
-    pub async fn add_staff_member(&self) -> Client {
-        let client = self.app.create_user().await;
-        let code = self.invite_staff_member(&client.email).await;
-        client.redeem_invite(&code).await.expect_success();
-        client
-    }
-
-    /// Returns the invite code.
-    pub async fn invite_staff_member(&self, email: &str) -> String {
-        let path = self.format_path("staff-invites");
-        let invite = self.owner.post(&path, json!({ "email": email })).await.expect_success();
-        get_string(&invite, "inviteCode")
-    }
-
     pub async fn archive_player(&self, player: &TestPlayer) {
         self.owner.post(&player.format_path("archive"), json!({})).await.expect_success();
     }
@@ -86,6 +80,57 @@ impl TestTeam {
     /// Returns the first page of alerts, newest first.
     pub async fn list_alerts(&self) -> Value {
         self.owner.get(&self.format_path("alerts")).await.expect_success()["items"].take()
+    }
+
+    pub async fn remove_player(&self, player: &TestPlayer) {
+        self.owner.delete(&format!("/players/{}", player.id)).await.expect_success();
+    }
+
+    pub async fn list_roster_players(&self) -> Value {
+        self.owner.get(&self.format_path("roster")).await.expect_success()["players"].take()
+    }
+
+    pub async fn archive(&self) {
+        self.owner.post(&self.format_path("archive"), json!({})).await.expect_success();
+    }
+
+    pub async fn change_plan(&self, plan: Plan) {
+        self.app.set_subscription(&self.owner, plan, SubscriptionStatus::Active).await;
+    }
+
+    pub async fn post_tag(&self, label: &str) -> Response {
+        let body = json!({ "id": Uuid::new_v4(), "label": label, "color": "#3CC8F0" });
+        self.owner.post(&self.format_path("tags"), body).await
+    }
+
+    /// Returns the tag's id.
+    pub async fn create_tag(&self, label: &str) -> String {
+        get_string(&self.post_tag(label).await.expect_success(), "id")
+    }
+
+    /// Returns `field` of each alert, newest first.
+    pub async fn list_alert_values(&self, field: &str) -> Value {
+        pluck_field(&self.list_alerts().await, field)
+    }
+
+    pub async fn get_profile(&self, player: &TestPlayer) -> Value {
+        self.owner.get(&player.format_path("profile")).await.expect_success()
+    }
+
+    /// Reads the profile and marks what it shows as seen, as the app does.
+    pub async fn open_profile(&self, player: &TestPlayer) {
+        let shown_comments = self.get_profile(player).await["unreadComments"].take();
+        self.mark_player_seen(player, self.app.now(), shown_comments).await;
+    }
+
+    pub async fn mark_player_seen(
+        &self,
+        player: &TestPlayer,
+        as_of: Timestamp,
+        shown_comments: Value,
+    ) {
+        let body = json!({ "asOf": as_of, "shownComments": shown_comments });
+        self.owner.post(&player.format_path("seen"), body).await.expect_success();
     }
 }
 
@@ -104,6 +149,18 @@ impl TestPlayer {
         client
             .put(&self.format_path(&format!("wellness/{date}")), create_wellness_body(items))
             .await
+    }
+
+    /// Sends `items` and `comment` for today in UTC.
+    pub async fn put_comment(&self, client: &Client, items: [i16; 5], comment: &str) -> Response {
+        let mut body = create_wellness_body(items);
+        body["comment"] = json!(comment);
+        client.put(&self.format_path(&format!("wellness/{}", self.app.today())), body).await
+    }
+
+    /// Submits `comment` with the score 100.
+    pub async fn submit_comment(&self, comment: &str) -> Value {
+        self.put_comment(&self.client, [5; 5], comment).await.expect_success()
     }
 
     /// Submits one entry a day, and leaves the clock on the day after the last.

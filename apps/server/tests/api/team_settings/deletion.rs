@@ -1,35 +1,9 @@
-use squadwell_server::db::prelude::*;
-
 use crate::authorization::fixture::Fixture;
 use crate::support::client::Response;
-use crate::support::{TestApp, TestTeam, json, spawn_app};
-
-#[derive(QueryableByName)]
-struct NameRow {
-    #[diesel(sql_type = sql_types::Text)]
-    name: String,
-}
+use crate::support::*;
 
 async fn delete_team(team: &TestTeam, confirmation: &str) -> Response {
     team.owner.post(&team.format_path("delete"), json!({ "confirmation": confirmation })).await
-}
-
-/// Lists the tables in which any column of any row contains one of `texts`.
-async fn list_tables_containing(app: &TestApp, texts: &[String]) -> Vec<String> {
-    let rows: Vec<NameRow> = prepare_sql(
-        "WITH app_tables AS MATERIALIZED (
-             SELECT table_name::text AS name FROM information_schema.tables
-             WHERE table_schema = 'public' AND table_type = 'BASE TABLE'
-         )
-         SELECT name FROM app_tables
-         WHERE query_to_xml(format('TABLE %I', name), false, false, '')::text ~ ANY ($1)
-         ORDER BY name",
-    )
-    .bind::<sql_types::Array<sql_types::Text>, _>(texts)
-    .load(&mut *app.state.pool.get().await.unwrap())
-    .await
-    .unwrap();
-    rows.into_iter().map(|row| row.name).collect()
 }
 
 #[actix_web::test]
@@ -39,38 +13,33 @@ async fn no_table_refers_to_deleted_team() {
     // This entry leaves rows in the job queues.
     teammate.submit_wellness([2; 5]).await;
     resource_ids.remove("/me/passkeys/");
-    let team_texts: Vec<_> = resource_ids.into_values().chain(["kofi@".to_owned()]).collect();
-    assert!(list_tables_containing(&team.app, &team_texts).await.contains(&"alerts".to_owned()));
+    let team_texts: Vec<_> = resource_ids.values().map(String::as_str).chain(["kofi@"]).collect();
+    assert!(
+        team.app.database.list_tables_containing(&team_texts).await.contains(&"alerts".to_owned())
+    );
 
     delete_team(&team, "U18").await.expect_success();
 
-    assert_eq!(list_tables_containing(&team.app, &team_texts).await, [""; 0]);
+    assert_eq!(team.app.database.list_tables_containing(&team_texts).await, [""; 0]);
 }
 
 /// Covers the tables that the fixture leaves empty. `delete_team` itself clears `completion_checks`.
 #[actix_web::test]
 async fn references_to_team_data_have_clearing_foreign_keys() {
-    let app = spawn_app().await;
+    let sql = "SELECT DISTINCT table_name::text AS name
+        FROM information_schema.tables JOIN information_schema.columns USING (table_schema, table_name)
+        WHERE table_schema = 'public' AND table_type = 'BASE TABLE' AND column_name = ANY ($1)
+            AND table_name NOT IN (
+                SELECT table_name FROM information_schema.key_column_usage
+                JOIN information_schema.referential_constraints
+                    USING (constraint_schema, constraint_name)
+                WHERE column_name = ANY ($1) AND delete_rule IN ('CASCADE', 'SET NULL')
+            )";
+    let columns = ["team_id", "player_id", "session_id"];
 
-    let rows: Vec<NameRow> = prepare_sql(
-        "SELECT DISTINCT table_name::text AS name
-         FROM information_schema.tables
-         JOIN information_schema.columns USING (table_schema, table_name)
-         WHERE table_schema = 'public' AND table_type = 'BASE TABLE'
-             AND column_name IN ('team_id', 'player_id', 'session_id')
-             AND table_name NOT IN (
-                 SELECT table_name FROM information_schema.key_column_usage
-                 JOIN information_schema.referential_constraints
-                     USING (constraint_schema, constraint_name)
-                 WHERE column_name IN ('team_id', 'player_id', 'session_id')
-                     AND delete_rule IN ('CASCADE', 'SET NULL')
-             )",
-    )
-    .load(&mut *app.state.pool.get().await.unwrap())
-    .await
-    .unwrap();
+    let tables = spawn_app().await.database.query_names(sql, &columns).await;
 
-    assert_eq!(rows.into_iter().map(|row| row.name).collect::<Vec<_>>(), ["completion_checks"]);
+    assert_eq!(tables, ["completion_checks"]);
 }
 
 #[actix_web::test]

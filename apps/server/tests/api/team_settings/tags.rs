@@ -1,14 +1,9 @@
 use crate::support::*;
 
-async fn create_tag(team: &TestTeam, label: &str) -> String {
-    let body = json!({ "id": Uuid::new_v4(), "label": label, "color": "#3CC8F0" });
-    get_string(&team.owner.post(&team.format_path("tags"), body).await.expect_success(), "id")
-}
-
 #[actix_web::test]
 async fn update_renames_and_recolours_tag() {
     let team = spawn_app().await.create_team().await;
-    let tag_id = create_tag(&team, "Rehab").await;
+    let tag_id = team.create_tag("Rehab").await;
 
     let body = json!({ "label": "Returning", "color": "#ff8fc7" });
     team.owner.put(&format!("/tags/{tag_id}"), body).await.expect_success();
@@ -20,8 +15,8 @@ async fn update_renames_and_recolours_tag() {
 #[actix_web::test]
 async fn rename_to_label_of_another_tag_is_refused() {
     let team = spawn_app().await.create_team().await;
-    create_tag(&team, "Starters").await;
-    let tag_id = create_tag(&team, "Rehab").await;
+    team.create_tag("Starters").await;
+    let tag_id = team.create_tag("Rehab").await;
 
     let body = json!({ "label": "STARTERS", "color": "#3CC8F0" });
 
@@ -31,7 +26,7 @@ async fn rename_to_label_of_another_tag_is_refused() {
 #[actix_web::test]
 async fn deleted_tag_is_taken_off_its_players() {
     let team = spawn_app().await.create_team().await;
-    let tag_id = create_tag(&team, "Rehab").await;
+    let tag_id = team.create_tag("Rehab").await;
     let body = json!({ "id": Uuid::new_v4(), "name": "Bea", "tagIds": [tag_id] });
     team.owner.post(&team.format_path("players"), body).await.expect_success();
 
@@ -45,11 +40,8 @@ async fn deleted_tag_is_taken_off_its_players() {
 async fn team_has_at_most_50_tags() {
     let team = spawn_app().await.create_team().await;
     for index in 0..50 {
-        create_tag(&team, &format!("Tag {index}")).await;
+        team.create_tag(&format!("Tag {index}")).await;
     }
 
-    let body = json!({ "id": Uuid::new_v4(), "label": "Rehab", "color": "#3CC8F0" });
-    let response = team.owner.post(&team.format_path("tags"), body).await;
-
-    response.assert_error(409, "tagLimitReached");
+    team.post_tag("Rehab").await.assert_error(409, "tagLimitReached");
 }

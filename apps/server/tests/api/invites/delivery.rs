@@ -20,9 +20,7 @@ impl Mailer for FailingMailer {
 fn connect_with_failing_mailer(team: &TestTeam) -> Client {
     let mut state = team.app.state.clone();
     state.mailer = Arc::new(FailingMailer);
-    let mut client = team.owner.clone();
-    client.base_url = start_http_server(&state);
-    client
+    team.owner.with_base_url(&start_http_server(&state))
 }
 
 async fn add_player_with_email(team: &TestTeam, client: &Client, email: &str) -> Value {

@@ -1,0 +1,3 @@
+mod players;
+mod staff;
+mod transfer;
