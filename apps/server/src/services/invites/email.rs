@@ -53,7 +53,7 @@ pub async fn send_first_invite_email(
     player_id: Uuid,
 ) -> AppResult<()> {
     let invite =
-        db::memberships::find_current_player_membership(&mut *state.pool.get().await?, player_id)
+        db::memberships::find_current_player_membership(&*state.pool.get().await?, player_id)
             .await?
             .filter(|invite| {
                 invite.invite_email_status.is_none() && !invite.is_expired(caller.now)
