@@ -116,7 +116,6 @@ diesel::table! {
         invited_email -> Nullable<Text>,
         created_at -> Timestamptz,
         invite_email_status -> Nullable<Text>,
-        has_left -> Bool,
     }
 }
 

@@ -62,7 +62,6 @@ pub async fn leave_team(
             if access.membership.role == Role::Owner {
                 return Err(Conflict::OwnerCannotLeave.into());
             }
-            db::account::mark_membership_left(connection, access.membership.id).await?;
             end_membership(connection, &access.membership, caller.now).await
         })
         .await

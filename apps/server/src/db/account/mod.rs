@@ -29,19 +29,7 @@ pub async fn owns_any_team(connection: &mut Connection, user_id: Uuid) -> QueryR
     diesel::select(diesel::dsl::exists(owned_teams)).get_result(connection).await
 }
 
-/// Records that the user, and not staff, ended the membership.
-pub async fn mark_membership_left(
-    connection: &mut Connection,
-    membership_id: Uuid,
-) -> QueryResult<usize> {
-    diesel::update(memberships::table.find(membership_id))
-        .set(memberships::has_left.eq(true))
-        .execute(connection)
-        .await
-}
-
-/// Lists the players whose latest account is the user, in ascending order. An account that left
-/// without submitting an entry does not count, because it may have redeemed another person's code.
+/// Lists the players whose latest account is the user, in ascending order.
 pub async fn list_own_player_ids(
     connection: &mut Connection,
     user_id: Uuid,
@@ -54,13 +42,6 @@ pub async fn list_own_player_ids(
                      SELECT team_id, player_id FROM memberships WHERE user_id = $1
                  )
                  AND user_id IS NOT NULL
-                 AND (NOT has_left OR EXISTS (
-                     SELECT FROM wellness_entries
-                     WHERE player_id = memberships.player_id AND entered_by = memberships.user_id
-                     UNION ALL
-                     SELECT FROM rpe_entries
-                     WHERE player_id = memberships.player_id AND entered_by = memberships.user_id
-                 ))
              ORDER BY player_id, created_at DESC, id DESC
          ) AS latest_accounts
          WHERE user_id = $1
