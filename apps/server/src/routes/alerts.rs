@@ -76,8 +76,8 @@ struct AlertDetail {
 
 #[derive(Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
-struct AsOfRequest {
-    /// The `generatedAt` of the response that the user saw. Later changes are not affected.
+struct ResolveRequest {
+    /// The `openedAt` of the alert as the user saw it.
     as_of: BoundedTimestamp,
 }
 
@@ -180,7 +180,7 @@ async fn mark_alert_seen(
 /// Also resolves the player's earlier alerts of the same kind. Answers `alertChanged` when a worse
 /// edit reopened the alert after `asOf`.
 #[utoipa::path(
-    request_body = AsOfRequest,
+    request_body = ResolveRequest,
     responses((status = 204, description = "The alert is resolved"))
 )]
 #[post("/alerts/{id}/resolve")]
@@ -188,7 +188,7 @@ async fn resolve_alert(
     state: Data<AppState>,
     caller: Caller,
     id: Path<Uuid>,
-    JsonBody(body): JsonBody<AsOfRequest>,
+    JsonBody(body): JsonBody<ResolveRequest>,
 ) -> AppResult<HttpResponse> {
     let connection = &mut *state.pool.get().await?;
     services::alerts::resolve_alert(connection, caller, *id, body.as_of.get()).await?;

@@ -1,5 +1,5 @@
-//! What staff do with alerts. Each operation takes `as_of`, the `generatedAt` of the response that
-//! the staff member saw, and leaves alone whatever arrived after it.
+//! What staff do with alerts. Each operation takes `as_of`, the time of the data that the staff
+//! member saw, and leaves alone whatever arrived after it.
 
 use diesel_async::AsyncConnection;
 use jiff::Timestamp;

@@ -23,7 +23,10 @@ export function ResolveAlertButton({ detail }: { detail: Schemas['AlertDetail'] 
       label="Mark as resolved"
       loading={resolveAlert.isPending}
       onPress={() =>
-        resolveAlert.mutate(detail.generatedAt, { onSuccess: finishResolving, onError: showError })
+        resolveAlert.mutate(detail.alert.openedAt, {
+          onSuccess: finishResolving,
+          onError: showError,
+        })
       }
     />
   );

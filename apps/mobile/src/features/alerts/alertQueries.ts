@@ -40,7 +40,7 @@ export function useAlertQuery(id: string): UseQueryResult<Schemas['AlertDetail']
   });
 }
 
-/** Its variable is the `generatedAt` of the alert on screen. A later edit makes it fail. */
+/** Its variable is the `openedAt` of the alert on screen. A later, worse edit makes it fail. */
 export function useResolveAlertMutation(id: string): UseMutationResult<unknown, Error, string> {
   const api = useApi();
   return useMutation({

@@ -39,6 +39,17 @@ test('resolving an alert confirms it', async () => {
   expect(await screen.findByText('Alert resolved for Maya Okafor')).toBeOnTheScreen();
 });
 
+test('resolving sends the opening time of the alert on screen', async () => {
+  server.on('POST /alerts/{id}/resolve', null);
+  await openAlert();
+
+  await pressButton('Mark as resolved');
+
+  expect(await waitForRequestBodies('POST /alerts/{id}/resolve')).toEqual([
+    { asOf: buildAlert().openedAt },
+  ]);
+});
+
 test('an alert that changed before it was resolved stays open with its new values', async () => {
   server.on('POST /alerts/{id}/resolve', createErrorResponse(409, 'alertChanged'));
   await openAlert();

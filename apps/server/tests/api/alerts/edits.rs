@@ -78,9 +78,9 @@ async fn edit_to_higher_low_score_leaves_alert_resolved() {
 async fn resolving_is_refused_after_an_unseen_worse_edit() {
     let (team, player) = create_team_with_player().await;
     player.submit_wellness(create_items(55)).await;
-    let viewed_at = team.app.now();
+    let opened_at = get_string(&team.list_alerts().await[0], "openedAt").parse().unwrap();
     team.app.advance_minutes(1);
     player.submit_wellness(create_items(30)).await;
 
-    post_alert_action(&team, "resolve", viewed_at).await.assert_error(409, "alertChanged");
+    post_alert_action(&team, "resolve", opened_at).await.assert_error(409, "alertChanged");
 }
