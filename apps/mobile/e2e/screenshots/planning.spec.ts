@@ -34,6 +34,7 @@ demoTest('a planned session and its projection', async ({ page }) => {
   await getText(page, /would be above/).waitFor();
   await captureScreen(page, 'planned-load-projection', getText(page, /^Planned RPE$/));
 
+  await page.getByRole('textbox', { name: 'Planned minutes' }).fill('150');
   await getButton(page, /^Planned RPE:/).click();
   await page.getByRole('radio', { name: '10 · Maximal' }).click();
   await getText(page, /players? would be above/).waitFor();
