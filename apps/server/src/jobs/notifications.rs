@@ -22,31 +22,26 @@ pub enum Queue {
 }
 
 /// Handles batches until none is due. A batch commits with its results, so after a crash it runs
-/// again. A process waits for the batch of another, so on return all due work is done.
+/// again. A process waits for the batch of another, so on return the work that was due is done.
 pub async fn drain_queue(state: &AppState, queue: Queue) -> AppResult<()> {
     let connection = &mut *state.pool.get().await?;
     while connection
         .transaction(async |connection| run_batch(state, connection, queue).await)
         .await?
-        > 0
     {}
     Ok(())
 }
 
-/// Returns the size of the batch.
-async fn run_batch(
-    state: &AppState,
-    connection: &mut Connection,
-    queue: Queue,
-) -> AppResult<usize> {
+/// Returns whether another batch may be due.
+async fn run_batch(state: &AppState, connection: &mut Connection, queue: Queue) -> AppResult<bool> {
     db::locks::acquire_transaction_lock(connection, &format!("notifications:{queue:?}")).await?;
     let now = state.clock.now();
-    match queue {
-        Queue::TeamTasks => team_tasks::run_team_tasks(connection, now).await,
-        Queue::SessionReminders => sessions::send_due_reminders(connection, now).await,
-        Queue::CompletionChecks => completion::run_completion_checks(connection, now).await,
-        Queue::Pushes => send_pushes(state, connection, now).await,
-    }
+    Ok(match queue {
+        Queue::TeamTasks => team_tasks::run_team_tasks(connection, now).await? > 0,
+        Queue::SessionReminders => sessions::send_due_reminders(connection, now).await? > 0,
+        Queue::CompletionChecks => completion::run_completion_checks(connection, now).await?,
+        Queue::Pushes => send_pushes(state, connection, now).await? > 0,
+    })
 }
 
 async fn send_pushes(

@@ -19,7 +19,8 @@ use crate::db::teams::Team;
 use crate::domain::completion::Completion;
 use crate::error::AppResult;
 
-const BATCH_SIZE: i64 = 1000;
+/// More than the entries of one tick at the morning peak, so that a tick counts each team once.
+const BATCH_SIZE: u16 = 10_000;
 
 #[derive(Clone, Copy, PartialEq)]
 pub(super) enum Condition {
@@ -27,14 +28,12 @@ pub(super) enum Condition {
     WhenComplete,
 }
 
-/// Handles one batch of the checks that new entries queued. Returns the size of the batch.
-pub async fn run_completion_checks(
-    connection: &mut Connection,
-    now: Timestamp,
-) -> AppResult<usize> {
-    let checks = take_completion_checks(connection, BATCH_SIZE).await?;
+/// Handles one batch of the checks that new entries queued. Returns whether the batch was full:
+/// while entries keep arriving, the queue is never empty.
+pub async fn run_completion_checks(connection: &mut Connection, now: Timestamp) -> AppResult<bool> {
+    let checks = take_completion_checks(connection, BATCH_SIZE.into()).await?;
     if checks.is_empty() {
-        return Ok(0);
+        return Ok(false);
     }
     let team_ids = checks.iter().map(|check| check.team_id).unique().collect_vec();
     let teams = load_writable_teams(connection, &team_ids).await?;
@@ -48,7 +47,7 @@ pub async fn run_completion_checks(
     let mut sessions = list_sessions_by_ids(connection, &session_ids).await?;
     sessions.retain(|session| now < session.rpe_closes_at);
     notify_rpe_completion(connection, &teams, &sessions, Condition::WhenComplete, now).await?;
-    Ok(checks.len())
+    Ok(checks.len() == usize::from(BATCH_SIZE))
 }
 
 pub(super) async fn notify_wellness_completion(

@@ -88,3 +88,22 @@ async fn rpe_completion_leaves_out_a_player_archived_after_the_start() {
     let bodies = team.owner.list_message_fields("rpeCompletion", "body").await;
     assert_eq!(bodies, ["1/1 submitted for Pressing."]);
 }
+
+#[actix_web::test]
+async fn check_that_arrives_during_a_batch_waits_for_the_next_tick() {
+    let (team, maya, _) = arrange_two_players().await;
+    maya.submit_wellness(NORMAL_ITEMS).await;
+    let database = &team.app.database;
+    let enqueue_during_batch = "
+        CREATE FUNCTION enqueue_check() RETURNS trigger LANGUAGE plpgsql AS $$ BEGIN
+            INSERT INTO completion_checks (team_id) VALUES (OLD.team_id); RETURN NULL;
+        END $$;
+        CREATE TRIGGER arrival AFTER DELETE ON completion_checks
+            FOR EACH ROW WHEN (OLD.id = 1) EXECUTE FUNCTION enqueue_check()";
+    database.execute_sql(enqueue_during_batch).await;
+
+    team.app.run_due_jobs().await;
+
+    let query = "SELECT id::text AS name FROM completion_checks";
+    assert_eq!(database.query_names(query, &[]).await, ["2"]);
+}
